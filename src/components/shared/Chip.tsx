@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { layout, TOUCH_TARGET } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+
+interface Props {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** One of a few choices, such as a filter. Taller than Paper's chip, which is too small for a thumb. */
+export function Chip({ label, selected, onPress }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const ink = selected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
+  const paint = selected
+    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer }
+    : { borderColor: colors.outlineVariant };
+  return (
+    <TouchableRipple
+      role="radio"
+      aria-label={label}
+      aria-checked={selected}
+      borderless
+      onPress={() => onPress()}
+      style={[styles.chip, paint]}
+    >
+      <View style={styles.content}>
+        {selected && <Icon source="check" size={16} color={ink} />}
+        <Text variant="labelLarge" style={[layout.shrink, { color: ink }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: TOUCH_TARGET / 2,
+    paddingHorizontal: 14,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

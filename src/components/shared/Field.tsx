@@ -1,0 +1,52 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { CORNER, layout } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+
+export interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Makes it a text area at least this many lines tall. */
+  lines?: number;
+  ref?: Ref<NativeTextInput>;
+}
+
+/** The label stands above the box, where a long one can wrap. */
+export function Field({ label, error, hint, lines, style, ...input }: FieldProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={layout.tightStack}>
+      <Text aria-hidden variant="labelLarge">
+        {label}
+      </Text>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={!!error}
+        error={!!error}
+        multiline={!!lines}
+        outlineStyle={styles.outline}
+        contentStyle={lines ? [styles.area, { minHeight: lines * 22 + 24 }] : undefined}
+        style={[!lines && styles.single, style]}
+        {...input}
+      />
+      {error || hint ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="bodySmall"
+          style={{ color: error ? colors.error : colors.onSurfaceVariant }}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: CORNER },
+  single: { height: 50 },
+  area: { lineHeight: 22, paddingTop: 12, paddingBottom: 12 },
+});

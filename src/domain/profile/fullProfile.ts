@@ -1,0 +1,32 @@
+import type { FullProfile, Profile, ProfileDraft } from '../../types/profile';
+import { newestFirst } from '../dates/period';
+
+export function blankProfile(uid: string): Profile {
+  const contact = { fullName: '', email: '', phone: '', location: '' };
+  return { id: uid, userId: uid, updatedAt: 0, ...contact, headline: '', summary: '' };
+}
+
+/** The order in which a profile is shown and written from: history newest first, items as they were added. */
+export function inReadingOrder({ profile, experience, education, items }: FullProfile): FullProfile {
+  return {
+    profile,
+    experience: [...experience].sort(newestFirst),
+    education: [...education].sort(newestFirst),
+    items: [...items].sort((a, b) => (a.position ?? a.updatedAt) - (b.position ?? b.updatedAt)),
+  };
+}
+
+export function profileFromDraft(
+  draft: ProfileDraft,
+  uid: string,
+  newId: () => string,
+  now: number,
+): FullProfile {
+  const stamp = { profileId: uid, updatedAt: now };
+  return inReadingOrder({
+    profile: { ...draft.profile, id: uid, userId: uid, updatedAt: now },
+    experience: draft.experience.map((entry) => ({ ...entry, ...stamp, id: newId() })),
+    education: draft.education.map((entry) => ({ ...entry, ...stamp, id: newId() })),
+    items: draft.items.map((item, index) => ({ ...item, ...stamp, id: newId(), position: now + index })),
+  });
+}

@@ -1,0 +1,10 @@
+export { account } from './account';
+export { common } from './common';
+export { cvImport } from './cvImport';
+export { documents } from './documents';
+export { editor } from './editor';
+export { jobs } from './jobs';
+export { match } from './match';
+export { profile } from './profile';
+export { settings } from './settings';
+export { wizard } from './wizard';
