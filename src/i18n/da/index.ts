@@ -1,7 +1,9 @@
 export { account } from './account';
+export { addJob } from './addJob';
 export { common } from './common';
+export { cred.ts } from './cred.ts';
 export { cvImport } from './cvImport';
-export { documents } from './documents';
+export { docume.ts } from './docume.ts';
 export { editor } from './editor';
 export { jobs } from './jobs';
 export { match } from './match';

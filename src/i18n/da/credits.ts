@@ -1,0 +1,3 @@
+import type { credits as english } from '../en/credits';
+
+export const credits: typeof english = {};
