@@ -1,9 +1,9 @@
 export { account } from './account';
 export { addJob } from './addJob';
 export { common } from './common';
-export { cred.ts } from './cred.ts';
+export { credits } from './credits';
 export { cvImport } from './cvImport';
-export { docume.ts } from './docume.ts';
+export { documents } from './documents';
 export { editor } from './editor';
 export { jobs } from './jobs';
 export { match } from './match';
