@@ -1,12 +1,19 @@
 import type { TailoredDocument } from '../../types/document';
 
-/** The function is stopped after 120 s. The rest allows for the call to reach it. */
-export const GENERATION_DEADLINE_MS = 135_000;
+/** How long the server may write. */
+export const GENERATION_DEADLINE_MS = 90_000;
+
+/** How long after a document is created its call may still be on the way, repeats and a cold start included. */
+const CALL_GRACE_MS = 45_000;
+
+export function overdueAt({ createdAt }: Pick<TailoredDocument, 'createdAt'>): number {
+  return createdAt + CALL_GRACE_MS + GENERATION_DEADLINE_MS;
+}
 
 /** A document left `generating` past the deadline, as when its call never arrived, shows as failed. */
 export function shownState(
-  { state, createdAt }: Pick<TailoredDocument, 'state' | 'createdAt'>,
+  document: Pick<TailoredDocument, 'state' | 'createdAt'>,
   now: number,
 ): TailoredDocument['state'] {
-  return state === 'generating' && now - createdAt >= GENERATION_DEADLINE_MS ? 'failed' : state;
+  return document.state === 'generating' && now >= overdueAt(document) ? 'failed' : document.state;
 }
