@@ -3,7 +3,16 @@ import { LIMITS } from './limits';
 
 /** A form schema's messages are these codes, which `useFormError` words in the user's language. */
 export type FormErrorCode =
-  'required' | 'tooLong' | 'tooShort' | 'tooMany' | 'email' | 'url' | 'date' | 'day' | 'dateOrder';
+  | 'required'
+  | 'tooLong'
+  | 'lineTooLong'
+  | 'tooShort'
+  | 'tooMany'
+  | 'email'
+  | 'url'
+  | 'date'
+  | 'day'
+  | 'dateOrder';
 
 export function formError(code: FormErrorCode, limit?: number): string {
   return limit === undefined ? code : `${code}:${limit}`;

@@ -10,28 +10,33 @@ export interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mo
   hint?: string;
   /** Makes it a text area at least this many lines tall. */
   lines?: number;
+  /** An IconAction at the end of the box. */
+  action?: ReactElement;
   ref?: Ref<NativeTextInput>;
 }
 
 /** The label stands above the box, where a long one can wrap. */
-export function Field({ label, error, hint, lines, style, ...input }: FieldProps): ReactElement {
+export function Field({ label, error, hint, lines, action, style, ...input }: FieldProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View style={layout.tightStack}>
       <Text aria-hidden variant="labelLarge">
         {label}
       </Text>
-      <TextInput
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={!!error}
-        error={!!error}
-        multiline={!!lines}
-        outlineStyle={styles.outline}
-        contentStyle={lines ? [styles.area, { minHeight: lines * 22 + 24 }] : undefined}
-        style={[!lines && styles.single, style]}
-        {...input}
-      />
+      <View>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          aria-invalid={!!error}
+          error={!!error}
+          multiline={!!lines}
+          outlineStyle={styles.outline}
+          contentStyle={lines ? [styles.area, { minHeight: lines * 22 + 24 }] : undefined}
+          style={[!lines && styles.single, style]}
+          {...input}
+        />
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
       {error || hint ? (
         <Text
           role={error ? 'alert' : undefined}
@@ -47,6 +52,7 @@ export function Field({ label, error, hint, lines, style, ...input }: FieldProps
 
 const styles = StyleSheet.create({
   outline: { borderRadius: CORNER },
+  action: { position: 'absolute', top: 3, right: 3 },
   single: { height: 50 },
   area: { lineHeight: 22, paddingTop: 12, paddingBottom: 12 },
 });

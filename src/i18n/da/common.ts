@@ -46,6 +46,7 @@ export const common: typeof english = {
   form: {
     required: 'Udfyld feltet',
     tooLong: 'Brug højst {{limit}} tegn',
+    lineTooLong: 'Brug højst {{limit}} tegn på hver linje',
     tooShort: 'Brug mindst {{limit}} tegn',
     tooMany: 'Brug højst {{limit}} linjer',
     email: 'Skriv en e-mailadresse, fx navn@example.com',

@@ -1,3 +1,94 @@
 import type { profile as english } from '../en/profile';
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  importTitle: 'Importér dit CV',
+  importHint: 'Fra PDF, Word, LinkedIn eller indsat tekst',
+  emptyTitle: 'Start med det CV, du har',
+  emptyMessage:
+    'Lapel skriver kun ud fra din profil. Importér et CV, så bliver den udfyldt for dig. Det er gratis.',
+  addTo: 'Tilføj: {{section}}',
+  deleteTitle: 'Vil du slette “{{name}}”?',
+  deleteMessage: 'Det fjernes fra din profil. Dokumenter, der allerede er skrevet, ændres ikke.',
+  contact: {
+    empty: 'Tilføj navn og kontaktoplysninger',
+    private: 'Oplysningerne står på dine dokumenter og sendes aldrig til AI-modellen.',
+    fullName: 'Fulde navn',
+    email: 'E-mail',
+    phone: 'Telefon',
+    location: 'By eller adresse',
+  },
+  photo: {
+    title: 'Foto',
+    hint: 'Valgfrit. Du vælger for hvert CV, om det skal med.',
+    pick: 'Vælg foto',
+    remove: 'Fjern foto',
+    failed: 'Billedet kunne ikke læses. Prøv med JPEG eller PNG.',
+  },
+  summary: {
+    empty: 'Beskriv dig selv på få linjer',
+    headline: 'Overskrift',
+    headlineHint: 'Det, du er, fx “Sygeplejerske og klinisk vejleder”.',
+    summary: 'Profiltekst',
+    summaryHint: 'Skriv, som du ville sige det. Dine ansøgninger får deres tone herfra.',
+    writingSample: 'Skriveprøve (valgfri)',
+    writingSampleHint:
+      'Indsæt noget, du har skrevet, fx en gammel ansøgning. Den bruges til stilen, aldrig til fakta.',
+  },
+  period: {
+    start: 'Start',
+    startHint: 'Måned og år eller kun årstal.',
+    end: 'Slut',
+    endHint: 'Lad feltet stå tomt, hvis du stadig er i gang.',
+  },
+  experience: {
+    empty: 'Tilføj job, praktik eller frivilligt arbejde',
+    role: 'Stilling',
+    employer: 'Arbejdsgiver',
+    description: 'Det lavede du',
+    descriptionHint: 'Opgaver, værktøjer og samarbejdspartnere. Stikord er nok.',
+    achievements: 'Resultater',
+    achievementsHint: 'Ét pr. linje, gerne med tal.',
+    achievementCount_one: '{{count}} resultat',
+    achievementCount_other: '{{count}} resultater',
+  },
+  education: { empty: 'Tilføj en uddannelse', degree: 'Uddannelse', institution: 'Uddannelsessted' },
+  url: 'Webadresse',
+  items: {
+    skill: {
+      empty: 'Tilføj et værktøj, en metode eller et fagområde',
+      label: 'Kompetence',
+      detail: 'Niveau eller detaljer (valgfrit)',
+    },
+    certificate: {
+      empty: 'Tilføj kursus, certifikat eller kørekort',
+      label: 'Kursus eller certifikat',
+      detail: 'Udsteder og år (valgfrit)',
+    },
+    language: { empty: 'Tilføj et sprog', label: 'Sprog', detail: 'Niveau, fx flydende eller B2' },
+    project: {
+      empty: 'Tilføj noget, du har lavet eller stået for',
+      label: 'Projekt',
+      detail: 'Det lavede du',
+    },
+    link: {
+      empty: 'Tilføj LinkedIn eller en portfolio',
+      label: 'Linkets navn',
+      detail: 'Detaljer (valgfrit)',
+    },
+    interest: { empty: 'Tilføj det, du laver i fritiden', label: 'Interesse', detail: 'Detaljer (valgfrit)' },
+  },
+  advice: {
+    title: 'Sådan får du bedre tekster',
+    contact: 'Tilføj dit navn, og hvordan man kontakter dig',
+    experience: 'Tilføj dit seneste job',
+    description: 'Fortæl, hvad du lavede hos {{employer}}',
+    achievements: 'Tilføj et resultat fra {{employer}}',
+    dates: 'Skriv, hvornår du var hos {{employer}}',
+    figures: 'Sæt tal på et resultat fra {{employer}}',
+    summary: 'Skriv en profiltekst med dine egne ord',
+    skills: 'Nævn mindst tre kompetencer',
+    education: 'Tilføj din uddannelse',
+    languages: 'Tilføj de sprog, du taler',
+    writingSample: 'Tilføj en skriveprøve, så ansøgningerne lyder som dig',
+  },
+};

@@ -44,6 +44,7 @@ export const common = {
   form: {
     required: 'Fill in this field',
     tooLong: 'Use at most {{limit}} characters',
+    lineTooLong: 'Use at most {{limit}} characters on each line',
     tooShort: 'Use at least {{limit}} characters',
     tooMany: 'Use at most {{limit}} lines',
     email: 'Enter an email address such as name@example.com',

@@ -1,0 +1,4 @@
+export const TEST_LOGINS = {
+  da: { email: 'signe@example.com', label: 'Signe (dansk)' },
+  en: { email: 'tom@example.com', label: 'Tom (English)' },
+};

@@ -1,0 +1,47 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useAppTheme } from '../../styles/theme';
+import type { Language } from '../../types/common';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+export interface CalendarProps {
+  title: string;
+  date: Date;
+  language: Language;
+  /** With no date, the user cancelled. */
+  onClose: (date?: Date) => void;
+}
+
+export default function Calendar({ title, date, language, onClose }: CalendarProps): ReactElement {
+  const { t } = useTranslation();
+  const { dark } = useAppTheme();
+  const [picked, setPicked] = useState(date);
+  // Android's picker is a dialog of its own; iOS gives only the wheels.
+  if (Platform.OS === 'android') {
+    return (
+      <DateTimePicker
+        value={picked}
+        onValueChange={(_event, value) => onClose(value)}
+        onDismiss={() => onClose()}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button grow mode="filled" label={t('done')} onPress={() => onClose(picked)} />}
+    >
+      <DateTimePicker
+        value={picked}
+        display="spinner"
+        locale={language}
+        themeVariant={dark ? 'dark' : 'light'}
+        onValueChange={(_event, value) => setPicked(value)}
+      />
+    </Sheet>
+  );
+}
