@@ -1,0 +1,85 @@
+import { sumBy } from 'es-toolkit';
+import { breakLines } from './breakLines';
+import type { Design } from './designs/design';
+import { DESIGNS } from './designs/designs';
+import type { Outline, Paragraph } from './outline';
+import { A4, type Block, type Box, type TextStyle } from './page';
+import { paginate, type Galley } from './paginate';
+
+/** Factors on a design's type size, line spacing, and space between paragraphs. */
+export interface Setting {
+  size: number;
+  leading: number;
+  space: number;
+}
+
+export const AS_DESIGNED: Setting = { size: 1, leading: 1, space: 1 };
+
+export interface Flow {
+  /** The part of each page that is inside the margins. */
+  frame: Box;
+  header: Box | null;
+  pages: Block[][];
+}
+
+const PHOTO_GAP = 18;
+const POINTS_PER_PIXEL = 0.75;
+
+/** Browsers put each line on a whole pixel, so any other spacing would come out uneven. */
+function onPixel(points: number): number {
+  return Math.round(points / POINTS_PER_PIXEL) * POINTS_PER_PIXEL;
+}
+
+function adjusted(style: TextStyle, setting: Setting): TextStyle {
+  return { ...style, size: style.size * setting.size, leading: onPixel(style.leading * setting.leading) };
+}
+
+function galleysOf(
+  paragraphs: Paragraph[],
+  column: Pick<Galley, 'x' | 'width' | 'centred'>,
+  design: Design,
+  setting: Setting,
+): Galley[] {
+  return paragraphs.map(({ role, phrases, continues, keepWithNext = false }, index) => {
+    const style = adjusted(design.styles[role], setting);
+    const { indent = 0 } = style;
+    const width = column.width - indent;
+    const space = paragraphs[index - 1]?.role === 'heading' ? design.afterHeading : style.before;
+    const before = continues ? 0 : onPixel(space * setting.space);
+    const lines = breakLines(phrases, style, design.inks, width);
+    return { role, style, x: column.x + indent, width, centred: column.centred, before, keepWithNext, lines };
+  });
+}
+
+/** Lays a document out in one setting. The letterhead is the same in all, so that a CV and its letter match. */
+export function flow(outline: Outline, setting: Setting): Flow {
+  const design = DESIGNS[outline.theme];
+  const { top, side } = design.margins;
+  const bottom = A4.height - design.margins.bottom;
+  const frame = {
+    x: side[outline.type],
+    y: top,
+    width: A4.width - 2 * side[outline.type],
+    height: bottom - top,
+  };
+
+  const beside = { ...frame, width: frame.width - design.photo.width - PHOTO_GAP, centred: false };
+  const column = outline.photo ? beside : { ...frame, centred: design.header.centred };
+  const head = galleysOf(outline.header, column, design, AS_DESIGNED);
+  const textHeight =
+    sumBy(head, ({ before, lines, style }) => before + lines.length * style.leading) - (head[0]?.before ?? 0);
+  const height = Math.max(textHeight, outline.photo ? design.photo.height : 0);
+  const above = onPixel((height - textHeight) / 2);
+
+  const body = galleysOf(outline.body, { ...frame, centred: false }, design, setting);
+  const [first] = body;
+  const gap = height > 0 ? onPixel(height - textHeight - above + design.header.after) : 0;
+  if (first) first.before = first.role === 'heading' ? gap : gap + first.before;
+
+  const start = top + above + (head.length === 0 ? gap : 0);
+  return {
+    frame,
+    header: height > 0 ? { ...frame, height: Math.min(height, frame.height) } : null,
+    pages: paginate([...head, ...body], { start, top, bottom }),
+  };
+}

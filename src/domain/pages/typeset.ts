@@ -1,0 +1,49 @@
+import { breakLines } from './breakLines';
+import { DESIGNS } from './designs/designs';
+import { AS_DESIGNED, flow, type Flow, type Setting } from './flow';
+import type { Outline } from './outline';
+import type { Block, Box, Page } from './page';
+import { WORDING } from './wording';
+
+export const TIGHTEST: Setting = { size: 0.95, leading: 0.89, space: 0.7 };
+
+/** Roomiest first. */
+const SETTINGS: Setting[] = [
+  { size: 1.05, leading: 1.08, space: 1.2 },
+  AS_DESIGNED,
+  { size: 1, leading: 0.95, space: 0.85 },
+  { size: 0.97, leading: 0.93, space: 0.75 },
+];
+
+/** The roomiest setting that takes no more pages than the tightest, so a few lines never cost a page. */
+function bestFlow(outline: Outline): Flow {
+  const tightest = flow(outline, TIGHTEST);
+  for (const setting of SETTINGS) {
+    const candidate = flow(outline, setting);
+    if (candidate.pages.length === tightest.pages.length) return candidate;
+  }
+  return tightest;
+}
+
+function pageNumber({ theme, language }: Outline, frame: Box, page: number, pages: number): Block {
+  const { styles, inks, header } = DESIGNS[theme];
+  const style = styles.pageNumber;
+  const lines = breakLines([[{ text: WORDING[language].pageNumber(page, pages) }]], style, inks, frame.width);
+  const y = frame.y + frame.height + style.before;
+  return { ...frame, y, height: style.leading, role: 'pageNumber', style, centred: header.centred, lines };
+}
+
+/**
+ * Decides every line and page break. The phones' print engines would each decide differently, and that of iOS
+ * cannot keep a heading with its text. This way the preview, the page count and the PDF always agree.
+ */
+export function typeset(outline: Outline): Page[] {
+  const design = DESIGNS[outline.theme];
+  const { frame, header, pages } = bestFlow(outline);
+  const photoAt = { ...design.photo, x: frame.x + frame.width - design.photo.width, y: frame.y };
+  return pages.map((blocks, index) => ({
+    blocks: pages.length > 1 ? [...blocks, pageNumber(outline, frame, index + 1, pages.length)] : blocks,
+    shapes: design.ornaments(blocks, index === 0 ? header : null),
+    photo: index === 0 && outline.photo ? { ...photoAt, source: outline.photo } : null,
+  }));
+}
