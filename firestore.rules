@@ -76,7 +76,7 @@ service cloud.firestore {
         return isOwner(uid) && !exists(/databases/$(database)/documents/deletedAccounts/$(uid));
       }
 
-      // The later updatedAt wins. An equal one passes, so that a write whose reply was lost can be sent again.
+      // The later updatedAt wins, and on a tie the stored version stays.
       function maySave(id) {
         let data = request.resource.data;
         return isLiveOwner()
@@ -84,7 +84,7 @@ service cloud.firestore {
           && id.matches('[A-Za-z0-9_-]{1,128}')
           && data.syncedAt == request.time
           && isInstant(data.updatedAt)
-          && (resource == null || data.updatedAt >= resource.data.updatedAt);
+          && (resource == null || data.updatedAt > resource.data.updatedAt);
       }
 
       function wasNotDeleted(collection, id) {
@@ -232,8 +232,15 @@ service cloud.firestore {
             && optionalInstant(data, 'aiGrantedAt')
             && optionalInstant(data, 'aiWithdrawnAt');
         }
+        // A device that has not heard of a withdrawal cannot write over it, however fast its clock runs.
+        function keepsWithdrawal(data) {
+          return resource == null
+            || lacks(resource.data, 'aiWithdrawnAt')
+            || data.aiWithdrawnAt >= resource.data.aiWithdrawnAt;
+        }
         allow read: if isOwner(uid);
-        allow create, update: if id == uid && maySave(id) && isValid(request.resource.data);
+        allow create, update: if id == uid && maySave(id)
+          && isValid(request.resource.data) && keepsWithdrawal(request.resource.data);
       }
 
       match /settings/{id} {

@@ -8,16 +8,22 @@ import { RECORD_SCHEMAS, type CollectionName, type RecordOf } from '../../../src
 import { Refusal } from '../../../src/types/refusal';
 import { db } from './firebase';
 
+export const deletedAccounts = db.collection('deletedAccounts');
+
+export function userRoot(uid: string): DocumentReference {
+  return db.collection('users').doc(uid);
+}
+
 /** `server` holds what no device may read or write, such as holds and rate counters. */
 export function userCollection(
   uid: string,
   name: CollectionName | 'deletions' | 'server',
 ): CollectionReference {
-  return db.collection('users').doc(uid).collection(name);
+  return userRoot(uid).collection(name);
 }
 
 export function deletedAccountMarker(uid: string): DocumentReference {
-  return db.collection('deletedAccounts').doc(uid);
+  return deletedAccounts.doc(uid);
 }
 
 /** Every write that a device should see carries this stamp: it is the cursor for reading changes. */

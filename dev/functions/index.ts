@@ -1,0 +1,20 @@
+import { buildFunctions } from '../../functions/src/buildFunctions';
+import { localUrl } from '../addresses';
+import { localStores } from '../stores/localStores';
+import { DEV_SETTINGS } from './settings';
+
+export const {
+  sendMagicLink,
+  signInPage,
+  exchangeMagicLink,
+  verifyPurchase,
+  appleNotification,
+  collectPlayRefunds,
+  deleteAccount,
+  finishDeletions,
+} = buildFunctions({
+  region: DEV_SETTINGS.FUNCTIONS_REGION,
+  // The emulator would ask the real Secret Manager for any that were named.
+  secrets: { mail: [], model: [] },
+  stores: localStores(localUrl('stores')),
+});
