@@ -1,0 +1,39 @@
+import { compile } from 'html-to-text';
+import { tidyAdText } from '../../../../src/domain/postings/adText';
+
+const ONE_BREAK = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+
+const convert = compile({
+  wordwrap: false,
+  limits: { maxDepth: 300 },
+  selectors: [
+    { selector: 'a', format: 'inline' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
+    ...['img', 'hr', 'script', 'style'].map((selector) => ({ selector, format: 'skip' })),
+    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'blockquote'].map((selector) => ({
+      selector,
+      format: 'paragraph',
+    })),
+    ...['td', 'th', 'dt', 'dd', 'li'].map((selector) => ({ selector, format: 'block', options: ONE_BREAK })),
+  ],
+});
+
+const BREAKING_TAG = /<\/?(?:p|br|li|div|h\d)\b/i;
+const ESCAPED_TAG = /&lt;\/?(?:p|br|li|div|h\d|strong)\b/i;
+
+/** Plain text with its paragraphs, and a bullet before each list item. */
+export function htmlToText(html: string): string {
+  return tidyAdText(convert(html))
+    .replace(/^•\n+/gm, '• ')
+    .replace(/^(• .*)\n\n(?=•)/gm, '$1\n');
+}
+
+/** Structured data holds HTML, HTML that was escaped once more, or plain text with line breaks. */
+export function fieldToText(value: string): string {
+  const html = ESCAPED_TAG.test(value) && !BREAKING_TAG.test(value) ? convert(value) : value;
+  return htmlToText(BREAKING_TAG.test(html) ? html : html.replaceAll('\n', '<br>'));
+}
+
+export function oneLine(text: string | undefined): string {
+  return (text ?? '').replace(/\s+/g, ' ').trim();
+}

@@ -1,0 +1,114 @@
+import { isText, type AnyNode, type Element, type ParentNode } from 'domhandler';
+import { maxBy, sumBy } from 'es-toolkit';
+import { htmlToText } from './htmlText';
+import { holdsText, isHidden, namesOf, type Outline } from './outline';
+
+/** How much of a page stands inside one element. */
+interface Weight {
+  /** Characters outside links. */
+  text: number;
+  /** Those of them that stand in sentences or list items. */
+  prose: number;
+  linkText: number;
+  links: number;
+  adWords: number;
+}
+
+const AD_WORDS =
+  /erfaring|uddanne|kvalifikation|kompetence|opgaver|stillingen|ansøg|kolleg|vi søger|tilbyder|samarbejd|experience|qualifi|skills|responsib|knowledge|degree|abilit|colleague|looking for|we offer|you will|the role|position|candidate|team|erfahrung|aufgaben|erfarenhet/gi;
+const SHORTEST_PROSE = 40;
+
+const FURNITURE_TAGS = new Set(['nav', 'footer', 'aside', 'dialog', 'form']);
+const FURNITURE_NAME =
+  /\b(?:\w*cookie\w*|consent|gdpr|onetrust|coi|modal|dialog|popup|overlay|nav(?:bar|igation)?|\w*menu|breadcrumbs?|footer|contentinfo|complementary|side ?bar|share|sharing|social|related|similar|recommend\w*|also viewed|newsletter|subscribe|job ?(?:alert|agent)|log ?in|sign ?(?:in|up)|skip|toolbar|tooltip|comments?)\b/;
+const TEXT_TAGS = new Set(['p', 'ul', 'ol']);
+
+/** A wrapper that is named like furniture, or hidden until a script runs, stays if the ad is inside it. */
+const SHARE_THAT_IS_THE_AD = 0.55;
+const SHARE_TO_NARROW = 0.85;
+const SHARE_TO_NARROW_AROUND_TITLE = 0.5;
+
+function weigh(node: AnyNode, weights: Map<AnyNode, Weight>, inItem: boolean = false): Weight {
+  const weight = { text: 0, prose: 0, linkText: 0, links: 0, adWords: 0 };
+  if (isText(node)) {
+    const text = node.data.trim();
+    if (!text || /cookie/i.test(text)) return weight;
+    weight.text = text.length;
+    weight.prose = inItem || text.length >= SHORTEST_PROSE ? text.length : 0;
+    weight.adWords = text.match(AD_WORDS)?.length ?? 0;
+  } else if (holdsText(node)) {
+    for (const child of node.children) {
+      const inner = weigh(child, weights, inItem || node.name === 'li');
+      weight.text += inner.text;
+      weight.prose += inner.prose;
+      weight.linkText += inner.linkText;
+      weight.links += inner.links;
+      weight.adWords += inner.adWords;
+    }
+    if (node.name === 'a' && 'href' in node.attribs && weight.text < LONGEST_LINK) {
+      Object.assign(weight, { text: 0, prose: 0, linkText: weight.text, links: 1, adWords: 0 });
+    }
+  }
+  weights.set(node, weight);
+  return weight;
+}
+
+/** Anything longer is a link that was never closed. */
+const LONGEST_LINK = 1_000;
+
+function isFurniture(element: Element, { links, linkText, text }: Weight): boolean {
+  if (FURNITURE_TAGS.has(element.name) || isHidden(element)) return true;
+  return (links >= 3 && linkText > 2 * text) || FURNITURE_NAME.test(namesOf(element));
+}
+
+export interface MainText {
+  text: string;
+  /** The smallest element that holds the whole text. */
+  container: ParentNode;
+}
+
+/**
+ * The page without its menus, banners and other ads, which are taken out of its tree. An article reader keeps the
+ * densest block; an ad is often several short sections and lists, so this keeps the smallest element around them all.
+ */
+export function extractMainText({ $ }: Outline, heading: Element | undefined): MainText {
+  const root = $.root()[0] as ParentNode;
+  const weights = new Map<AnyNode, Weight>();
+  const of = (node: AnyNode, measure: keyof Weight): number => weights.get(node)?.[measure] ?? 0;
+  const within = (parent: ParentNode, measure: keyof Weight): number =>
+    sumBy(parent.children, (child) => of(child, measure));
+  const aroundTitle = new Set<AnyNode>($(heading).parents().toArray());
+
+  root.children.forEach((child) => weigh(child, weights));
+  const enoughAdWords = Math.max(3, within(root, 'adWords') * SHARE_THAT_IS_THE_AD);
+  const prune = (parent: ParentNode): void => {
+    parent.children = parent.children.filter((child) => {
+      const weight = weights.get(child);
+      if (!holdsText(child) || !weight) return isText(child);
+      return weight.adWords >= enoughAdWords || !isFurniture(child, weight);
+    });
+    parent.children.filter(holdsText).forEach(prune);
+  };
+  prune(root);
+  root.children.forEach((child) => weigh(child, weights));
+
+  const narrow = (parent: ParentNode): ParentNode => {
+    const best = maxBy(
+      parent.children.filter(holdsText),
+      (child) => of(child, 'prose') + 100 * of(child, 'adWords'),
+    );
+    if (!best || TEXT_TAGS.has(best.name)) return parent;
+    const share = (measure: keyof Weight): number => (of(best, measure) + 1) / (within(parent, measure) + 1);
+    const looseProse = sumBy(parent.children, (child) =>
+      holdsText(child) && !TEXT_TAGS.has(child.name) ? 0 : of(child, 'prose'),
+    );
+    const needed = aroundTitle.has(best) ? SHARE_TO_NARROW_AROUND_TITLE : SHARE_TO_NARROW;
+    return share('prose') >= needed &&
+      share('adWords') >= SHARE_TO_NARROW &&
+      (looseProse < 150 || aroundTitle.has(best))
+      ? narrow(best)
+      : parent;
+  };
+  const container = narrow(root);
+  return { text: htmlToText($.html(container.children)), container };
+}

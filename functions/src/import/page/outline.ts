@@ -1,0 +1,101 @@
+import { loadBuffer, type CheerioAPI } from 'cheerio';
+import { isTag, isText, type AnyNode, type Element } from 'domhandler';
+import { Refusal } from '../../../../src/types/refusal';
+import type { FetchedPage } from '../fetchPage';
+import { oneLine } from './htmlText';
+
+/** A parsed page, with what several readers need gathered in one pass. */
+export interface Outline {
+  $: CheerioAPI;
+  url: URL | null;
+  elements: Element[];
+  meta: Map<string, string>;
+  /** What the page calls itself, in a tab and when shared. */
+  titles: string[];
+}
+
+const MOST_TAGS = 150_000;
+const DEEPEST_NESTING = 500;
+const NEVER_TEXT = new Set(
+  'script style noscript template svg iframe select textarea button title object video'.split(' '),
+);
+const INLINE = new Set('a b strong i em u span font small sup sub abbr time mark'.split(' '));
+const HIDING_CLASS = /(?:^| )(?:hidden|hide|d-none|is-hidden|ng-hide|sr-only|visually-?hidden)(?: |$)/;
+const SHOWN_WHEN_WIDE = /\b(?:sm|md|lg|xl)[:-](?:block|flex|grid|inline)/;
+const HIDING_STYLE = /display: ?none|visibility: ?hidden/i;
+
+export function holdsText(node: AnyNode): node is Element {
+  return isTag(node) && !NEVER_TEXT.has(node.name);
+}
+
+export function isHidden({ attribs }: Element): boolean {
+  const classes = attribs.class ?? '';
+  return (
+    'hidden' in attribs ||
+    HIDING_STYLE.test(attribs.style ?? '') ||
+    (HIDING_CLASS.test(classes) && !SHOWN_WHEN_WIDE.test(classes))
+  );
+}
+
+/** What the markup calls an element, as lower-case words: `jobTitle` and `job__title` both give "job title". */
+export function namesOf({ attribs }: Element): string {
+  return [attribs.id, attribs.class, attribs.role, attribs['data-testid'], attribs['data-automation-id']]
+    .filter(Boolean)
+    .join(' ')
+    .replace(/\s+/g, ' , ')
+    .replace(/(?<=[a-z])(?=[A-Z])|[-_]+/g, ' ')
+    .toLowerCase();
+}
+
+/** The lines that a visitor would see. */
+export function visibleLines(nodes: AnyNode[]): string[] {
+  const pieces: string[] = [];
+  const visit = (node: AnyNode): void => {
+    if (isText(node)) pieces.push(node.data);
+    if (!holdsText(node) || isHidden(node)) return;
+    const edge = INLINE.has(node.name) ? '' : '\0';
+    pieces.push(edge);
+    node.children.forEach(visit);
+    pieces.push(edge);
+  };
+  nodes.forEach(visit);
+  return pieces.join('').split('\0').map(oneLine).filter(Boolean);
+}
+
+function countTags(bytes: Buffer): number {
+  let count = 0;
+  for (let at = bytes.indexOf(0x3c); at >= 0; at = bytes.indexOf(0x3c, at + 1)) count++;
+  return count;
+}
+
+export function outlinePage({ bytes, contentType, url }: FetchedPage): Outline {
+  if (countTags(bytes) > MOST_TAGS) throw new Refusal('page_too_large');
+  const $ = loadBuffer(bytes, {
+    // Picks htmlparser2, which is several times as fast as the default parser.
+    xml: { xmlMode: false, encodeEntities: 'utf8' },
+    encoding: {
+      defaultEncoding: 'utf-8',
+      transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType ?? '')?.[1],
+    },
+  });
+  const elements: Element[] = [];
+  const gather = (nodes: AnyNode[], depth: number): void => {
+    if (depth > DEEPEST_NESTING) throw new Refusal('page_too_large');
+    for (const element of nodes.filter(isTag)) {
+      elements.push(element);
+      if (element.name !== 'svg') gather(element.children, depth + 1);
+    }
+  };
+  gather($.root().contents().toArray(), 0);
+
+  const meta = new Map<string, string>();
+  for (const { name, attribs } of elements) {
+    if (name === 'meta')
+      meta.set((attribs.property ?? attribs.name ?? '').toLowerCase(), oneLine(attribs.content));
+  }
+  const tabTitle = oneLine($(elements.find(({ name }) => name === 'title')).text());
+  const titles = [meta.get('og:title'), tabTitle, meta.get('twitter:title')].flatMap(
+    (title) => title?.slice(0, 300) || [],
+  );
+  return { $, url: url ? new URL(url) : null, elements, meta, titles: [...new Set(titles)] };
+}

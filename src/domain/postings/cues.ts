@@ -1,0 +1,90 @@
+import { containing, startingWith } from './phrases';
+
+/** Things that an applicant can have. */
+const QUALIFICATION =
+  containing(`~erfaring~, erfaren, ~uddannet, ~uddannelse, ~kendskab, ~kundskab~, viden, indsigt, ~forståelse, flair, ~evner?, evnen,
+  ~kompetencer, ~færdigheder, baggrund, ~kørekort, ~certifikat~, certificer~, ~bevis, ~autorisation, autoriseret, ~anerkendelse, svendebrev, ~attest,
+  faglært, udlært, flydende, behersker, mestrer, fortrolig, vant til, rutine~, sans for, styr på, dansk, engelsk, tysk, skriftlig~, bachelor~, kandidatgrad, cand,
+  experienced?, degree, diploma, master's, msc, bsc, ph\\.?d, education, knowledge~, understanding, skills?, skilled, abilit~, able to, capable, proficien~,
+  fluen~, familiar~, expertise, background, track record, licen[cs]e, certifi~, qualifi~, competenc~, command of, comfortable, english, danish, german,
+  eye for, attention to, \\d\\+? years`);
+
+const TRAIT =
+  containing(`selvstændig~, struktureret, fleksibel, ansvarsbevidst, ansvarsfuld, ~stabil, engageret, nysgerrig, positiv, udadvendt, imødekommende,
+  ~minded, omhyggelig, grundig, robust, ~orienteret, initiativrig, empatisk, pålidelig, systematisk, analytisk, kreativ, ~bevidst, omstillingsparat, lærevillig,
+  holdspiller, teamplayer, god til, dygtig, overblik, humør, trives, brænder, motiveres, interesse, lyst til, mod på, villig, independent~, structured, flexible,
+  reliable, curious, proactive~, organi[sz]ed, ~motivated, ~oriented, driven, analytical, creative, collaborative, team player, self-starter, communicator,
+  mindset, attitude, thrives?, enjoys?, passion~, interest in, willing~, eager`);
+
+const APPLICANT = containing(
+  `du, dig, din, dit, dine, ansøger~, kandidat~, vedkommende, you, your, candidates?, applicants?, someone, (?:en )?person`,
+);
+
+const APPLICANT_HAS =
+  containing(`du (?:~ ){0,2}(?:har|er|kan|taler|skriver|behersker|mestrer|besidder|trives|evner|formår|medbringer|arbejder|kommunikerer),
+  (?:har|er|kan|taler|besidder|behersker|trives) du, (?:du (?:skal|bør|må)|(?:skal|bør) du) (?:~ ){0,2}(?:have|være|kunne),
+  your?(?: ~)? (?:have|are|bring|hold|possess|speak|thrive|enjoy|can|work|know|master|communicate), you'(?:re|ve), you(?:'ll| will)? (?:~ )?(?:must|should|need|bring|have),
+  (?:candidate|applicant)s? (?:~ )?(?:has|have|is|must|should|holds?|brings?|with), (?:ansøger|kandidat)~ (?:skal|bør|har|er|med|forventes)`);
+
+const DEMAND =
+  containing(`(?:vi|der) (?:~ )?(?:forvente[rs]|forestiller os|lægge[rs] (?:~ )?vægt|ser gerne|kræver|søger|leder efter), (?:forventer|søger|forestiller) vi,
+  ser vi gerne, kræve[rs], påkrævet, forudsætte[rs], (?:et|en) (?:~ )?(?:krav|fordel|plus|must|forudsætning|betingelse), tæller positivt, foretrække[rs], ønskelig~, vægtes,
+  (?:vigtigt|afgørende|nødvendigt),? at du, we(?: ~)? (?:expect|imagine|require|seek|need|prefer), looking for, seeking, required, requires, essential, mandatory,
+  preferred, desirable, beneficial, advantageous, an? (?:~ )?(?:advantage|plus|must|asset|requirement|prerequisite)`);
+
+const AS_A_PERSON = startingWith(
+  `som (?:person|menneske|kollega) (?:er|har|trives), personligt (?:er|har), as a person, on a personal`,
+);
+
+/** How a list item opens when it names a qualification, with no subject. */
+const BARE_QUALIFICATION =
+  startingWith(`(?:[^ ]{1,20} ){0,3}(?:~erfaring (?:med|fra|som|inden|indenfor|i)|kendskab til|experience (?:with|in|from|as|of|working|using)|knowledge of|degree in),
+  (?:har|er|kan|taler|behersker|besidder|trives|have|has|are|is|can), uddannet, flydende, gode? (?:til|~evner), (?:gyldigt )?kørekort, ability, able, fluen~, proficien~,
+  familiar~, proven, demonstrated, excellent, strong, solid, minimum, mindst, at least, bachelor~, master's`);
+
+const PROCESS =
+  containing(`ansøgning~, ~samtaler(?:ne)? (?:~ ){0,2}(?:afholde?[st]|finder|løbende|den|i uge), til (?:~ )?samtale, afholde[rs]?, tiltrædelse, opfordre[rs]?, uanset (?:køn|alder|~ baggrund),
+  (?:har du|du har|ved) (?:~ )?spørgsmål, velkommen til, (?:vide|høre|læse?) mere, høre fra dig, glæder (?:vi )?os, ser (?:vi )?frem, søg (?:stillingen|jobbet|nu|via|senest), vedhæft~, vedlæg~, indhente[rst]?,
+  your (?:application|cv|resume|résumé), applications? (?:must|should|will|deadline), cover letter, (?:to|please) apply(?! (?:~ )?(?:knowledge|methods|to|them|it|these)), apply (?:now|today|via|by|online|here|anyway),
+  interviews? (?:will|are), encourage[sd]?(?= (?:you|all|to|appl|every|cand|people)), regardless of, without regard, equal[- ](?:employment )?opportunit~, reasonable (?:accommodation|adjustment)s?,
+  (?:any|have) questions, (?:please|to) contact, (?:read|learn|know) more, hear(?:ing)? from you, privacy (?:policy|notice), cookies, assess(?:or|ment committee), shortlist~`);
+
+const OFFER =
+  containing(`vi (?:~ )?tilbyder?, tilbyder vi, tilbydes, du får, får du, (?:du bliver|bliver du) (?:en )?del, (?:du har|har du) (?:~ )?mulighed~, overenskomst, pensionsordning, løn(?:nen)? (?:efter|og ans|er|fast~|aftales),
+  we(?: ~)? (?:offer|provide), you(?:'ll| will)(?: ~)? (?:get|receive|gain|join|be (?:a )?part|be joining|be offered), (?:opportunit~|chance) to, salary, pay range, compensation (?:package|range)`);
+
+const ABOUT_EMPLOYER = startingWith(`vi, vores, hos, we, our, at [^ ]+,`);
+const FUTURE_DUTY =
+  containing(`du vil, vil du, du kommer til, kommer du til, du bliver, bliver du, (?:du har|har du|du er|er du) (?:~ )?ansvar(?:et|lig)? for, you will(?! (?:~ )?(?:have|need|bring)),
+  you'll(?! (?:~ )?(?:have|need|bring)), you are responsible`);
+const CONTACT_DETAIL = /\w@\w|https?:\/\/|www\.|^#\w/;
+
+/** About applying, or about what the employer gives: no requirement wherever it stands. */
+export function isAside(text: string): boolean {
+  return PROCESS.test(text) || OFFER.test(text) || CONTACT_DETAIL.test(text);
+}
+
+export function namesQuality(text: string): boolean {
+  return QUALIFICATION.test(text) || TRAIT.test(text);
+}
+
+/** A sentence that is a requirement by its own wording, under any heading. */
+export function statesRequirement(text: string): boolean {
+  if (AS_A_PERSON.test(text)) return true;
+  if (DEMAND.test(text)) return QUALIFICATION.test(text) || APPLICANT_HAS.test(text);
+  return (
+    APPLICANT_HAS.test(text) && namesQuality(text) && !FUTURE_DUTY.test(text) && !ABOUT_EMPLOYER.test(text)
+  );
+}
+
+export function readsAsQualification(item: string): boolean {
+  return BARE_QUALIFICATION.test(item) || statesRequirement(item);
+}
+
+/** Enough for a sentence that stands under a heading such as "About you". */
+export function describesApplicant(text: string): boolean {
+  if (statesRequirement(text)) return true;
+  if (ABOUT_EMPLOYER.test(text)) return DEMAND.test(text) || APPLICANT_HAS.test(text);
+  if (FUTURE_DUTY.test(text)) return namesQuality(text);
+  return APPLICANT.test(text) || DEMAND.test(text) || namesQuality(text);
+}

@@ -1,0 +1,28 @@
+const LETTER = 'a-zà-öø-ÿ';
+
+/** `\b` knows no æ, ø or å. */
+export const WORD_START = `(?<![${LETTER}\\d])`;
+export const WORD_END = `(?![${LETTER}\\d])`;
+
+/** A pattern for a comma-separated list of phrases, in which `~` stands for the rest of a word: `~erfaring~`. */
+export function anyOf(list: string): string {
+  const phrases = list.trim().split(/,\s+/);
+  return `(?:${phrases.join('|').replaceAll('~', `[${LETTER}]{0,30}`).replaceAll("'", "['’]")})`;
+}
+
+export function containing(list: string): RegExp {
+  return new RegExp(`${WORD_START}${anyOf(list)}${WORD_END}`, 'i');
+}
+
+export function startingWith(list: string): RegExp {
+  return new RegExp(`^${anyOf(list)}${WORD_END}`, 'i');
+}
+
+/** The whole text is one of the phrases, but for closing punctuation. */
+export function exactly(list: string): RegExp {
+  return new RegExp(`^${anyOf(list)}[\\s:?!.…]*$`, 'i');
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').length;
+}
