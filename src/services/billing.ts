@@ -1,7 +1,7 @@
 import type { Receipt } from '../types/callables/verifyPurchase';
 
 export interface Pack {
-  /** The store's product id. It is one of PACK_IDS in domain/creditPacks.ts. */
+  /** The store's product id. domain/creditPacks.ts says how many credits it gives. */
   id: string;
   /** As the store words it, in the buyer's currency: "49,00 kr.". */
   price: string;

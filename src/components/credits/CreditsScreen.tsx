@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCheckout } from '../../hooks/useCheckout';
+import { useOnline } from '../../hooks/useOnline';
+import { layout } from '../../styles/metrics';
+import { Button } from '../shared/Button';
+import { Screen } from '../shared/Screen';
+import { Section } from '../shared/Section';
+import { BalanceCard } from './BalanceCard';
+import { History } from './History';
+import { OutcomeNotice } from './OutcomeNotice';
+import { PackList } from './PackList';
+
+export function CreditsScreen(): ReactElement {
+  const { t } = useTranslation('credits');
+  const online = useOnline();
+  const { buy, restore, busy, buyingId, outcome } = useCheckout();
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        outcome && (
+          <View style={layout.fill}>
+            <OutcomeNotice outcome={outcome} onRetry={restore} />
+          </View>
+        )
+      }
+    >
+      <BalanceCard />
+      <Section title={t('packs.title')}>
+        <PackList buyingId={buyingId} disabled={busy} onBuy={buy} />
+        <Button
+          mode="text"
+          icon="restore"
+          label={t('packs.restore')}
+          busy={busy && !buyingId}
+          disabled={!online || !!buyingId}
+          onPress={restore}
+        />
+      </Section>
+      <History />
+    </Screen>
+  );
+}
