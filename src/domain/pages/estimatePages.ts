@@ -1,6 +1,10 @@
+import type { DocumentType } from '../../types/choices';
 import { outlineOf, type Manuscript } from './documentOutline';
 import { flow } from './flow';
 import { TIGHTEST } from './typeset';
+
+/** The most that an employer expects. */
+export const EXPECTED_PAGES: Record<DocumentType, number> = { cv: 2, letter: 1 };
 
 export interface PageEstimate {
   pages: number;

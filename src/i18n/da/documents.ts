@@ -1,3 +1,64 @@
 import type { documents as english } from '../en/documents';
 
-export const documents: typeof english = {};
+export const documents: typeof english = {
+  loading: 'Henter dine dokumenter',
+  empty: {
+    title: 'Ingen dokumenter endnu',
+    message: 'Vælg et job på jobtavlen, og målret dit CV eller skriv en ansøgning. De bliver gemt her.',
+    action: 'Gå til jobtavlen',
+  },
+  notFetched: 'Dine dokumenter vises her, når enheden har været online.',
+  noMatch: {
+    title: 'Ingen dokumenter passer',
+    message: 'Prøv et andet job eller en anden type.',
+    action: 'Vis alle',
+  },
+  filter: {
+    type: 'Dokumenttype',
+    all: 'Alle',
+    cv: 'CV’er',
+    letter: 'Ansøgninger',
+    job: 'Filtrér efter job',
+    allJobs: 'Alle job',
+    search: 'Søg på stilling eller virksomhed',
+    more: 'Søg for at finde de øvrige job.',
+    noJobs: 'Ingen job med dokumenter passer til søgningen.',
+  },
+  states: { generating: 'Skrives', draft: 'Kladde', failed: 'Mislykket', exported: 'Eksporteret' },
+  delete: 'Slet {{name}}',
+  deleted: { cv: 'CV’et er slettet', letter: 'Ansøgningen er slettet' },
+  noneForJob: 'Her vises de CV’er og ansøgninger, du laver til jobbet.',
+  theme: 'Tema',
+  themes: {
+    classic: 'Bogskrift og fine streger. Passer til jura, finans, sundhed og det offentlige.',
+    modern: 'Luftigt, med tonet brevhoved og din karriere på en tidslinje.',
+    compact: 'Tæt sat, så en lang karriere kan stå på få sider.',
+  },
+  pages: {
+    fits: 'Kan stå på én side',
+    nearlyFull: 'Kan lige stå på én side',
+    overflows: 'Fylder mere end én side. Kort teksten ned, eller prøv et andet tema.',
+    one: '1 side',
+    several: '{{pages}} sider',
+    many: '{{pages}} sider. De fleste arbejdsgivere forventer en eller to.',
+    used: 'Så meget af siden er brugt',
+  },
+  preview: {
+    title: 'Forhåndsvisning',
+    pages: 'Dokumentet, som det bliver udskrevet',
+    zoomIn: 'Zoom ind',
+    zoomOut: 'Vis hele siden',
+    showPhoto: 'Vis mit foto',
+    exportPdf: 'Eksportér PDF',
+    word: 'Word',
+    copyText: 'Kopiér tekst',
+  },
+  open: 'Åbn dokumentet',
+  failures: {
+    preview: 'Dokumentet kunne ikke vises.',
+    pdf: 'PDF’en kunne ikke eksporteres. Tjek, at der er plads på enheden, og prøv igen.',
+    word: 'Word-filen kunne ikke eksporteres. Prøv igen.',
+    text: 'Teksten kunne ikke kopieres. Prøv igen.',
+    open: 'PDF’en kunne ikke åbnes. Tjek, at du har en app, der kan vise PDF-filer.',
+  },
+};

@@ -7,8 +7,8 @@ export interface PrintJob {
   fileName: string;
   title: string;
   language: Language;
-  /** Each page's links, for a printer that loses those in the HTML. */
-  links: LinkArea[][];
+  /** With their links, for a printer that loses those in the HTML. */
+  pages: { links: LinkArea[] }[];
 }
 
 export interface PdfPrinter {

@@ -12,7 +12,8 @@ export const systemPrinter: PdfPrinter = {
     const { uri } = await printToFileAsync({ html: job.html, ...A4, margins: NO_MARGINS, textZoom: 100 });
     const printed = new File(uri);
     try {
-      return await printed.bytes();
+      const { completePdf } = await import('./completePdf');
+      return await completePdf(await printed.bytes(), job);
     } finally {
       printed.delete();
     }

@@ -43,7 +43,7 @@ export const classic: Design = {
   bulletHang: 10,
   entryOnOneLine: false,
   runIn: ['skills', 'interests'],
-  word: { font: 'Garamond', rule: RULE },
+  word: { font: 'Garamond', rule: RULE, afterHeader: 24 },
   ornaments(blocks, header) {
     const hairlines = blocks
       .filter(({ role }) => role === 'heading')

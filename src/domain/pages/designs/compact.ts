@@ -36,7 +36,7 @@ export const compact: Design = {
   bulletHang: 9,
   entryOnOneLine: true,
   runIn: ['skills', 'languages', 'interests'],
-  word: { font: 'Calibri', rule: RULE },
+  word: { font: 'Calibri', rule: RULE, afterHeader: 18 },
   ornaments(blocks, header) {
     const rules = blocks
       .filter(({ role }) => role === 'heading')

@@ -19,7 +19,7 @@ export interface Design {
   /** The sections whose short items stand side by side. */
   runIn: readonly ItemSection[];
   /** A Word file is opened on other people's computers, so it names a font that they have. */
-  word: { font: string; rule: string };
+  word: { font: string; rule: string; afterHeader: number };
   /** The rules and tints behind one page's text. Only the first page has a header. */
   ornaments(blocks: Block[], header: Box | null): Shape[];
 }

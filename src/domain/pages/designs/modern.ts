@@ -61,7 +61,7 @@ export const modern: Design = {
   bulletHang: 10,
   entryOnOneLine: false,
   runIn: ['skills', 'interests'],
-  word: { font: 'Arial', rule: THREAD },
+  word: { font: 'Arial', rule: THREAD, afterHeader: 24 },
   ornaments(blocks, header) {
     if (!header) return timeline(blocks);
     const height = header.y + header.height + BAND_BELOW_HEADER;
