@@ -1,0 +1,21 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth, type Auth } from 'firebase/auth';
+import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+import type { AppConfig } from '../../config/appConfig';
+import { signInPersistence } from './signInPersistence';
+
+export interface FirebaseClient {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function createFirebaseClient(config: AppConfig): FirebaseClient {
+  const app = initializeApp(config.firebase);
+  return {
+    auth: initializeAuth(app, { persistence: signInPersistence }),
+    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
+    functions: getFunctions(app, config.functionsRegion),
+  };
+}
