@@ -1,0 +1,125 @@
+import { maxBy } from 'es-toolkit';
+import type { Segment } from './entryRows';
+import { placeLikelihood } from './places';
+import { DEGREE, EMPLOYMENT_TYPE, LEGAL_FORM, ORGANISATION, SCHOOL, TITLE } from './vocabulary';
+import { wordsOf } from './words';
+
+/** The words that mark an entry's title and its organisation. */
+export interface Lexicon {
+  title: RegExp;
+  organisation: RegExp;
+}
+
+export const JOB_WORDS: Lexicon = { title: TITLE, organisation: ORGANISATION };
+export const EDUCATION_WORDS: Lexicon = { title: DEGREE, organisation: SCHOOL };
+
+/** One way to read a heading. */
+export interface Naming {
+  title: string;
+  organisation: string;
+  used: Segment[];
+  /** 1 where the title stands first, -1 where the organisation does, 0 where there is only one. */
+  order: number;
+  score: number;
+}
+
+const MAX_SEGMENTS = 6;
+const AT = /^(?:at|hos|ved|@) /i;
+/** Where one segment may hold both names, and how much each joint speaks for cutting there. */
+const JOINTS = [
+  { pattern: / (?:at|hos|@) /gi, weight: 1, titleFirst: true },
+  { pattern: / (?:ved|på|fra|from) /gi, weight: -1.2, titleFirst: true },
+  { pattern: / (?:i|for|with) /gi, weight: -2.4, titleFirst: true },
+  { pattern: /[,:] /g, weight: -0.9, titleFirst: false },
+  { pattern: /\. | \/ | \((?=[^()]+\)$)/g, weight: -1.6, titleFirst: false },
+];
+
+/** What speaks against a text being a name at all. */
+function doubt(text: string): number {
+  const words = wordsOf(text);
+  const lowerCase = words.filter((word) => /^\p{Ll}{4}/u.test(word)).length;
+  const isNote =
+    /: |^gpa|https?:|www\.|\S@/i.test(text) || !/\p{L}/u.test(text) || EMPLOYMENT_TYPE.test(text);
+  const place = { yes: 5, maybe: 1, no: 0 }[placeLikelihood(text)];
+  return (
+    place +
+    (isNote || LEGAL_FORM.test(text) ? 4 : 0) +
+    (/^\d|\d\d/.test(text) ? 0.8 : 0) +
+    Math.min(lowerCase * 0.3, 1.5)
+  );
+}
+
+function titleScore(text: string, lexicon: Lexicon): number {
+  const [first = '', ...rest] = text.split(', ');
+  const known = lexicon.title.test(first) ? 3 : lexicon.title.test(text) ? 1.5 : 0;
+  const foreign = lexicon.organisation.test(text) || AT.test(text) ? 2 : 0;
+  return known - foreign - rest.length * 0.3 - doubt(text);
+}
+
+function organisationScore(text: string, lexicon: Lexicon): number {
+  const [first = ''] = text.split(', ');
+  const known =
+    AT.test(text) || lexicon.organisation.test(first) ? 2.5 : lexicon.organisation.test(text) ? 2 : 0;
+  return known - (lexicon.title.test(first) ? 2 : 0) - doubt(text);
+}
+
+function* cuts(segment: Segment): Generator<Naming> {
+  const { text } = segment;
+  for (const { pattern, weight, titleFirst } of JOINTS) {
+    for (const joint of [...text.matchAll(pattern)].slice(0, MAX_SEGMENTS)) {
+      const left = text.slice(0, joint.index);
+      const right = text.slice(joint.index + joint[0].length, joint[0].includes('(') ? -1 : undefined);
+      if (/\([^)]*$/.test(left)) continue;
+      yield { title: left, organisation: right, used: [segment], order: 1, score: weight };
+      if (!titleFirst) yield { title: right, organisation: left, used: [segment], order: -1, score: weight };
+    }
+  }
+}
+
+function* readings(segments: Segment[]): Generator<Naming> {
+  const bonus = ({ labelled }: Segment, field: Segment['labelled']): number =>
+    labelled ? (labelled === field ? 6 : -6) : 0;
+  for (const [index, one] of segments.entries()) {
+    yield { title: one.text, organisation: '', used: [one], order: 0, score: bonus(one, 'title') - 1.7 };
+    yield {
+      title: '',
+      organisation: one.text,
+      used: [one],
+      order: 0,
+      score: bonus(one, 'organisation') - 1.8,
+    };
+    yield* cuts(one);
+    for (const [otherIndex, other] of segments.entries()) {
+      if (other === one) continue;
+      const score = bonus(one, 'title') + bonus(other, 'organisation');
+      yield {
+        title: one.text,
+        organisation: other.text,
+        used: [one, other],
+        order: Math.sign(otherIndex - index),
+        score,
+      };
+    }
+  }
+}
+
+/**
+ * Picks the title and the organisation out of a heading. Earlier segments are likelier than later ones, and
+ * `usualOrder`, from the section's other entries, settles a heading whose words give no hint.
+ */
+export function nameEntry(all: Segment[], lexicon: Lexicon, usualOrder: number): Naming {
+  const segments = all.filter(({ text }) => placeLikelihood(text) !== 'yes').slice(0, MAX_SEGMENTS);
+  const lateness = (segment: Segment): number =>
+    segments.indexOf(segment) * 0.3 + (segment.trailing ? 0.35 : 0);
+  const scored = [...readings(segments)].map((naming) => ({
+    ...naming,
+    organisation: naming.organisation.replace(AT, ''),
+    score:
+      naming.score +
+      (naming.title ? titleScore(naming.title, lexicon) : 0) +
+      (naming.organisation ? organisationScore(naming.organisation, lexicon) : 0) -
+      (naming.order * usualOrder < 0 ? 1 : 0) -
+      naming.used.reduce((sum, segment) => sum + lateness(segment), 0),
+  }));
+  return maxBy(scored, ({ score }) => score) ?? { title: '', organisation: '', used: [], order: 0, score: 0 };
+}

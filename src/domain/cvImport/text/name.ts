@@ -1,0 +1,82 @@
+import { deburr, maxBy } from 'es-toolkit';
+import { headingKind } from './headings';
+import type { Cell, Line } from './line';
+import { placeLikelihood } from './places';
+import { DEGREE, ORGANISATION, TITLE } from './vocabulary';
+import { isCapitals, trimMarks, wordsOf } from './words';
+
+export interface FoundName {
+  name: string;
+  /** The cells that held it, with what else they say. */
+  remains: Map<Cell, string>;
+}
+
+export const DOCUMENT_TITLE =
+  /(?<!\p{L})(?:curriculum vitae|c\.?v\.?|r[eé]sum[eé]|europass)(?: (?:for|of|af))?(?!\p{L})/giu;
+const NAME_LABEL =
+  /^(?:(?:full |fulde )?(?:name|navn)|(?:first ?name|surname)(?:\(s\))? ?\/ ?(?:first ?name|surname)(?:\(s\))?)(?::| |$)/i;
+const NAME_WORD = /^["“(]?\p{L}[\p{L}.'’-]*["”)]?$/u;
+const SEPARATOR = /[|•·,—:]| [–-] /;
+const MAX_NAME_WORDS = 6;
+const MAX_LINES = 80;
+
+/** As it would be spelled in an e-mail address, in both the short way and the long. */
+function spellings(word: string): string[] {
+  const lower = word.toLowerCase();
+  return [lower, lower.replaceAll('ø', 'oe').replaceAll('å', 'aa')].map((spelling) => deburr(spelling));
+}
+
+function inOrdinaryCase(name: string): string {
+  if (!isCapitals(name) && /\p{Lu}/u.test(name)) return name;
+  return name.toLowerCase().replace(/(?<![\p{L}\p{M}])\p{L}/gu, (initial) => initial.toUpperCase());
+}
+
+function likeness(name: string, email: string): number {
+  const words = wordsOf(name);
+  if (words.length > MAX_NAME_WORDS || !words.every((word) => NAME_WORD.test(word))) return -Infinity;
+  if (name.length < 3 || headingKind(name) || placeLikelihood(name) === 'yes') return -Infinity;
+  const mailbox = deburr(email.toLowerCase().split('@')[0] ?? '');
+  const inEmail = words.some(
+    (word) => word.length > 2 && spellings(word).some((spelt) => mailbox.includes(spelt)),
+  );
+  const isOther = [TITLE, ORGANISATION, DEGREE].some((kind) => kind.test(name));
+  return (inEmail ? 4 : 0) - (isOther ? 4 : 0) - (words.length === 1 ? 3.5 : 0);
+}
+
+/** The name is what is labelled so, or else what is large, early and echoed in the e-mail address. */
+export function findName(lines: readonly Line[], email: string): FoundName {
+  const cells = lines.slice(0, MAX_LINES).flatMap((line) => line.cells);
+  const largest = Math.max(
+    ...cells.map((cell) => (cell.text.replace(DOCUMENT_TITLE, '').length > 3 ? cell.size : 0)),
+  );
+  const standsOut = cells.some((cell) => cell.size < largest);
+  const candidates = cells.flatMap((cell, index) => {
+    const isLarge = standsOut && cell.size >= largest * 0.9;
+    const [previous, next] = [
+      cells[index - 1],
+      cells.slice(index + 1, index + 4).find(({ size }) => size >= largest * 0.8),
+    ];
+    const isLabelled = NAME_LABEL.test(cell.text) || previous?.text.replace(NAME_LABEL, '') === '';
+    const standing = (isLabelled ? 10 : 0) + (isLarge ? 4 : 0) + Math.max(3 - index * 0.75, -1);
+    const text = trimMarks(cell.text.replace(NAME_LABEL, '').replace(DOCUMENT_TITLE, ''));
+    const pieces = [...text.split(SEPARATOR), ...cell.runs.filter((run) => text.startsWith(`${run} `))].map(
+      trimMarks,
+    );
+    const found = pieces.map((name) => ({
+      name,
+      remains: new Map([[cell, trimMarks(text.replace(name, ''))]]),
+    }));
+    // A large name is often set on two lines.
+    if (isLarge && next && wordsOf(text).length + wordsOf(next.text).length <= 3) {
+      found.unshift({
+        name: `${text} ${next.text}`,
+        remains: new Map([cell, next].map((part) => [part, ''])),
+      });
+    }
+    return found.map((candidate) => ({ ...candidate, score: standing + likeness(candidate.name, email) }));
+  });
+  const best = maxBy(candidates, ({ score }) => score);
+  return best && best.score > 0
+    ? { name: inOrdinaryCase(best.name), remains: best.remains }
+    : { name: '', remains: new Map() };
+}

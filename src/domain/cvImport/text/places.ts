@@ -1,0 +1,61 @@
+import { DEPARTMENT, ORGANISATION, TITLE } from './vocabulary';
+import { alternatives, wordsOf } from './words';
+
+const COUNTRIES = `denmark danmark sweden sverige norway norge finland iceland island greenland grønland færøerne germany tyskland
+  france frankrig spain spanien italy italien portugal (?:the_)?netherlands holland belgium belgien switzerland schweiz austria
+  østrig poland polen czechia hungary romania greece turkey türkiye ukraine russia ireland irland england scotland wales
+  united_kingdom storbritannien u\\.?k united_states u\\.?s\\.?a? canada mexico brazil argentina australia australien new_zealand
+  india indien pakistan bangladesh china kina japan (?:s\\._?|south_|republic_of_)?korea taiwan singapore indonesia vietnam
+  philippines israel uae egypt nigeria kenya south_africa dk`;
+const CITIES = `københavn copenhagen kbh frederiksberg aarhus århus odense aalborg ålborg esbjerg randers kolding horsens vejle
+  roskilde herning silkeborg hørsholm helsingør næstved viborg fredericia køge holstebro taastrup slagelse hillerød holbæk
+  sønderborg svendborg hjørring (?:kgs\\._|kongens_)?lyngby ballerup glostrup herlev hvidovre gentofte valby
+  stockholm malmö oslo helsinki london berlin hamburg munich paris amsterdam brussels madrid barcelona rome zurich vienna dublin
+  new_york(?:_city)? nyc san_francisco los_angeles seattle boston chicago toronto sydney tokyo`;
+const REGIONS = `jylland sjælland fyn (?:midt|nord|sønder)jylland syddanmark hovedstaden california texas florida washington
+  massachusetts illinois ontario remote hybrid on-?site online worldwide`;
+const KNOWN_PLACE = new RegExp(
+  `^(?:(?:dk-)?\\d{4,5} )?(?:${alternatives(`${COUNTRIES} ${CITIES} ${REGIONS}`)})\\.?(?: (?:[cknsvøm]|[ns][vø]))?(?: \\d{4,6})?(?: \\(\\p{L}+\\))?$`,
+  'iu',
+);
+const STATE_CODE =
+  /^(?:A[BKLRZ]|BC|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|NSW|O[HKNR]|PA|QC|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])(?: \d{5})?$/;
+const AREA = /\p{L} (?:area|region|county|og omegn)$|området$/iu;
+const POSTAL_TOWN = /^(?:dk-)?\d{4} \p{L}[\p{L}. ]{1,25}$/iu;
+
+function namesSomethingElse(text: string): boolean {
+  return ORGANISATION.test(text) || TITLE.test(text) || DEPARTMENT.test(text);
+}
+
+function isKnownPlace(text: string): boolean {
+  if (KNOWN_PLACE.test(text) || STATE_CODE.test(text)) return true;
+  return AREA.test(text) || (POSTAL_TOWN.test(text) && !namesSomethingElse(text));
+}
+
+/** Short, and with nothing in it that says it is not a town. */
+export function couldBeTown(text: string): boolean {
+  return wordsOf(text).length <= 3 && /^[\p{L}.' -]+$/u.test(text) && !namesSomethingElse(text);
+}
+
+/** `maybe` where only the end is known: "Hvalsø, Danmark" and "Lego, Danmark" look alike. */
+export function placeLikelihood(text: string): 'yes' | 'maybe' | 'no' {
+  const pieces = text.split(/, ?| ?\/ ?/);
+  if (pieces.every(isKnownPlace)) return STATE_CODE.test(text) ? 'no' : 'yes';
+  const last = pieces.at(-1) ?? '';
+  if (!isKnownPlace(last)) return 'no';
+  const unknown = pieces.filter((piece) => !isKnownPlace(piece));
+  if (unknown.length > 1 || !unknown.every(couldBeTown)) return 'no';
+  return STATE_CODE.test(pieces[1] ?? '') ? 'yes' : 'maybe';
+}
+
+/** Cuts "Nordvind A/S, Hvalsø, Danmark" into the name and the place. */
+export function splitOffPlace(text: string): { name: string; place: string } {
+  const [, named = text, bracketed = ''] = /^(.+) \(([^()]+)\)$/.exec(text) ?? [];
+  if (bracketed && placeLikelihood(bracketed) !== 'no') return { name: named, place: bracketed };
+  const pieces = text.split(', ');
+  let kept = pieces.length;
+  while (kept > 1 && isKnownPlace(pieces[kept - 1] ?? '')) kept--;
+  const last = pieces[kept - 1] ?? '';
+  if (kept > 1 && (couldBeTown(last) || (/\d/.test(last) && !namesSomethingElse(last)))) kept--;
+  return { name: pieces.slice(0, kept).join(', '), place: pieces.slice(kept).join(', ') };
+}

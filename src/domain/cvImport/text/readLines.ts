@@ -1,0 +1,38 @@
+import { partition, sumBy } from 'es-toolkit';
+import type { TextReading } from '../../../types/callables/readCv';
+import { LIMITS } from '../../../types/limits';
+import type { ProfileDraft } from '../../../types/profile';
+import { Refusal } from '../../../types/refusal';
+import { finishReading } from '../finish';
+import { readContact } from './contact';
+import { leftOver, readEducation, readJobs, type Found } from './history';
+import { readItems } from './items';
+import { plainText, textOf, type Line } from './line';
+import { splitSections } from './sections';
+
+/** Reads a CV by rule, from lines in reading order. */
+export function readLines(lines: readonly Line[]): TextReading {
+  const text = plainText(lines);
+  if (text.length > LIMITS.cvText) throw new Refusal('too_much_text');
+  if (sumBy(lines, ({ cells }) => cells.length) === 0) throw new Refusal('empty');
+  const [top, body] = partition(splitSections(lines), ({ kind }) => kind === 'top' || kind === 'contact');
+  const { profile, items, unplaced } = readContact(
+    top.flatMap((section) => section.lines),
+    body.flatMap((section) => (section.kind === 'references' ? [] : section.lines)),
+  );
+  const draft: ProfileDraft = { profile, experience: [], education: [], items };
+  for (const { kind, heading, lines: content } of body) {
+    const take = <Value>(found: Found<Value>, list: Value[]): string[] => {
+      list.push(...found.values);
+      return found.unplaced;
+    };
+    if (kind === 'summary') profile.summary = [profile.summary, ...content.map(textOf)].join('\n').trim();
+    else if (kind === 'experience') unplaced.push(...take(readJobs(content), draft.experience));
+    else if (kind === 'education') unplaced.push(...take(readEducation(content), draft.education));
+    else if (kind === 'other' || kind === 'references')
+      unplaced.push(...leftOver(heading, content.map(textOf)));
+    else if (kind !== 'top' && kind !== 'contact')
+      unplaced.push(...leftOver(heading, take(readItems(kind, content), items)));
+  }
+  return { ...finishReading({ draft, unplaced }), text };
+}
