@@ -3,15 +3,13 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { findLink, linkSpellings } from '../../../src/domain/postings/link';
 import { newJob } from '../../../src/domain/postings/newJob';
-import { DAILY_IMPORT_LIMIT, type IMPORT_JOB } from '../../../src/types/callables/importJob';
+import { DAILY_IMPORT_LIMIT, type AddedJob, type IMPORT_JOB } from '../../../src/types/callables/importJob';
 import type { JobPosting } from '../../../src/types/job';
 import { Refusal } from '../../../src/types/refusal';
 import { parseRecord, readRecord, synced, userCollection, userTransaction } from '../shared/userRecords';
 import type { PageFetcher } from './fetchPage';
 import { currentImportDay, type ImportDay } from './importDay';
 import { readPage } from './page/readPage';
-
-type Imported = z.infer<typeof IMPORT_JOB.response>;
 
 /** Failures don't use up the ten, so this keeps the function from serving as a free crawler. */
 export const DAILY_FETCH_LIMIT = 100;
@@ -44,7 +42,7 @@ function beginAttempt(uid: string, utcOffset: number): Promise<string> {
   });
 }
 
-function saveWithinLimit(job: JobPosting, link: string, day: string): Promise<Imported> {
+function saveWithinLimit(job: JobPosting, link: string, day: string): Promise<AddedJob> {
   const uid = job.userId;
   const jobs = userCollection(uid, 'jobs');
   return userTransaction(uid, async (transaction) => {
@@ -63,7 +61,7 @@ export async function importJob(
   uid: string,
   { url, utcOffset }: z.infer<typeof IMPORT_JOB.request>,
   fetchPage: PageFetcher,
-): Promise<Imported> {
+): Promise<AddedJob> {
   const link = findLink(url);
   if (!link) throw new Refusal('invalid_link');
   const known = await firstJob(jobsLinkingTo(uid, link));

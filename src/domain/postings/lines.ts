@@ -21,10 +21,13 @@ const ENDS_SENTENCE = /[.!?:]["”)]?$/;
 const NARROWEST_WRAP = 38;
 const WIDEST_WRAP = 135;
 
-function parseLine(raw: string): AdLine {
-  const marker = BULLET.exec(raw)?.[0] ?? '';
-  const text = raw.slice(marker.length).replace(MARKUP, '').replace(LEADING_PICTURES, '').trim();
-  return { text, bullet: marker !== '', emphasised: EMPHASISED.test(raw) };
+export function withoutBullet(row: string): string {
+  return row.replace(BULLET, '');
+}
+
+function parseLine(row: string): AdLine {
+  const text = withoutBullet(row).replace(MARKUP, '').replace(LEADING_PICTURES, '').trim();
+  return { text, bullet: BULLET.test(row), emphasised: EMPHASISED.test(row) };
 }
 
 /** The column at which a mail or a PDF broke the text, if it did: many lines stop near it in mid-sentence. */

@@ -20,9 +20,10 @@ export const IMPORT_JOB = {
   response: z.object({ job: jobSchema, duplicate: z.boolean() }),
   timeoutMs: 60_000,
 } satisfies Callable;
+export type AddedJob = z.infer<typeof IMPORT_JOB.response>;
 
 /** Why a link gave no ad. */
-const PAGE_FAILURES = [
+export const PAGE_FAILURES = [
   'invalid_link',
   'not_public',
   'site_unreachable',

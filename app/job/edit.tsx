@@ -1,0 +1,1 @@
+export { EditJobScreen as default } from '../../src/components/addJob/EditJobScreen';

@@ -1,0 +1,1 @@
+export const LINK_INPUT = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
