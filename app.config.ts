@@ -67,7 +67,7 @@ export function expoConfig(environment: Environment, assets: string): ExpoConfig
     },
     web: { output: 'single', favicon: `${assets}/favicon.png`, themeColor: COBALT },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-font',
       'expo-web-browser',
       '@react-native-community/datetimepicker',

@@ -12,6 +12,7 @@ export type FormErrorCode =
   | 'url'
   | 'date'
   | 'day'
+  | 'future'
   | 'dateOrder';
 
 export function formError(code: FormErrorCode, limit?: number): string {

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
 import { goBack } from '../../services/navigation';
 import { GUTTER, layout } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { SyncNotice } from '../settings/SyncNotice';
 import { IconAction } from '../shared/IconAction';
 import { Logo } from './Logo';
 import { UserAvatar } from './UserAvatar';
@@ -21,17 +23,23 @@ export interface HeaderProps {
 export function Header({ title, tab, actions, onBack = goBack }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
     <View role="banner" style={{ backgroundColor: colors.elevation.level2, paddingTop: insets.top }}>
       <View style={[layout.row, styles.bar, tab && styles.tabBar]}>
-        {tab ? <Logo size={32} /> : <IconAction icon="arrow-left" label={t('back')} onPress={onBack} />}
+        {tab ? (
+          !wide && <Logo size={32} />
+        ) : (
+          <IconAction icon="arrow-left" label={t('back')} onPress={onBack} />
+        )}
         <Text role="heading" aria-level={1} variant="titleLarge" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {actions}
         {tab && <UserAvatar />}
       </View>
+      <SyncNotice />
     </View>
   );
 }

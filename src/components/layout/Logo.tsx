@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { BRAND } from '../../styles/theme';
 
-const LAPELS = 'M23 11 12 22l7 3-5 6 16 24 1-16zM41 11l11 11-7 3 5 6-16 24-1-16z';
+const LAPELS = 'M23 11 12 22l7 3-5 6 17 24V38zM41 11l11 11-7 3 5 6-17 24V38z';
 
 export function Logo({ size }: { size: number }): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
 import { CORNER, layout } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
@@ -14,6 +14,9 @@ export interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mo
   action?: ReactElement;
   ref?: Ref<NativeTextInput>;
 }
+
+// A phone's text area grows by itself; a browser's needs this.
+const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 /** The label stands above the box, where a long one can wrap. */
 export function Field({ label, error, hint, lines, action, style, ...input }: FieldProps): ReactElement {
@@ -31,7 +34,7 @@ export function Field({ label, error, hint, lines, action, style, ...input }: Fi
           error={!!error}
           multiline={!!lines}
           outlineStyle={styles.outline}
-          contentStyle={lines ? [styles.area, { minHeight: lines * 22 + 24 }] : undefined}
+          contentStyle={lines ? [styles.area, GROWS_WITH_TEXT, { minHeight: lines * 22 + 24 }] : undefined}
           style={[!lines && styles.single, style]}
           {...input}
         />

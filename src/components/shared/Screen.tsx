@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, SECTION_GAP } from '../../styles/metrics';
@@ -11,11 +11,17 @@ interface Props extends HeaderProps {
   scroll?: boolean;
   /** Buttons that stay in reach, above the keyboard. They stand in a row that wraps. */
   footer?: ReactNode;
+  /** The content scrolls to its top when this changes. */
+  scrollToTopOn?: unknown;
 }
 
-export function Screen({ children, scroll = true, footer, ...header }: Props): ReactElement {
+export function Screen({ children, scroll = true, footer, scrollToTopOn, ...header }: Props): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollToTopOn]);
   // On a tab, the tab bar keeps clear of the home bar.
   const safeArea = {
     paddingBottom: header.tab ? 0 : insets.bottom,
@@ -30,6 +36,7 @@ export function Screen({ children, scroll = true, footer, ...header }: Props): R
         <View role="main" style={layout.fill}>
           {scroll ? (
             <ScrollView
+              ref={scroller}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[layout.column, styles.content]}

@@ -35,6 +35,8 @@ function toLines(text: string): string[] {
     .filter(Boolean);
 }
 
+export const periodForm = z.object(periodShape).refine(isInOrder, ORDER_ERROR);
+
 export const contactForm = z.object({
   fullName: requiredText(LIMITS.name),
   email: optionalText(LIMITS.email).refine((text) => text === '' || isEmailAddress(text), formError('email')),
@@ -89,7 +91,7 @@ function dateText(date: PartialDate | null | undefined, language: Language): str
   return date.length > 7 ? formatDay(date, language, 'short') : formatPartialDate(date, language);
 }
 
-function periodValues(period: Period | undefined, language: Language): Record<keyof Period, string> {
+export function periodValues(period: Period | undefined, language: Language): Record<keyof Period, string> {
   return { startDate: dateText(period?.startDate, language), endDate: dateText(period?.endDate, language) };
 }
 

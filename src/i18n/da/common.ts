@@ -10,6 +10,8 @@ export const common: typeof english = {
   done: 'Færdig',
   edit: 'Rediger',
   loading: 'Indlæser',
+  fetching: 'Henter dine job og dokumenter',
+  fetchingOffline: 'Gå online én gang for at hente dine job og dokumenter til denne enhed.',
   retry: 'Prøv igen',
   save: 'Gem',
   saved: 'Gemt',
@@ -53,6 +55,7 @@ export const common: typeof english = {
     url: 'Skriv en webadresse, fx example.com/side',
     date: 'Skriv måned og år, fx aug. 2019, eller kun et årstal',
     day: 'Skriv en dato, fx 15. marts 2027',
+    future: 'Datoen ligger i fremtiden',
     dateOrder: 'Slutdatoen ligger før startdatoen',
   },
   discard: {

@@ -48,8 +48,6 @@ export const profile: typeof english = {
     descriptionHint: 'Opgaver, værktøjer og samarbejdspartnere. Stikord er nok.',
     achievements: 'Resultater',
     achievementsHint: 'Ét pr. linje, gerne med tal.',
-    achievementCount_one: '{{count}} resultat',
-    achievementCount_other: '{{count}} resultater',
   },
   education: { empty: 'Tilføj en uddannelse', degree: 'Uddannelse', institution: 'Uddannelsessted' },
   url: 'Webadresse',

@@ -8,6 +8,8 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
+  fetching: 'Fetching your jobs and documents',
+  fetchingOffline: 'Go online once to fetch your jobs and documents to this device.',
   retry: 'Try again',
   save: 'Save',
   saved: 'Saved',
@@ -51,6 +53,7 @@ export const common = {
     url: 'Enter a web address such as example.com/page',
     date: 'Enter a month and year such as Aug 2019, or just a year',
     day: 'Enter a date such as 15 March 2027',
+    future: 'That day is still to come',
     dateOrder: 'The end date is before the start date',
   },
   discard: {

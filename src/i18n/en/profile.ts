@@ -46,8 +46,6 @@ export const profile = {
     descriptionHint: 'Tasks, tools and who you worked with. Notes are fine.',
     achievements: 'Achievements',
     achievementsHint: 'One per line, with figures where you have them.',
-    achievementCount_one: '{{count}} achievement',
-    achievementCount_other: '{{count}} achievements',
   },
   education: { empty: 'Add a degree or training', degree: 'Degree or programme', institution: 'School' },
   url: 'Web address',

@@ -1,0 +1,1 @@
+export { ProfilePartScreen as default } from '../../src/components/profile/ProfilePartScreen';

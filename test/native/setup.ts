@@ -1,0 +1,27 @@
+// The phone's own modules and the Firebase SDK's connections. Everything of Lapel's runs as it ships.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  useLocales: () => [{ languageCode: 'en' }],
+}));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: false })),
+  addNetworkStateListener: () => ({ remove: () => {} }),
+}));
+jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn(), signOut: jest.fn() }));
+jest.mock('firebase/functions', () => ({ httpsCallable: jest.fn() }));
+jest.mock('firebase/firestore', () => ({
+  ...Object.fromEntries(
+    ['collection', 'doc', 'query', 'where', 'Timestamp', 'enableNetwork', 'disableNetwork'].map((name) => [
+      name,
+      jest.fn(),
+    ]),
+  ),
+  onSnapshot: () => () => {},
+  runTransaction: () => new Promise(() => {}),
+}));
