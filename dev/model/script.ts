@@ -27,6 +27,7 @@ export interface ModelRequest {
   instructions: string;
   /** The user message: the question's data as JSON. */
   data: string;
+  schema: string;
   /** The whole request as it arrived. */
   body: string;
 }

@@ -1,0 +1,26 @@
+import { namedJobsOf, statementsOf, type Asked } from './material';
+import { account, copied, isFresh, lowered, offer, opening, schooling, skills } from './sentences';
+
+export function answerLetter(asked: Asked): object {
+  const { job, language, profile } = asked;
+  const [latest, earlier] = namedJobsOf(asked);
+  const words = {
+    da: {
+      headline: `Ansøgning til stillingen som ${lowered(job.title)}`,
+      close: 'Jeg fortæller gerne mere ved en samtale.',
+    },
+    en: {
+      headline: `Application for the position of ${job.title}`,
+      close: 'I would be glad to tell you more at an interview.',
+    },
+  }[language];
+
+  return {
+    headline: words.headline,
+    opening: opening(asked),
+    match: [...(latest ? account(latest, 4, asked) : schooling(asked)), offer(asked)],
+    contribution: [...(earlier ? account(earlier, 2, asked) : []), ...skills(asked)],
+    colleague: statementsOf(profile.summary).filter(isFresh).slice(-2).map(copied),
+    close: [words.close],
+  };
+}

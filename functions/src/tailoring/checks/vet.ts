@@ -1,0 +1,64 @@
+import { Refusal } from '../../../../src/types/refusal';
+import type { Brief } from '../brief';
+import { showDraft, sourcesOf, type Draft, type Verdict } from '../draft';
+import type { Advance } from '../progress';
+import { rewrite } from './rewrite';
+import { isVerbatim, ruleFaults } from './ruleFaults';
+import { secondReading } from './secondReading';
+
+const MOST_FAILED_SHARE = 1 / 3;
+
+/** A copied sentence is still read, since it takes meaning from those around it. */
+function needsReading(draft: Draft): boolean {
+  return draft.place.form !== 'bullet' || !isVerbatim(draft) || sourcesOf(draft).some((fact) => fact.foreign);
+}
+
+/** Both checks see every line, so that its one rewrite knows all that is wrong with it. */
+async function findFaults(drafts: Draft[], brief: Brief): Promise<Map<Draft, string[]>> {
+  const objections = await secondReading(drafts.filter(needsReading), brief);
+  return new Map(
+    drafts.flatMap((draft) => {
+      const faults = [...ruleFaults(draft, brief), ...(objections.get(draft) ?? [])];
+      return faults.length > 0 ? [[draft, faults]] : [];
+    }),
+  );
+}
+
+/** The rewrites that pass both checks, by the line that each replaces. */
+async function mend(
+  section: Draft[],
+  faults: Map<Draft, string[]>,
+  brief: Brief,
+): Promise<Map<Draft, Draft>> {
+  const rewrites = await rewrite(section, faults, brief);
+  const stillFaulty = await findFaults([...rewrites.values()], brief);
+  // A stopped line that comes back unchanged does not get a second chance at a kinder reading.
+  const isNew = (before: Draft, after: Draft): boolean => showDraft(before) !== showDraft(after);
+  return new Map([...rewrites].filter(([before, after]) => isNew(before, after) && !stillFaulty.has(after)));
+}
+
+/** Checks a section's lines by rule and by a second reading, and gives each stopped line one rewrite. */
+export async function vet(section: Draft[], brief: Brief, advance: Advance): Promise<Verdict[]> {
+  advance('checking');
+  const faults = await findFaults(section, brief);
+  let mended = new Map<Draft, Draft>();
+  if (faults.size > 0) {
+    advance('mending');
+    mended = await mend(section, faults, brief);
+  }
+  advance('done');
+
+  return section.map((draft) => {
+    if (!faults.has(draft)) return { ...draft, outcome: isVerbatim(draft) ? 'copied' : 'written' };
+    const rewritten = mended.get(draft);
+    return rewritten ? { ...rewritten, outcome: 'mended' } : { ...draft, outcome: 'failed' };
+  });
+}
+
+/** The prose is also counted alone, so that a long list of well-translated skills cannot make up for it. */
+export function requireFaithful(verdicts: Verdict[]): void {
+  for (const lines of [verdicts, verdicts.filter(({ place }) => place.form !== 'label')]) {
+    const failed = lines.filter(({ outcome }) => outcome === 'failed');
+    if (failed.length > lines.length * MOST_FAILED_SHARE) throw new Refusal('unfaithful');
+  }
+}

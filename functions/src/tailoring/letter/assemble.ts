@@ -1,0 +1,68 @@
+import { maxBy, sumBy, uniq } from 'es-toolkit';
+import type { LetterContent, Line } from '../../../../src/types/content';
+import type { Brief } from '../brief';
+import { namesCompany, spokenName } from '../checks/company';
+import { countWords } from '../checks/wording';
+import type { Verdict } from '../draft';
+import { frameOf } from '../frame';
+import { tidy } from '../material/facts';
+import { withCompanyNamed } from '../opening';
+import { mostPages } from '../pages';
+import { settle } from '../settle';
+
+const MOST_WORDS = 400;
+
+function courtesies({ job, choices }: Brief): { greeting: string; signOff: string; subject: string } {
+  const person = tidy(job.contactPerson ?? '');
+  const title = tidy(job.title);
+  return {
+    da: {
+      greeting: `Kære ${person || spokenName(job.company) || 'ansættelsesudvalg'}`,
+      signOff: 'Med venlig hilsen',
+      subject: title ? `Ansøgning til stillingen som ${title}` : 'Ansøgning',
+    },
+    en: {
+      greeting: `Dear ${person || 'Hiring Manager'},`,
+      signOff: 'Kind regards,',
+      subject: title ? `Application for the position of ${title}` : 'Application',
+    },
+  }[choices.language];
+}
+
+/** Drops the last sentence of the longest paragraph: no later sentence leans on it. The company stays named. */
+function shortened(paragraphs: Line[][], company: string): Line[][] | undefined {
+  const naming = paragraphs[0]?.find((line) => namesCompany(line.text, company));
+  const spare = paragraphs.map((lines) => lines.filter((line) => line !== naming));
+  const dropped = maxBy(spare, (lines) => sumBy(lines, (line) => line.text.length))?.at(-1);
+  return dropped && paragraphs.map((lines) => lines.filter((line) => line !== dropped));
+}
+
+/** Adds the greeting and the name, and keeps the letter to 400 words and one page in every theme. */
+export function assembleLetter(verdicts: Verdict[], brief: Brief): LetterContent {
+  const { lines, omissions } = settle(verdicts, brief);
+  const frame = frameOf(brief, verdicts);
+  const { greeting, signOff, subject } = courtesies(brief);
+  // The headline and each paragraph have a place of their own.
+  const [headline = [], opening = [], ...rest] = uniq(verdicts.map(({ place }) => place)).map((place) =>
+    lines.filter((placed) => placed.place === place).map(({ line }) => line),
+  );
+
+  function letterOf(paragraphs: Line[][]): LetterContent {
+    const texts = paragraphs.map((sentences) => sentences.map((line) => line.text).join(' ')).filter(Boolean);
+    const letter: LetterContent = {
+      type: 'letter',
+      ...frame,
+      omissions,
+      date: brief.today,
+      headline: headline[0]?.text ?? subject,
+      body: [greeting, ...texts, `${signOff}\n${frame.contact.fullName}`.trim()].join('\n\n'),
+      lines: [...headline, ...paragraphs.flat()],
+    };
+    const fits =
+      countWords(`${letter.headline} ${letter.body}`) <= MOST_WORDS && mostPages(letter, brief) === 1;
+    const shorter = fits ? undefined : shortened(paragraphs, brief.job.company);
+    return shorter ? letterOf(shorter) : letter;
+  }
+
+  return letterOf([withCompanyNamed(opening, brief), ...rest]);
+}

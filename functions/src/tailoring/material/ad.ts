@@ -1,0 +1,62 @@
+import { uniq } from 'es-toolkit';
+import { relevanceTo } from '../../../../src/domain/matching/relevance';
+import { redact } from '../../../../src/domain/privacy/redact';
+import type { JobPosting } from '../../../../src/types/job';
+import { namesCompany } from '../checks/company';
+import { bestWithin } from './budget';
+import { shortSentences, tidy, type Fact } from './facts';
+
+export interface AdPart extends Fact {
+  topic: 'requirement' | 'employer' | 'work' | 'practical';
+}
+
+const PRACTICAL =
+  /ansøgningsfrist|\b(send|vedhæft\w*|upload\w*|submit|attach) (os |us )?(din|dit|your)\b|samtaler\w* (forventes|afholdes|finder)|løn-? og ansættelse|gældende overenskomst|yderligere (information|oplysning)|velkommen til at kontakte|uanset (alder|køn)|straffeattest|børneattest|application deadline|closing date|to apply\b|apply (now|here|online)|equal opportunit|(regardless of|without regard to) (age|race|gender)|privacy (policy|notice)|further information|reasonable accommodation/i;
+const FIRST_PERSON = /\b(vi|vores|os|we|our|us)\b/i;
+/** Headings such as "About us" give nothing to write from. */
+const HEADING = /^\S+( \S+){0,8}:\**$|^\*.*\*$|^(om|about) \S+$/i;
+const SHORTEST_REQUIREMENT_PIECE = 20;
+
+/** The ad's sentences, numbered a1, a2, ..., followed by any requirements that the user has typed. */
+export function splitAd(job: Pick<JobPosting, 'company' | 'rawText' | 'requirements'>): AdPart[] {
+  const requirements = job.requirements.map(tidy).filter(Boolean);
+  const sentences = shortSentences(job.rawText);
+  const overlap = (sentence: string, requirement: string): boolean =>
+    sentence.includes(requirement) ||
+    (sentence.length >= SHORTEST_REQUIREMENT_PIECE && requirement.includes(sentence));
+  const typed = requirements.filter((requirement) => !sentences.some((text) => overlap(text, requirement)));
+
+  function topicOf(text: string): AdPart['topic'] {
+    if (requirements.some((requirement) => overlap(text, requirement))) return 'requirement';
+    if (PRACTICAL.test(text) || HEADING.test(text) || redact(text) !== text) return 'practical';
+    return FIRST_PERSON.test(text) || namesCompany(text, job.company) ? 'employer' : 'work';
+  }
+
+  return uniq([...sentences, ...typed]).map((text, index) => ({
+    id: `a${index + 1}`,
+    text,
+    parts: [text],
+    section: 'ad',
+    entryId: null,
+    label: null,
+    kind: 'statement',
+    foreign: true,
+    topic: topicOf(text),
+  }));
+}
+
+/** Characters of the ad that one call gets, by topic. */
+export type AdBudget = Record<Exclude<AdPart['topic'], 'practical'>, number>;
+
+/** The requirements and tasks nearest to these facts, and what the employer says first about itself. */
+export function adExcerpt(ad: AdPart[], facts: Fact[], budget: AdBudget): AdPart[] {
+  const rawText = facts.map((fact) => fact.text).join('\n');
+  const nearness = relevanceTo({ title: '', rawText, requirements: [] });
+  const on = (topic: AdPart['topic']): AdPart[] => ad.filter((part) => part.topic === topic);
+  const chosen = new Set([
+    ...bestWithin(budget.requirement, on('requirement'), (part) => nearness(part.text)),
+    ...bestWithin(budget.work, on('work'), (part) => nearness(part.text)),
+    ...bestWithin(budget.employer, on('employer'), (_part, index) => -index),
+  ]);
+  return ad.filter((part) => chosen.has(part));
+}
