@@ -1,7 +1,7 @@
 import type { Language } from '../../types/common';
 import { wordSet } from './wordSet';
 
-// Function words that belong to one language only: "for", "at", "i" and "men" belong to both.
+// Function words that belong to one language only: "for", "at", "I" and "men" belong to both.
 const DANISH = wordSet(`og af til med på en et er har jeg du vi det den der som ikke fra om hos kan skal vil
   være været var blev bliver din dit dine vores jeres min mit mig dig sig os eller også samt ved efter hvor
   når både gerne meget inden mellem gennem hver år års erfaring ansvar kendskab arbejde dansk engelsk`);
@@ -18,7 +18,7 @@ export function detectLanguage(text: string): Language | null {
   for (const word of text.normalize('NFC').match(WORD) ?? []) {
     const lower = word.toLowerCase();
     // A capitalised word with æ, ø or å may be a Danish name in an English text.
-    if (DANISH.has(lower) || LOWER_CASE_DANISH.test(word)) lead += 1;
+    if (DANISH.has(lower) || word === 'i' || LOWER_CASE_DANISH.test(word)) lead += 1;
     else if (ENGLISH.has(lower)) lead -= 1;
   }
   if (lead === 0) return null;

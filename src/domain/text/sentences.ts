@@ -1,4 +1,5 @@
 import { monthNumber } from '../dates/months';
+import { isCapitalised } from './words';
 import { wordSet } from './wordSet';
 
 /** Abbreviations that lead on to more, so that a capital after them starts no sentence. */
@@ -14,11 +15,6 @@ const SENTENCE_END = /[.!?…]["'”’»)\]]{0,2}$/;
 const OPENERS = /^["'“‘„«»([]+/;
 const INITIALS = /^(?:[A-ZÆØÅ]\.){2,3}$/;
 const ONE_INITIAL = /^[A-ZÆØÅ]\.$/;
-
-function isCapitalised(word: string): boolean {
-  const first = word.charAt(0);
-  return first !== first.toLowerCase();
-}
 
 function endsSentence(before: string, word: string, next: string): boolean {
   if (!SENTENCE_END.test(word)) return false;

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import type { MatchStatus, RequirementMatch } from '../../domain/matching/match';
+import { layout, TOUCH_TARGET } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { Hint } from '../shared/Hint';
+import { STATUS_LOOKS } from './tones';
+
+interface Props {
+  status: MatchStatus;
+  title: string;
+  hint?: string;
+  /** Those with another status are left out. */
+  matches: RequirementMatch[];
+  /** Shown under each requirement. */
+  renderDetail?: (match: RequirementMatch) => ReactNode;
+  onPress?: (match: RequirementMatch) => void;
+}
+
+export function RequirementGroup({
+  status,
+  title,
+  hint,
+  matches,
+  renderDetail,
+  onPress,
+}: Props): ReactElement | null {
+  const { colors, tones } = useAppTheme();
+  const { tone, icon } = STATUS_LOOKS[status];
+  const members = matches.filter((match) => match.status === status);
+  if (members.length === 0) return null;
+  return (
+    <View role="group" aria-label={title} style={[styles.group, { borderColor: colors.outlineVariant }]}>
+      <Text role="heading" aria-level={3} variant="titleSmall" style={{ color: tones[tone].ink }}>
+        {`${title} (${members.length})`}
+      </Text>
+      {hint ? <Hint>{hint}</Hint> : null}
+      {members.map((match, index) => {
+        const row = (
+          <View key={index} style={[styles.row, onPress && styles.tappable]}>
+            <Icon source={icon} size={20} color={tones[tone].ink} />
+            <View style={[layout.fill, layout.tightStack]}>
+              <Text variant="bodyMedium">{match.requirement}</Text>
+              {renderDetail?.(match)}
+            </View>
+            {onPress && <Icon source="chevron-right" size={20} color={colors.outline} />}
+          </View>
+        );
+        return onPress ? (
+          <TouchableRipple key={index} role="button" onPress={() => onPress(match)}>
+            {row}
+          </TouchableRipple>
+        ) : (
+          row
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { borderTopWidth: 1, paddingTop: 12, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, paddingVertical: 6 },
+  tappable: { minHeight: TOUCH_TARGET },
+});

@@ -1,0 +1,35 @@
+import { opensClause, splitBefore, spoken } from '../text/clauses';
+import { hedgesIn } from '../text/hedges';
+import { isSpecific } from '../text/terms';
+import { support, wordingOf } from '../text/wording';
+import { anyOf } from '../text/wordSet';
+import type { Finding } from './finding';
+import { findingAt, type Reading } from './reading';
+
+/** Further ways in which a rewording keeps a reservation. */
+const RESERVED =
+  anyOf(`without, zero, free, un\\S+ed, avoid\\S*, prevent\\S*, currently, ongoing, upcoming, towards?, pursuing,
+  preparing, completing, taking, learning, students?, studie[sd], coursework, began, started, previously, formerly, held, until,
+  interest, aspiring, due, scheduled, planned, uden, nul, \\S+fri[et]?, undg\\S+, forebyg\\S+, kommende, \\S*studerende, læser, læste,
+  læst, studeret, tager, forbereder, påbegyndt, afslutter, færdiggør, tidligere, indtil, interesse, på vej, planlagt`);
+
+/** What the sources deny, hope for or have only begun may not be stated as a fact. */
+export function checkNegations(reading: Reading): Finding[] {
+  const hedged = new Set(reading.sources.flatMap(({ terms }) => [...hedgesIn(terms).keys()]));
+  if (hedged.size === 0) return [];
+  const doubtful = wordingOf([...hedged]);
+  const certain = wordingOf(
+    reading.sources.flatMap(({ terms }) => terms).filter((term) => !hedged.has(term)),
+  );
+  const kept = hedgesIn(reading.terms);
+  return splitBefore(reading.terms, opensClause).flatMap((clause) => {
+    if (RESERVED.test(spoken(clause)) || clause.some((term) => kept.has(term))) return [];
+    const asserted = clause.filter(
+      (term) =>
+        isSpecific(term) &&
+        reading.claimed.includes(term) &&
+        support(term, doubtful) > Math.max(support(term, certain), 0.5),
+    );
+    return asserted.length > 0 ? [findingAt('negation', asserted, reading)] : [];
+  });
+}

@@ -1,0 +1,149 @@
+import type { SectionKey } from '../../types/choices';
+import type { Language, Period } from '../../types/common';
+import { ITEM_SECTIONS, type ItemSection } from '../../types/content';
+import type { FullProfile } from '../../types/profile';
+import { hedgesIn } from '../text/hedges';
+import { likelyLanguage, readPassage, type Passage } from '../text/passage';
+import { splitSentences } from '../text/sentences';
+import { implies, type Term } from '../text/terms';
+import { unionOf, wordingOf, type Wording } from '../text/wording';
+import type { Evidence } from './verdict';
+
+/** A job, an education, an item or a paragraph, before it is read. */
+export interface EntryText {
+  section: SectionKey;
+  id: string | null;
+  title?: string;
+  organisation?: string;
+  period?: Period;
+  lines: string[];
+  /** Picks the terms that are about the applicant, where not all are. */
+  ownTerms?: (passage: Passage) => Term[];
+}
+
+export interface Fact extends Passage {
+  evidence: Evidence;
+  /** With what is under way. `terms` and `wording` hold only what is so today. */
+  prospects: Wording;
+}
+
+export interface Entry {
+  section: SectionKey;
+  period?: Period;
+  facts: Fact[];
+  wording: Wording;
+}
+
+/** A profile or a document, read once for any number of requirements. */
+export interface Background {
+  language: Language;
+  entries: Entry[];
+  facts: Fact[];
+  wording: Wording;
+}
+
+/** All that an employer's name tells: "Crane Hotel" shows hotel work, and nothing about cranes. */
+const WORKPLACES = [
+  'health',
+  'care',
+  'public',
+  'school',
+  'university',
+  'childcare',
+  'hospitality',
+  'retail',
+  'bank',
+  'insurance',
+  'pharmacy',
+  'logistics',
+  'library',
+  'audit',
+  'construction',
+];
+const LANGUAGE_SAMPLE = 1_000;
+
+function readFact(text: string, entry: EntryText, language: Language, heading: string): Fact {
+  const passage = readPassage(text, language);
+  const nameFrom = text === heading ? (entry.title?.length ?? 0) : Infinity;
+  const own = (entry.ownTerms?.(passage) ?? passage.terms).filter(
+    (term) =>
+      term.start < nameFrom ||
+      term.ids.length + term.parts.length === 0 ||
+      WORKPLACES.some((id) => implies(term, id)),
+  );
+  const hedges = hedgesIn(passage.terms);
+  const terms = own.filter((term) => !hedges.has(term));
+  const wording = terms.length === passage.terms.length ? passage.wording : wordingOf(terms);
+  return {
+    ...passage,
+    terms,
+    wording,
+    prospects: hedges.size === 0 ? wording : wordingOf(own.filter((term) => hedges.get(term) !== 'denied')),
+    evidence: {
+      text,
+      label: heading && text !== heading ? heading : null,
+      section: entry.section,
+      entryId: entry.id,
+    },
+  };
+}
+
+export function readBackground(texts: EntryText[]): Background {
+  const sample = texts
+    .flatMap((entry) => [entry.title ?? '', ...entry.lines])
+    .join('\n')
+    .slice(0, LANGUAGE_SAMPLE);
+  const language = likelyLanguage(sample, 'en');
+  const entries = texts.map((entry): Entry => {
+    const heading = [entry.title, entry.organisation].filter(Boolean).join(', ');
+    const facts = [heading, ...entry.lines]
+      .filter(Boolean)
+      .map((text) => readFact(text, entry, language, heading));
+    return { section: entry.section, period: entry.period, facts, wording: unionOf(facts) };
+  });
+  return { language, entries, facts: entries.flatMap(({ facts }) => facts), wording: unionOf(entries) };
+}
+
+export const EVIDENCE_SECTIONS: ItemSection[] = [
+  'skills',
+  'certificates',
+  'languages',
+  'projects',
+  'interests',
+];
+
+export function itemText(
+  section: ItemSection,
+  item: { id: string; label: string; detail?: string | null },
+): EntryText {
+  return { section, id: item.id, lines: [[item.label, item.detail].filter(Boolean).join(': ')] };
+}
+
+/** In the order in which equally good evidence is preferred. */
+export function profileTexts({ profile, experience, education, items }: FullProfile): EntryText[] {
+  return [
+    ...experience.map((job): EntryText => ({
+      section: 'experience',
+      id: job.id,
+      title: job.role,
+      organisation: job.employer,
+      period: job,
+      lines: [...splitSentences(job.description), ...job.achievements],
+    })),
+    ...EVIDENCE_SECTIONS.flatMap((section) =>
+      items.filter(({ kind }) => kind === ITEM_SECTIONS[section]).map((item) => itemText(section, item)),
+    ),
+    ...education.map(({ id, degree, institution }): EntryText => ({
+      section: 'education',
+      id,
+      title: degree,
+      organisation: institution,
+      lines: [],
+    })),
+    ...[profile.headline, ...splitSentences(profile.summary)].map((line): EntryText => ({
+      section: 'summary',
+      id: null,
+      lines: [line],
+    })),
+  ];
+}

@@ -1,0 +1,103 @@
+import type { Meaning } from '../text/meaning';
+import { headOf, isContent, mentions, type Term } from '../text/terms';
+import { hasConcept, support, type Wording } from '../text/wording';
+import type { Background, Fact } from './background';
+import type { Demand } from './demands';
+import { judgeExperience, judgeLists, MOSTLY, neededTerms } from './experience';
+import type { Subject } from './topic';
+import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
+
+const LEVELS = ['phd', 'mba', 'master', 'bachelor', 'diploma'];
+const VAGUE = ['qualification', 'degree', 'exam'];
+/** In Denmark, the education for each of these is a bachelor's degree or more. */
+const GRADUATE_PROFESSIONS = [
+  'nurse',
+  'teacher',
+  'pedagogue',
+  'social worker',
+  'physiotherapist',
+  'occupational therapist',
+  'midwife',
+  'engineer',
+  'marine engineer',
+  'doctor',
+  'journalist',
+];
+
+/** The kinds of paper that would do. "Degree" adds nothing to "a master's degree". */
+function papersAskedFor(terms: Term[]): string[] {
+  const ids = terms
+    .filter(({ kind }) => kind === 'credential')
+    .flatMap((term) => headOf(term).ids.slice(0, 1));
+  return ids.some((id) => LEVELS.includes(id)) ? ids.filter((id) => !VAGUE.includes(id)) : ids;
+}
+
+function isPaper(id: string, { evidence: { section } }: Fact, wording: Wording, hasField: boolean): boolean {
+  if (hasConcept(wording, id)) return true;
+  if (section === 'certificates')
+    return hasField && ['certificate', 'course', 'qualification', 'exam', 'authorisation'].includes(id);
+  if (id === 'course') return hasField && (section === 'education' || hasConcept(wording, 'certificate'));
+  if (section !== 'education') return false;
+  if (id === 'degree' || id === 'bachelor')
+    return GRADUATE_PROFESSIONS.some((profession) => hasConcept(wording, profession));
+  return id === 'qualification' || (hasField && id === 'trade qualification');
+}
+
+function holdsField(field: Meaning[], fact: Fact, wording: Wording): boolean {
+  // A degree in nursing makes a nurse, but a nursing assistant's papers do not.
+  const namesNoTrade = !fact.terms.some(({ kind }) => kind === 'occupation');
+  return field.every((meaning) => {
+    const isItsSubject =
+      meaning.kind === 'occupation' &&
+      meaning.ids.length > 0 &&
+      namesNoTrade &&
+      fact.evidence.section === 'education';
+    return (
+      support(isItsSubject ? { ...meaning, parts: [] } : meaning, wording) >= (isItsSubject ? PARTLY : MOSTLY)
+    );
+  });
+}
+
+function judgePaper(papers: string[], subject: Subject, background: Background): Verdict {
+  const needed = neededTerms(subject, background);
+  const field = needed.flatMap((term) =>
+    term.kind === 'credential' ? term.parts.slice(0, -1).filter(isContent) : [term],
+  );
+  return bestOf(
+    background.facts
+      .map((fact) => {
+        const shows = (wording: Wording): boolean =>
+          papers.some((id) => isPaper(id, fact, wording, field.length > 0)) &&
+          (holdsField(field, fact, wording) || (needed.length > 0 && holdsField(needed, fact, wording)));
+        if (shows(fact.wording)) return { score: MET, evidence: [fact.evidence] };
+        return fact.prospects !== fact.wording && shows(fact.prospects)
+          ? { score: PARTLY, evidence: [fact.evidence] }
+          : NOT_FOUND;
+      })
+      .sort((a, b) => Number(isListed(b)) - Number(isListed(a))),
+  );
+}
+
+function isListed({ evidence }: Verdict): boolean {
+  return evidence[0]?.section === 'education' || evidence[0]?.section === 'certificates';
+}
+
+/** The kind of paper and its field must stand in one line. One that is under way is partly met. */
+export function judgeCredential({ terms, topic }: Demand, background: Background): Verdict {
+  const papers = papersAskedFor(terms);
+  const anyField = judgePaper(papers, [], background);
+  // Whether another field is "relevant" or "related" is for the user to judge.
+  const isOpen = terms.some((term) => mentions(term, 'similar'));
+  if (topic.lists.length === 0)
+    return isOpen && papers.every((id) => id === 'qualification') ? atMost(PARTLY, anyField) : anyField;
+  const verdict = judgeLists(topic, (subject) => judgePaper(papers, subject, background));
+  if (verdict.score > 0) return verdict;
+  const acceptsPractice =
+    terms.some((term) => mentions(term, 'experience')) ||
+    (papers.includes('qualification') && terms.some(({ kind }) => kind === 'occupation'));
+  const practice = acceptsPractice ? judgeExperience(topic, background) : NOT_FOUND;
+  if (practice.score === MET) return atMost(PARTLY, practice);
+  return isOpen && !papers.includes('qualification') && !papers.includes('certificate')
+    ? atMost(PARTLY, anyField)
+    : NOT_FOUND;
+}

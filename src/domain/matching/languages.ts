@@ -1,0 +1,101 @@
+import { splitPhrases, spoken } from '../text/clauses';
+import type { Meaning } from '../text/meaning';
+import { isSpecific, mentions, type Term } from '../text/terms';
+import { support } from '../text/wording';
+import { anyOf } from '../text/wordSet';
+import type { Background, Fact } from './background';
+import { isAlternative } from './topic';
+import { allOf, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
+
+const WORKING_LEVEL = 3;
+/** The first that fits decides, so that "very basic" and "near native" are read right. */
+const LEVELS: [RegExp, number][] = [
+  [anyOf('c[12], near native'), 4],
+  [anyOf('b2'), WORKING_LEVEL],
+  [
+    anyOf(
+      'b1, intermediate, conversational, moderate, fair, middel, mellem\\S*, samtale\\S*, nogenlunde, rimeligt?, hverdags\\S*',
+    ),
+    2,
+  ],
+  [anyOf('native, mother tongue, first language, modersmål\\S*, indfødt'), 5],
+  [
+    anyOf(
+      'a[12], basics?, beginner, elementary, little, limited, some, school, rusty, few words, lidt, basalt?, basis, begynder\\S*, grundlæggende, smule, skole\\S*, begrænset',
+    ),
+    1,
+  ],
+  [
+    anyOf(
+      'fluen\\S+, bilingual, excellent, advanced, full, perfect, outstanding, flydende, tosproget, forhandlings\\S+, perfekt, fejlfrit, ubesværet, højt niveau, fremragende',
+    ),
+    4,
+  ],
+];
+const OF_LANGUAGE = ['language', 'fluent', 'native', 'communication'];
+
+function languageOf(term: Term): Meaning | undefined {
+  return [term, ...term.parts].find(({ kind, ids }) => kind === 'language' && ids.length > 0);
+}
+
+function levelIn(terms: Term[]): number | undefined {
+  const words = spoken(terms);
+  return LEVELS.find(([pattern]) => pattern.test(words))?.[1];
+}
+
+/** "Fluent German" is, and "German tax law" or "teaching German" is not. */
+export function isAboutLanguage(terms: Term[]): boolean {
+  if (!terms.some(languageOf)) return false;
+  const isOther = (term: Term): boolean =>
+    isSpecific(term) &&
+    !languageOf(term) &&
+    !levelIn([term]) &&
+    !OF_LANGUAGE.some((id) => mentions(term, id));
+  const standsAlone = terms.some(
+    (term, at) =>
+      languageOf(term) &&
+      !terms.slice(at + 1, at + 2).some((next) => next.gap === ' ' && isOther(next) && next.ids.length > 0),
+  );
+  const namesUse = terms.some((term) =>
+    [...OF_LANGUAGE, 'talk', 'write', 'read', 'communicator'].some((id) => mentions(term, id)),
+  );
+  return (
+    standsAlone &&
+    (namesUse || !terms.some((term) => isOther(term) && term.ids.length + term.parts.length > 0))
+  );
+}
+
+function levelHeld(language: Meaning, fact: Fact): number {
+  if (support({ ...language, parts: [] }, fact.wording) < 1) return 0;
+  if (fact.evidence.section !== 'languages' && !isAboutLanguage(fact.terms)) return 0;
+  return levelOf(language, fact.terms);
+}
+
+/** The level that stands beside the language, or else the line's. */
+function levelOf(language: Meaning, terms: Term[]): number {
+  const phrase = splitPhrases(terms).find((words) =>
+    words.some((term) => languageOf(term)?.ids[0] === language.ids[0]),
+  );
+  return levelIn(phrase ?? []) ?? levelIn(terms) ?? WORKING_LEVEL;
+}
+
+/** One level below what is asked for is partly met. */
+export function judgeLanguages(terms: Term[], { facts }: Background): Verdict {
+  const verdicts = terms
+    .flatMap((term) => languageOf(term) ?? [])
+    .map((language) => {
+      const held = facts
+        .map((fact) => ({ fact, level: levelHeld(language, fact) }))
+        .filter(({ level }) => level > 0);
+      const listed = held.filter(({ fact }) => fact.evidence.section === 'languages');
+      return bestOf(
+        (listed.length > 0 ? listed : held).map(({ fact, level }) => {
+          const shortfall = levelOf(language, terms) - level;
+          return shortfall > 1
+            ? NOT_FOUND
+            : { score: shortfall > 0 ? PARTLY : MET, evidence: [fact.evidence] };
+        }),
+      );
+    });
+  return terms.some(isAlternative) ? bestOf(verdicts) : allOf(verdicts);
+}

@@ -1,0 +1,88 @@
+import type { Period } from '../../types/common';
+import { opensClause, splitBefore } from '../text/clauses';
+import { readFigures } from '../text/figures';
+import { YEAR } from '../text/units';
+import { hasConcept, wordingOf } from '../text/wording';
+import type { Background, Entry, Fact } from './background';
+import { judgeExperience } from './experience';
+import type { Topic } from './topic';
+import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
+
+/** Two thirds of the years asked for is partly met. */
+const NEARLY = 2 / 3;
+const A_MONTH = 1 / 12;
+
+/** A year without a month counts from its middle. */
+function yearOf(date: string, edge: 0 | 1): number {
+  const month = Number(date.slice(5, 7));
+  return Number(date.slice(0, 4)) + (month ? (month - 1 + edge) * A_MONTH : 0.5);
+}
+
+/** Jobs held at the same time count once. */
+function yearsCovered(periods: Period[], today: string): number {
+  const now = yearOf(today, 0);
+  const spans = periods.flatMap(({ startDate, endDate }) =>
+    startDate ? [{ from: yearOf(startDate, 0), to: Math.min(endDate ? yearOf(endDate, 1) : now, now) }] : [],
+  );
+  let [years, reached] = [0, 0];
+  for (const { from, to } of spans.sort((a, b) => a.from - b.from)) {
+    years += Math.max(to - Math.max(from, reached), 0);
+    reached = Math.max(reached, to);
+  }
+  return years;
+}
+
+function scoreOf(held: number, wanted: number): number {
+  if (held + A_MONTH >= wanted) return MET;
+  return held >= wanted * NEARLY ? PARTLY : 0;
+}
+
+function fit(topic: Topic, entry: Entry, background: Background): Verdict {
+  if (topic.lists.length > 0) return judgeExperience(topic, { ...background, entries: [entry] });
+  return { score: MET, evidence: entry.facts.slice(0, 1).map(({ evidence }) => evidence) };
+}
+
+/** The user's own count, as in "twelve years in retail". */
+function statedYears(fact: Fact, topic: Topic, background: Background): number {
+  const clauses = splitBefore(fact.terms, (term) => opensClause(term) && !/[:(]/.test(term.gap));
+  const counts = readFigures(fact.text, fact.language).map(({ unit, value, start, per, isIncidental }) => {
+    const terms = clauses.find((clause) => clause.some((term) => term.start === start));
+    if (unit?.size !== YEAR || per || isIncidental || !terms) return 0;
+    const wording = wordingOf(terms);
+    const entry = { section: fact.evidence.section, wording, facts: [{ ...fact, terms, wording }] };
+    return fit(topic, entry, background).score === MET ? value : 0;
+  });
+  return Math.max(0, ...counts);
+}
+
+/** Adds up the jobs that hold the topic. A skill that no dated job names can only be partly met. */
+export function judgeYears(years: number, topic: Topic, background: Background, today: string): Verdict {
+  const jobs = background.entries.flatMap((entry) =>
+    entry.period?.startDate ? [{ period: entry.period, ...fit(topic, entry, background) }] : [],
+  );
+  const byDates = [MET, PARTLY].map((least) => {
+    const counted = jobs.filter(({ score }) => score >= least);
+    const score = scoreOf(
+      yearsCovered(
+        counted.map(({ period }) => period),
+        today,
+      ),
+      years,
+    );
+    return {
+      score: least === MET || score === MET ? score * least : 0,
+      evidence: counted.flatMap(({ evidence }) => evidence.slice(0, 1)),
+    };
+  });
+  const byOwnCount = background.facts
+    .filter(
+      ({ wording, evidence }) =>
+        hasConcept(wording, 'year') && /^(summary|skills|motivation)$/.test(evidence.section),
+    )
+    .map((fact) => ({
+      score: scoreOf(statedYears(fact, topic, background), years),
+      evidence: [fact.evidence],
+    }));
+  const undated = jobs.some(({ score }) => score >= PARTLY) ? NOT_FOUND : judgeExperience(topic, background);
+  return bestOf([...byDates, ...byOwnCount, undated.score === MET ? atMost(PARTLY, undated) : NOT_FOUND]);
+}

@@ -1,0 +1,82 @@
+import { opensClause, splitAround, splitBefore, spoken } from './clauses';
+import { isSpecific, type Term } from './terms';
+import { anyOf } from './wordSet';
+
+/** `denied` is what someone lacks, has lost or only hopes for. `pending` is under way. */
+export type Hedge = 'denied' | 'pending';
+
+export const NEGATION = anyOf(`not(?! only| just| least), cannot, never, neither, yet to, lack(s|ing)?,
+  ikke(?! kun| blot| bare| mindst), aldrig, hverken, no(?! \\d| more| less| fewer), none, ingen, intet,
+  (?<!og )mangler,
+  (without|uden)(?=( \\S+){0,2} \\S*(experience|responsib|licen|certifi|qualif|degree|erfaring|ansvar|bevis|uddannelse|kort))`);
+const LAPSED = anyOf(`expired, lapsed, revoked, out of date, dropped out, left (before|without), unfinished,
+  incomplete, failed (the|my), udløbet, udløb, frakendt, afbrudt, afbrød, droppede ud, sprang fra, dumpede, uafsluttet,
+  stoppede (før|inden)`);
+const HOPED =
+  anyOf(`(plan|plans|planning|hope|hoping|want|intend|aim|aiming|keen|eager|would like|would love) to,
+  (?<!how )to learn, considering, thinking (of|about), interested in, curious about, only (read|seen|watched|heard),
+  read about, (planlægger|regner med) at, planer om, håber, overvejer, vil gerne, ønsker at, drømmer om,
+  kunne godt tænke, interesseret i, nysgerrig på, kun (læst|set|hørt), læst om`);
+const UNDER_WAY =
+  anyOf(`studying, (working|work) towards?, in progress, under way, underway, enrolled, signed up,
+  booked (for|on|onto), applied for, awaiting, waiting (for|list), pending, expected(?! to [^fgc]), expect to, due (in|to start),
+  (currently|am|i'm|still|now|started) (learning|taking|completing|doing), training (to be|as|for), (?<=^ )learning,
+  (?<!(sætte|satte|sat|kom|komme|kommet) )i gang med, igangværende, under uddannelse, studerer, læser (til|på|hd|nu|en),
+  er ved at, ved at (lære|tage|læse|uddanne), tilmeldt, (søgt|ansøgt) om, afventer, venter på, venteliste, forvente[rst],
+  skal (på|til|starte|tage|op)`);
+const MARKERS: [RegExp, Hedge][] = [
+  [LAPSED, 'denied'],
+  [UNDER_WAY, 'pending'],
+  [NEGATION, 'denied'],
+  [HOPED, 'denied'],
+];
+
+/** "Customers who had not paid" denies nothing about the writer. */
+const ABOUT_OTHERS = anyOf('(who|that|which|so|if|when|why|der|som|så|hvis|når|hvorfor|at)(?! i | jeg )');
+/** A remark such as "not yet finished" or "expired in 2022" is about what was named before it. */
+const STATUS =
+  anyOf(`yet, it, any, one, myself, finish\\S*, complet\\S*, renew\\S*, pass\\S*, graduat\\S*, valid, sat, taken, started,
+  endnu, det, den, selv, færdig\\S*, afslut\\S*, gennemført\\S*, forny\\S*, best[åo]\\S*, gyldig\\S*`);
+const STATUS_WORD =
+  /^(finish|renew|pass|graduat|exam|test|final|færdig|afslut|forny|best[åo]|eksam|.*prøven?$)/;
+
+function namesSomething(terms: Term[]): boolean {
+  return terms.some((term) => isSpecific(term) && !STATUS_WORD.test(term.lower));
+}
+
+function subjectOfRemark(earlier: Term[][]): Term[] {
+  const nearest = earlier.slice(-3).reverse();
+  return (
+    nearest.find((clause) => clause.some((term) => term.kind === 'credential')) ??
+    nearest.find(namesSomething) ??
+    []
+  );
+}
+
+/** The terms that a text mentions without claiming them, as in "no SAP yet" or "studying for the exam". */
+export function hedgesIn(terms: Term[]): Map<Term, Hedge> {
+  const hedges = new Map<Term, Hedge>();
+  const clauses = splitBefore(terms, opensClause);
+  clauses.forEach((clause, index) => {
+    const words = spoken(clause);
+    const [marker, hedge] = MARKERS.find(([pattern]) => pattern.test(words)) ?? [];
+    const split = marker && splitAround(clause, marker);
+    if (!split || !hedge || (ABOUT_OTHERS.test(spoken(split.before.slice(-4))) && marker !== LAPSED)) return;
+    let scope = [...split.found, ...split.after];
+    if (
+      marker === LAPSED &&
+      /^(expired|lapsed|incomplete|unfinished)$/.test(split.found[0]?.lower ?? '') &&
+      namesSomething(split.after.slice(0, 1))
+    )
+      return;
+    if (!namesSomething(split.after)) {
+      const refersBack =
+        !namesSomething(split.before) && (marker === LAPSED || marker === UNDER_WAY || STATUS.test(words));
+      scope = refersBack
+        ? [...subjectOfRemark(clauses.slice(Math.max(index - 3, 0), index)), ...clause]
+        : clause;
+    }
+    scope.forEach((term) => hedges.set(term, hedges.get(term) ?? hedge));
+  });
+  return hedges;
+}

@@ -1,0 +1,112 @@
+import { dictionary, withBroader } from './concepts';
+import { conceptKey, type Meaning } from './meaning';
+import { isContent, isSpecific, type Term } from './terms';
+
+/** What a text says, as keys for quick look-up. */
+export type Wording = ReadonlySet<string>;
+
+/** A general part, as the "system" of "lønsystem", counts this much beside a specific one. */
+const GENERAL_WEIGHT = 0.2;
+/** Having seen a budget is not "budgetansvar". */
+const RESPONSIBILITY_WEIGHT = 0.5;
+/** Having taught is this far towards being a teacher. */
+const SAME_ACTIVITY = 0.5;
+const SHORTEST_PIECE = 5;
+const LONGEST_WORD = 45;
+const LONGEST_ACRONYM = 5;
+
+export function weightOf(meaning: Meaning): number {
+  if (isSpecific(meaning)) return 1;
+  if (meaning.ids.includes('responsible')) return RESPONSIBILITY_WEIGHT;
+  return isContent(meaning) ? GENERAL_WEIGHT : 0;
+}
+
+function isUnlistedAcronym(term: Term): boolean {
+  return term.ids.length === 0 && /^[A-ZÆØÅ]{2,5}(?![A-Za-zæøå]{2})/.test(term.text);
+}
+
+function initialsOf(term: Term): string {
+  return term.parts.length > 1
+    ? term.parts.map((part) => part.form.charAt(0)).join('')
+    : term.lower.charAt(0);
+}
+
+/**
+ * Gives terms the keys by which other spellings find them: "KS" and "kvalitetssikring" share one, as do
+ * "Solid Works" and "SolidWorks". An acronym's key differs from its words', so that two phrases with the
+ * same initials never meet.
+ */
+export function withSpellings(terms: Term[], side: 'asked' | 'given'): Term[] {
+  const [short, long] = side === 'asked' ? ['<', '>'] : ['>', '<'];
+  const extra = terms.map((term) => (isUnlistedAcronym(term) ? [short + term.form] : []));
+  terms.forEach((first, from) => {
+    let initials = '';
+    for (let to = from, term = terms[to]; term && isContent(term); term = terms[++to]) {
+      if (to > from && term.gap !== ' ' && term.gap !== '-') break;
+      const keys = to === from + 1 && (term.gap === '-' || term.isName) ? [first.lower + term.lower] : [];
+      initials += isUnlistedAcronym(term) ? ' ' : initialsOf(term);
+      if (initials.length > LONGEST_ACRONYM) break;
+      if (initials.length > (to === from ? 1 : 2)) keys.push(long + initials);
+      for (let at = from; at <= to; at++) extra[at]?.push(...keys);
+    }
+  });
+  return terms.map((term, at) => (extra[at]?.length ? { ...term, keys: term.keys.concat(extra[at]) } : term));
+}
+
+function addMeaning(wording: Set<string>, meaning: Meaning): void {
+  meaning.keys.forEach((key) => wording.add(key));
+  meaning.ids.forEach((own) => withBroader(own).forEach((id) => wording.add(conceptKey(id))));
+  meaning.parts.forEach((part) => addMeaning(wording, part));
+  if (meaning.ids.length > 0 || meaning.parts.length > 0 || meaning.form.length > LONGEST_WORD) return;
+  // A long unknown word may be a compound of unknown words, so its ends are kept as pieces.
+  for (let cut = SHORTEST_PIECE; cut <= meaning.form.length - SHORTEST_PIECE; cut++) {
+    wording.add(`~${meaning.form.slice(0, cut)}`).add(`~${meaning.form.slice(cut)}`);
+  }
+}
+
+export function wordingOf(terms: Term[]): Wording {
+  const wording = new Set<string>();
+  withSpellings(terms, 'given').forEach((term) => term.kind !== 'function' && addMeaning(wording, term));
+  return wording;
+}
+
+export function unionOf(texts: { wording: Wording }[]): Wording {
+  if (texts.length === 1 && texts[0]) return texts[0].wording;
+  const union = new Set<string>();
+  texts.forEach(({ wording }) => wording.forEach((key) => union.add(key)));
+  return union;
+}
+
+export function hasConcept(wording: Wording, id: string): boolean {
+  return wording.has(conceptKey(id));
+}
+
+function isMadeOfItsWords({ keys }: Meaning, wording: Wording): boolean {
+  return keys.some((key) => {
+    for (let cut = 4; cut <= Math.min(key.length, LONGEST_WORD) - 4; cut++) {
+      if (!wording.has(key.slice(cut))) continue;
+      if (wording.has(key.slice(0, cut)) || wording.has(key.slice(0, cut - 1))) return true;
+    }
+    return false;
+  });
+}
+
+/** How much of a word's meaning a text holds, from 0 to 1. A compound counts by its parts. */
+export function support(meaning: Meaning, wording: Wording): number {
+  if (meaning.keys.some((key) => wording.has(key))) return 1;
+  let held = 0;
+  let total = 0;
+  meaning.parts.forEach((part) => {
+    total += weightOf(part);
+    held += weightOf(part) * support(part, wording);
+  });
+  const byParts = total > 0 ? held / total : 0;
+  if (meaning.ids.length === 0) {
+    const isPiece = meaning.keys.some((key) => wording.has(`~${key}`));
+    return isPiece || isMadeOfItsWords(meaning, wording) ? 1 : byParts;
+  }
+  // A listed compound means more than its one specific part: "customer service" is more than "customer".
+  const listed = byParts < 1 ? Math.min(byParts, SAME_ACTIVITY) : 1;
+  const activity = meaning.kind === 'occupation' && dictionary().byId.get(meaning.ids[0] ?? '')?.broader[0];
+  return activity && hasConcept(wording, activity) ? Math.max(listed, SAME_ACTIVITY) : listed;
+}

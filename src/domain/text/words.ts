@@ -1,0 +1,46 @@
+export interface Word {
+  text: string;
+  /** Lower case, without inner dots or an ending after an apostrophe: "PLC'er" is "plc", "Ph.D" is "phd". */
+  lower: string;
+  start: number;
+  end: number;
+  /** The spaces and punctuation in front of it. */
+  gap: string;
+}
+
+const LETTER = 'A-Za-zÀ-ÖØ-öø-ɏ\\u0300-\\u052F\\u1E00-\\u1EFF';
+const RUN = `[${LETTER}\\d²³]+`;
+// Keeps Node.js, B.Sc, P&L, 3.400 and 0,5 whole.
+const JOINT = `(?:\\.(?=[a-zæøå]|NET|Sc|Eng|[A-Z](?![${LETTER} ]))|&)`;
+const FIGURE = '\\d+(?:[.,:]\\d+)+';
+const WORD = new RegExp(
+  `${FIGURE}[${LETTER}]*|\\.NET|[Cc]and(?=\\.)|${RUN}(?:${JOINT}${RUN})*(?:\\+\\+|#)?(?:['’][a-z]{1,4}(?![${LETTER}]))?`,
+  'g',
+);
+const PLAIN = /^[a-zæøå]*$/;
+
+function normalise(text: string): string {
+  const lower = text.toLowerCase();
+  if (PLAIN.test(lower) || lower === '.net') return lower;
+  if (/n['’]t$/.test(lower)) return 'not';
+  if (/^i['’]/.test(lower)) return lower.replace('’', "'");
+  const bare = lower.normalize('NFC').replace(/['’].*/, '');
+  return /^\d/.test(bare) ? bare : bare.replace(/\./g, '').replace(/é/g, 'e');
+}
+
+export function readWords(text: string): Word[] {
+  const words: Word[] = [];
+  let end = 0;
+  WORD.lastIndex = 0;
+  for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
+    const gap = text.slice(end, found.index);
+    end = WORD.lastIndex;
+    words.push({ text: found[0], lower: normalise(found[0]), start: found.index, end, gap });
+  }
+  return words;
+}
+
+export function isCapitalised(word: string): boolean {
+  const first = word.charAt(0);
+  return first !== first.toLowerCase();
+}
