@@ -1,0 +1,1 @@
+export { ImportCvScreen as default } from '../../src/components/cvImport/ImportCvScreen';

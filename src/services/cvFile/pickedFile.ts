@@ -1,0 +1,16 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export function bytesOf({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}
+
+export function base64Of({ uri }: DocumentPickerAsset): Promise<string> {
+  return new File(uri).base64();
+}
+
+/** The picker copies the file into the app's cache and never removes it. */
+export function discard({ uri }: DocumentPickerAsset): void {
+  const copy = new File(uri);
+  if (copy.exists) copy.delete();
+}
