@@ -93,7 +93,7 @@ export const settings: typeof english = {
       cost: {
         question: 'Hvad koster det?',
         answer:
-          'Hvert CV og hver ansøgning koster 0,5 kredit, også når du får skrevet en ny udgave. Mislykkes det, betaler du ikke noget. Det er gratis at importere, redigere og eksportere.',
+          'Hvert CV og hver ansøgning koster 0,5 kreditter, også når du får skrevet en ny udgave. Mislykkes det, betaler du ikke noget. Det er gratis at importere, redigere og eksportere.',
       },
       purchase: {
         question: 'Jeg har købt kreditter, men kan ikke se dem',

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { RECORD_SCHEMAS } from '../../types/collections';
 import { Refusal } from '../../types/refusal';
 import { retryDelay } from './backOff';
@@ -43,13 +44,13 @@ export class Sender {
   /** Sends now. A failure shows in the status and is tried again. */
   flush(): void {
     this.clearTimers();
-    this.drain().catch(() => undefined);
+    this.drain().catch(noop);
   }
 
   /** Resolves once the server has answered every edit made before the call. */
   async drain(): Promise<void> {
-    // A pass under way may have started before the caller's last edit.
-    if (this.running) await this.running;
+    // A pass under way may have started before the caller's last edit, or before the network came back.
+    if (this.running) await this.running.catch(noop);
     this.running ??= this.pass().finally(() => {
       this.running = null;
     });
