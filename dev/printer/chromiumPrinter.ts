@@ -1,4 +1,5 @@
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
+import { Mutex } from 'es-toolkit';
 import { findChromium } from '../chromium';
 
 export interface ChromiumPrinter {
@@ -6,26 +7,29 @@ export interface ChromiumPrinter {
   close(): Promise<void>;
 }
 
-/** Starts Chromium at the first print. The page runs no script and reaches no address. */
+/** Starts Chromium at the first print, and prints in turn from one page that runs no script and is offline. */
 export function chromiumPrinter(): ChromiumPrinter {
-  let browser: Promise<Browser> | undefined;
+  const turn = new Mutex();
+  let browser: Browser | undefined;
+  let page: Page | undefined;
   return {
     async print({ html }) {
-      browser ??= chromium.launch({
-        executablePath: findChromium(),
-        handleSIGINT: false,
-        handleSIGTERM: false,
-      });
-      const page = await (await browser).newPage({ javaScriptEnabled: false, offline: true });
+      await turn.acquire();
       try {
+        browser ??= await chromium.launch({
+          executablePath: findChromium(),
+          handleSIGINT: false,
+          handleSIGTERM: false,
+        });
+        page ??= await browser.newPage({ javaScriptEnabled: false, offline: true });
         await page.setContent(html);
         return await page.pdf({ preferCSSPageSize: true, tagged: true });
       } finally {
-        await page.close();
+        turn.release();
       }
     },
     async close() {
-      await (await browser)?.close();
+      await browser?.close();
     },
   };
 }

@@ -1,13 +1,16 @@
 // Writes the letter widths that lines are broken by. Run it after changing a font: npx tsx dev/printer/measureFonts.ts
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { uniq } from 'es-toolkit';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 import { FONT_FOLDER } from './fontFiles';
 
 const fonts = readdirSync(FONT_FOLDER)
   .filter((file) => file.endsWith('.ttf'))
-  .map((file) => ({ face: basename(file, '.ttf'), font: openSync(join(FONT_FOLDER, file)) as Font }));
+  .map((file) => ({
+    face: basename(file, '.ttf'),
+    font: create(readFileSync(join(FONT_FOLDER, file))) as Font,
+  }));
 
 const codePoints = uniq(
   fonts.flatMap(({ font }) => font.characterSet.filter((codePoint) => font.hasGlyphForCodePoint(codePoint))),

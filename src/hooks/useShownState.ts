@@ -1,17 +1,19 @@
 import { useEffect, useState } from 'react';
-import { overdueAt, shownState } from '../domain/generation/state';
+import { shownState } from '../domain/generation/state';
 import type { TailoredDocument } from '../types/document';
+
+const TICK_MS = 1000;
 
 /** Turns to failed by itself when the deadline passes. */
 export function useShownState(
   document: Pick<TailoredDocument, 'state' | 'createdAt'>,
 ): TailoredDocument['state'] {
   const [now, setNow] = useState(Date.now);
-  const due = document.state === 'generating' ? overdueAt(document) : null;
+  const state = shownState(document, now);
   useEffect(() => {
-    if (due === null) return undefined;
-    const timer = setTimeout(() => setNow(due), due - Date.now());
-    return () => clearTimeout(timer);
-  }, [due]);
-  return shownState(document, now);
+    if (state !== 'generating') return undefined;
+    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
+    return () => clearInterval(timer);
+  }, [state]);
+  return state;
 }

@@ -4,6 +4,8 @@ import { widthInEms } from './fonts';
 import { SEPARATOR, type Phrase } from './outline';
 import type { Ink, Run, TextStyle } from './page';
 
+/** Not in "12 %", nor in "vej- og søfragt": text extractors join a line that ends in a hyphen to the next. */
+const BREAKING_SPACE = /(?<!-) (?!%)/;
 /** A stretch of an address or a compound, up to and with the mark that ends it. */
 const WORD_PART = /[^/?&=_-]*[/?&=_-]|[^/?&=_-]+/g;
 
@@ -40,7 +42,7 @@ export function breakLines(
   inks: Design['inks'],
   measure: number,
 ): Run[][] {
-  const separator = runOf(SEPARATOR, inks.quiet, style);
+  const separator = runOf(` ${SEPARATOR} `, inks.quiet, style);
   const lines: Run[][] = [];
   let line: Run[] = [];
   let room = -1;
@@ -57,7 +59,9 @@ export function breakLines(
   for (const phrase of phrases) {
     const words = phrase.flatMap(({ text, emphasis, href }) => {
       const ink = { ...(emphasis ? inks[emphasis] : style), href };
-      return (style.capitals ? text.toUpperCase() : text).split(' ').map((word) => runOf(word, ink, style));
+      return (style.capitals ? text.toUpperCase() : text)
+        .split(BREAKING_SPACE)
+        .map((word) => runOf(word, ink, style));
     });
     const spaces = words.slice(1).map((word) => runOf(' ', word, style));
     const phraseWidth = widthOf(words) + widthOf(spaces);

@@ -3,7 +3,7 @@ import type { CvContent, CvEntry, CvItem, ItemSection } from '../../types/conten
 import { formatPeriod } from '../dates/format';
 import type { Design } from './designs/design';
 import { prose, webLink } from './links';
-import { leadInto, paragraphOf, printable, type Paragraph, type Phrase } from './outline';
+import { leadInto, paragraphOf, printable, withEndsPaired, type Paragraph, type Phrase } from './outline';
 import { CV_SECTION_ORDER, type CvSection } from './sections';
 import { WORDING } from './wording';
 
@@ -17,7 +17,7 @@ function entryParagraphs(entry: CvEntry, language: Language, design: Design): Pa
     [{ text: entry.organisation, emphasis: 'organisation' }],
     [{ text: formatPeriod(entry, language), emphasis: 'quiet' }],
   ];
-  const bullets = entry.lines.flatMap((line) => paragraphOf('bullet', [prose(line.text)]));
+  const bullets = withEndsPaired(entry.lines.flatMap((line) => paragraphOf('bullet', [prose(line.text)])));
   if (design.entryOnOneLine || !printable(entry.title)) {
     return leadInto(paragraphOf('entry', [title, ...details]), bullets);
   }
@@ -64,7 +64,7 @@ function sectionParagraphs(
     case 'education':
       return cv[section].flatMap((entry) => entryParagraphs(entry, language, design));
     default:
-      return itemParagraphs(cv[section], section, design);
+      return withEndsPaired(itemParagraphs(cv[section], section, design));
   }
 }
 

@@ -1,8 +1,8 @@
-import { sumBy } from 'es-toolkit';
-import { breakLines } from './breakLines';
+import { clamp, sumBy } from 'es-toolkit';
+import { breakLines, widthOf } from './breakLines';
 import type { Design } from './designs/design';
 import { DESIGNS } from './designs/designs';
-import type { Outline, Paragraph } from './outline';
+import type { Outline, Paragraph, Phrase } from './outline';
 import { A4, type Block, type Box, type TextStyle } from './page';
 import { paginate, type Galley } from './paginate';
 
@@ -16,12 +16,14 @@ export interface Setting {
 export const AS_DESIGNED: Setting = { size: 1, leading: 1, space: 1 };
 
 export interface Flow {
+  setting: Setting;
   /** The part of each page that is inside the margins. */
   frame: Box;
   header: Box | null;
   pages: Block[][];
 }
 
+const SMALLEST_NAME = 0.6;
 const PHOTO_GAP = 18;
 const POINTS_PER_PIXEL = 0.75;
 
@@ -30,8 +32,20 @@ function onPixel(points: number): number {
   return Math.round(points / POINTS_PER_PIXEL) * POINTS_PER_PIXEL;
 }
 
-function adjusted(style: TextStyle, setting: Setting): TextStyle {
-  return { ...style, size: style.size * setting.size, leading: onPixel(style.leading * setting.leading) };
+export function adjusted(style: TextStyle, { size, leading, space }: Setting): TextStyle {
+  return {
+    ...style,
+    size: style.size * size,
+    leading: onPixel(style.leading * leading),
+    before: onPixel(style.before * space),
+  };
+}
+
+/** A long name is set smaller to stay on one line, which is where recruiting systems look for it. */
+function nameStyle(phrases: Phrase[], { styles, inks }: Design, measure: number): TextStyle {
+  const natural = widthOf(breakLines(phrases, styles.name, inks, Infinity).flat());
+  const size = clamp(Math.floor((measure / natural) * 100) / 100, SMALLEST_NAME, 1);
+  return adjusted(styles.name, { ...AS_DESIGNED, size, leading: size });
 }
 
 function galleysOf(
@@ -41,11 +55,13 @@ function galleysOf(
   setting: Setting,
 ): Galley[] {
   return paragraphs.map(({ role, phrases, continues, keepWithNext = false }, index) => {
-    const style = adjusted(design.styles[role], setting);
-    const { indent = 0 } = style;
+    const { indent = 0 } = design.styles[role];
     const width = column.width - indent;
-    const space = paragraphs[index - 1]?.role === 'heading' ? design.afterHeading : style.before;
-    const before = continues ? 0 : onPixel(space * setting.space);
+    const style =
+      role === 'name' ? nameStyle(phrases, design, width) : adjusted(design.styles[role], setting);
+    const space =
+      paragraphs[index - 1]?.role === 'heading' ? onPixel(design.afterHeading * setting.space) : style.before;
+    const before = continues ? 0 : space;
     const lines = breakLines(phrases, style, design.inks, width);
     return { role, style, x: column.x + indent, width, centred: column.centred, before, keepWithNext, lines };
   });
@@ -78,6 +94,7 @@ export function flow(outline: Outline, setting: Setting): Flow {
 
   const start = top + above + (head.length === 0 ? gap : 0);
   return {
+    setting,
     frame,
     header: height > 0 ? { ...frame, height: Math.min(height, frame.height) } : null,
     pages: paginate([...head, ...body], { start, top, bottom }),

@@ -4,6 +4,9 @@ import metrics from './fontMetrics.generated.json';
 /** The name of a file in assets/fonts/documents. */
 export type Face = keyof typeof metrics.advances;
 
+/** Added to each space. These fonts set words so close that a text extractor could take two for one. */
+export const WORD_SPACING_EMS = 0.04;
+
 const UNITS_PER_EM = 1000;
 // The device's own font stands in for a letter that ours lack, so its width is a generous guess.
 const OTHER_ALPHABET_EMS = 0.8;
@@ -23,6 +26,7 @@ export function widthInEms(text: string, face: Face, tracking: number = 0): numb
     const advance = advances.get(character);
     const guess = character < FIRST_SYMBOL ? OTHER_ALPHABET_EMS : SYMBOL_EMS;
     width += (advance ? advance / UNITS_PER_EM : guess) + tracking;
+    if (character === ' ') width += WORD_SPACING_EMS;
   }
   return width;
 }

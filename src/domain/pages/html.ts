@@ -1,7 +1,7 @@
 import { escape, round, uniq } from 'es-toolkit';
 import type { Design } from './designs/design';
 import { DESIGNS } from './designs/designs';
-import type { Face } from './fonts';
+import { WORD_SPACING_EMS, type Face } from './fonts';
 import { BULLET, type Outline, type Role } from './outline';
 import { A4, type Block, type Box, type Page, type Run, type Shape } from './page';
 
@@ -33,7 +33,7 @@ html{-webkit-text-size-adjust:none;text-size-adjust:none;text-rendering:geometri
 a{text-decoration:none}
 .page{position:relative;overflow:hidden;width:${pt(A4.width)};height:${pt(A4.height - PRINT_SLACK)}}
 .page+.page{page-break-before:always}
-.page>*{position:absolute;white-space:pre}
+.page>*{position:absolute;white-space:pre;word-spacing:${WORD_SPACING_EMS}em}
 .page>img{object-fit:cover}
 .mark{display:inline-block}
 @media screen{.page{height:${pt(A4.height)};margin:${pt(SCREEN_GAP)};background:#fff;box-shadow:0 1pt 5pt #0004}}`;

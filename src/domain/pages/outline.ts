@@ -52,17 +52,19 @@ export interface Outline {
 export const SEPARATOR = ' · ';
 export const BULLET = '•';
 
-/** Soft hyphens, zero-width spaces, direction overrides, and what XML cannot hold. */
-const INVISIBLE = /[\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\uFEFF\uFFFE\uFFFF\p{Cs}]/gu;
+/** Soft hyphens, zero-width spaces, direction overrides, icon fonts' symbols, and what XML cannot hold. */
+const INVISIBLE = /[\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\uFEFF\uFFFE\uFFFF\p{Cs}\p{Co}]/gu;
 const BLANKS = /[\s\p{Cc}]+/gu;
-/** These come with text that is pasted from a PDF, and no search finds a word that has one. */
+// These come with pasted or model-written text, and no search finds a word that has one.
 const LIGATURES = /[\uFB00-\uFB06]/g;
+const SPECIAL_HYPHENS = /[\u2010\u2011]/g;
 
 export function printable(text: string): string {
   return text
     .replace(INVISIBLE, '')
     .replace(BLANKS, ' ')
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
+    .replace(SPECIAL_HYPHENS, '-')
     .trim()
     .normalize('NFC');
 }
@@ -75,6 +77,15 @@ export function paragraphOf(role: Role, phrases: Phrase[]): Paragraph[] {
     )
     .filter((phrase) => phrase.length > 0);
   return filled.length > 0 ? [{ role, phrases: filled }] : [];
+}
+
+/** So that no page holds only the first or only the last of a list. */
+export function withEndsPaired(list: Paragraph[]): Paragraph[] {
+  const last = list.length - 1;
+  return list.map((paragraph, index) => ({
+    ...paragraph,
+    keepWithNext: index < last && (index === 0 || index === last - 1),
+  }));
 }
 
 /** Ties `lead` to the start of `rest`, so that no page ends between them. */

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import type { Role } from './outline';
 import type { Block, Run } from './page';
 
 /** A paragraph that is broken into lines and has no place on a page yet. */
@@ -13,6 +14,7 @@ interface Row {
   before: number;
 }
 
+const RUNNING_TEXT: readonly Role[] = ['text', 'bullet', 'item', 'letter'];
 /** A paragraph that is divided leaves at least this many lines on each page. */
 const FEWEST_LINES = 2;
 
@@ -23,7 +25,8 @@ function unbreakableGroups(galleys: Galley[]): Row[][] {
     galley.lines.forEach((runs, index) => {
       groups.at(-1)?.push({ galley, runs, before: index === 0 ? galley.before : 0 });
       const [set, left] = [index + 1, galley.lines.length - index - 1];
-      if (left === 0 ? !galley.keepWithNext : Math.min(set, left) >= FEWEST_LINES) groups.push([]);
+      const divisible = RUNNING_TEXT.includes(galley.role) && Math.min(set, left) >= FEWEST_LINES;
+      if (left === 0 ? !galley.keepWithNext : divisible) groups.push([]);
     });
   }
   return groups;

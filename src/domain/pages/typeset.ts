@@ -1,4 +1,4 @@
-import { breakLines } from './breakLines';
+import { breakLines, widthOf } from './breakLines';
 import { DESIGNS } from './designs/designs';
 import { AS_DESIGNED, flow, type Flow, type Setting } from './flow';
 import type { Outline } from './outline';
@@ -15,10 +15,13 @@ const SETTINGS: Setting[] = [
   { size: 0.97, leading: 0.93, space: 0.75 },
 ];
 
+/** A short letter spreads out, so that it does not huddle at the top of its page. */
+const SHORT_LETTER: Setting = { size: 1.05, leading: 1.12, space: 1.55 };
+
 /** The roomiest setting that takes no more pages than the tightest, so a few lines never cost a page. */
-function bestFlow(outline: Outline): Flow {
+export function bestFlow(outline: Outline): Flow {
   const tightest = flow(outline, TIGHTEST);
-  for (const setting of SETTINGS) {
+  for (const setting of outline.type === 'letter' ? [SHORT_LETTER, ...SETTINGS] : SETTINGS) {
     const candidate = flow(outline, setting);
     if (candidate.pages.length === tightest.pages.length) return candidate;
   }
@@ -30,7 +33,9 @@ function pageNumber({ theme, language }: Outline, frame: Box, page: number, page
   const style = styles.pageNumber;
   const lines = breakLines([[{ text: WORDING[language].pageNumber(page, pages) }]], style, inks, frame.width);
   const y = frame.y + frame.height + style.before;
-  return { ...frame, y, height: style.leading, role: 'pageNumber', style, centred: header.centred, lines };
+  const width = widthOf(lines.flat());
+  const x = frame.x + (frame.width - width) / (header.centred ? 2 : 1);
+  return { x, y, width, height: style.leading, role: 'pageNumber', style, centred: false, lines };
 }
 
 /**

@@ -9,9 +9,12 @@ import {
   type IParagraphOptions,
   type ParagraphChild,
 } from 'docx';
+import { mapValues } from 'es-toolkit/object';
 import type { Design } from '../../domain/pages/designs/design';
 import { DESIGNS } from '../../domain/pages/designs/designs';
+import { adjusted } from '../../domain/pages/flow';
 import { BULLET, SEPARATOR, type Outline, type Paragraph } from '../../domain/pages/outline';
+import { bestFlow } from '../../domain/pages/typeset';
 import { styleId, twips, wordInk, wordStyles } from './wordStyles';
 
 const BULLETS = { reference: 'bullets', level: 0 };
@@ -71,9 +74,16 @@ function bodyParagraphs({ body }: Outline, design: Design): IParagraphOptions[] 
   });
 }
 
+/** Set as tightly as the PDF, so that a letter of one page is one page in Word too. */
+function designAsPrinted(outline: Outline): Design {
+  const design = DESIGNS[outline.theme];
+  const { setting } = bestFlow(outline);
+  return { ...design, styles: mapValues(design.styles, (style) => adjusted(style, setting)) };
+}
+
 /** Flowing text in named styles, so that it can be edited. `docx` is large: import this file when it is needed. */
 export async function wordFile(outline: Outline): Promise<Uint8Array> {
-  const design = DESIGNS[outline.theme];
+  const design = designAsPrinted(outline);
   const { top, bottom, side } = design.margins;
   const [across, hang] = [twips(side[outline.type]), twips(design.bulletHang)];
   const bullet = { run: wordInk(design.inks.link), paragraph: { indent: { left: hang, hanging: hang } } };

@@ -46,6 +46,7 @@ function paragraphStyle(role: Role, design: Design): IParagraphStyleOptions {
     quickFormat: true,
     run: {
       ...wordInk(ink),
+      font: design.word.font,
       size: Math.round(size * 2),
       allCaps: capitals,
       characterSpacing: twips(tracking * size),

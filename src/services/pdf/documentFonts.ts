@@ -2,8 +2,8 @@ import type { Face } from '../../domain/pages/fonts';
 import { readAsset } from './readAsset';
 
 const FILES: Record<Face, number> = {
-  'BeVietnamPro-Regular': require('../../../assets/fonts/documents/BeVietnamPro-Regular.ttf'),
-  'BeVietnamPro-SemiBold': require('../../../assets/fonts/documents/BeVietnamPro-SemiBold.ttf'),
+  'Inter-Regular': require('../../../assets/fonts/documents/Inter-Regular.ttf'),
+  'Inter-SemiBold': require('../../../assets/fonts/documents/Inter-SemiBold.ttf'),
   'EBGaramond-Italic': require('../../../assets/fonts/documents/EBGaramond-Italic.ttf'),
   'EBGaramond-Regular': require('../../../assets/fonts/documents/EBGaramond-Regular.ttf'),
   'EBGaramond-SemiBold': require('../../../assets/fonts/documents/EBGaramond-SemiBold.ttf'),

@@ -5,8 +5,8 @@ const PETROL = '#0B6470';
 const DEEP = '#0E3540';
 const TINT = '#E8F2F2';
 const THREAD = '#BBD6D8';
-const text: Ink = { face: 'BeVietnamPro-Regular', colour: '#1E282C' };
-const strong: Ink = { face: 'BeVietnamPro-SemiBold', colour: DEEP };
+const text: Ink = { face: 'Inter-Regular', colour: '#1E282C' };
+const strong: Ink = { face: 'Inter-SemiBold', colour: DEEP };
 const quiet: Ink = { ...text, colour: '#53636A' };
 const accent: Ink = { ...text, colour: PETROL };
 const body = { ...text, size: 9.5, leading: 14.25 };
@@ -48,7 +48,7 @@ export const modern: Design = {
     entryDetail: { ...body, before: 0, indent: TIMELINE_INDENT },
     bullet: { ...body, before: 2, indent: TIMELINE_INDENT + 10 },
     item: { ...body, before: 2 },
-    date: { ...quiet, size: 10, leading: 15, before: 0 },
+    date: { ...quiet, size: 10, leading: 15, before: 9 },
     recipient: { ...text, size: 10, leading: 15, before: 9 },
     subject: { ...strong, colour: PETROL, size: 14, leading: 19, before: 21, tracking: -0.01 },
     letter: { ...text, size: 10, leading: 15.5, before: 9 },
