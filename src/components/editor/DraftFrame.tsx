@@ -1,0 +1,107 @@
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { Draft } from '../../hooks/useDraft';
+import { layout, SECTION_GAP } from '../../styles/metrics';
+import type { JobPosting } from '../../types/job';
+import { PageIndicator } from '../preview/PageIndicator';
+import { PreviewModal } from '../preview/PreviewModal';
+import { Button } from '../shared/Button';
+import { IconAction } from '../shared/IconAction';
+import { Screen } from '../shared/Screen';
+import { ExportedNotice } from './ExportedNotice';
+import { JobHeading } from './JobHeading';
+import { MatchingLetter } from './MatchingLetter';
+import { OrderSheet, type Order } from './OrderSheet';
+import { PaneTabs, type Pane } from './PaneTabs';
+import { SaveButton } from './SaveButton';
+
+interface Props {
+  draft: Draft;
+  job: JobPosting;
+  /** The document itself. */
+  children: ReactNode;
+  evidence: ReactNode;
+  /** Stays in view above the buttons. */
+  status?: ReactNode;
+  /** The screen holds text that the draft does not, so saving or exporting would mislead. */
+  unsaved?: boolean;
+}
+
+/** What the CV's and the letter's editors share: the panes, saving, exporting and ordering another document. */
+export function DraftFrame({ draft, job, children, evidence, status, unsaved }: Props): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const [chosenPane, setPane] = useState<Pane>('document');
+  const pane = useDeferredValue(chosenPane);
+  const [order, setOrder] = useState<Order | null>(null);
+  const [previewing, setPreviewing] = useState(false);
+  const [exports, setExports] = useState(0);
+  // A sheet would cover Consent and Credits, which it leads to.
+  const focused = useIsFocused();
+
+  function preview(): void {
+    Keyboard.dismiss();
+    setPreviewing(true);
+  }
+
+  function onExported(): void {
+    setPreviewing(false);
+    setExports(exports + 1);
+  }
+
+  const exported = draft.state === 'exported';
+  const letterOffer = draft.type === 'cv' && (
+    <MatchingLetter jobId={job.id} language={draft.language} onOrder={setOrder} />
+  );
+  return (
+    <Screen
+      title={t(`common:documentTypes.${draft.type}`)}
+      actions={
+        <IconAction icon="autorenew" label={t('regenerate.action')} onPress={() => setOrder('regenerate')} />
+      }
+      scrollToTopOn={exports}
+      footer={
+        <>
+          {status && <View style={styles.status}>{status}</View>}
+          <SaveButton disabled={unsaved} />
+          <Button
+            grow
+            mode="filled"
+            icon="export-variant"
+            label={t('exportPdf')}
+            disabled={unsaved}
+            onPress={preview}
+          />
+        </>
+      }
+    >
+      <View style={layout.stack}>
+        <JobHeading job={job}>
+          {draft.type === 'cv' && <PageIndicator document={draft} content={draft.content} />}
+        </JobHeading>
+        {exported && <ExportedNotice draft={draft} job={job} />}
+        {exported && letterOffer}
+        <PaneTabs type={draft.type} value={chosenPane} onChange={setPane} />
+        {/* Stays mounted, so that coming back to it is instant. */}
+        <View style={[styles.pane, pane !== 'document' && styles.hidden]}>
+          {children}
+          {!exported && letterOffer}
+        </View>
+        {pane === 'evidence' && <View style={styles.pane}>{evidence}</View>}
+      </View>
+      {order && focused && (
+        <OrderSheet order={order} draft={draft} job={job} onClose={() => setOrder(null)} />
+      )}
+      {previewing && (
+        <PreviewModal document={draft} onClose={() => setPreviewing(false)} onExported={onExported} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { width: '100%' },
+  pane: { gap: SECTION_GAP, marginTop: 4 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { TOUCH_TARGET } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import type { DocumentType } from '../../types/choices';
+
+const PANES = ['document', 'evidence'] as const;
+export type Pane = (typeof PANES)[number];
+
+interface Props {
+  type: DocumentType;
+  value: Pane;
+  onChange: (pane: Pane) => void;
+}
+
+export const PaneTabs = memo(function PaneTabs({ type, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation('editor');
+  const { colors } = useAppTheme();
+  return (
+    <View role="tablist" style={[styles.tabs, { borderColor: colors.outlineVariant }]}>
+      {PANES.map((pane) => (
+        <TouchableRipple
+          key={pane}
+          role="tab"
+          aria-selected={pane === value}
+          onPress={() => onChange(pane)}
+          style={[styles.tab, pane === value && { borderColor: colors.primary }]}
+        >
+          <Text
+            variant="labelLarge"
+            style={{ color: pane === value ? colors.primary : colors.onSurfaceVariant }}
+          >
+            {t(`panes.${type}.${pane}`)}
+          </Text>
+        </TouchableRipple>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', borderBottomWidth: 1 },
+  tab: {
+    flex: 1,
+
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+});

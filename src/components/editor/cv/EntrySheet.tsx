@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { entryFields, entryForm, entryValues } from '../../../domain/editing/forms';
+import { entryList } from '../../../domain/editing/lists';
+import { ownFields, profileEntries } from '../../../domain/editing/profileParts';
+import { WORDING } from '../../../domain/pages/wording';
+import { useCvPart } from '../../../hooks/useCvPart';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { useLiveForm } from '../../../hooks/useLiveForm';
+import type { CvContent } from '../../../types/content';
+import { PeriodFields } from '../../profile/PeriodFields';
+import { FormField } from '../../shared/FormField';
+import { useCvEditing, type OpenEntry } from './cvEditing';
+import { PartSheet } from './PartSheet';
+
+const LABELS = {
+  experience: { title: 'experience.role', organisation: 'experience.employer' },
+  education: { title: 'education.degree', organisation: 'education.institution' },
+} as const;
+
+export function EntrySheet({ cv, section, entry }: OpenEntry & { cv: CvContent }): ReactElement {
+  const { t } = useTranslation('profile');
+  const { apply, material } = useCvEditing();
+  const editing = useCvPart(cv, entryList(section), entry, apply);
+  const { part } = editing;
+  const { control, isSaved } = useLiveForm({
+    values: entryValues(part, useLanguage()),
+    revision: editing.revision,
+    resolver: zodResolver(entryForm),
+    onType: (values) => editing.type(entryFields(values)),
+  });
+  const own = ownFields(
+    part,
+    ['title', 'organisation', 'startDate', 'endDate'],
+    profileEntries(section, material),
+  );
+  return (
+    <PartSheet
+      title={WORDING[material.language].headings[section]}
+      editing={editing}
+      isBlank={`${part.title}${part.organisation}`.trim() === '' && part.lines.length === 0}
+      onOwnWords={own ? () => editing.replace(own.fields, own.source) : undefined}
+      mayClose={isSaved}
+    >
+      <FormField
+        control={control}
+        name="title"
+        label={t(LABELS[section].title)}
+        autoFocus={entry.title === ''}
+      />
+      <FormField
+        control={control}
+        name="organisation"
+        label={t(LABELS[section].organisation)}
+        autoCapitalize="words"
+      />
+      <PeriodFields control={control} />
+    </PartSheet>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { lineList } from '../../../domain/editing/lists';
+import { ownLine } from '../../../domain/editing/ownWords';
+import { WORDING } from '../../../domain/pages/wording';
+import { useCvPart } from '../../../hooks/useCvPart';
+import type { CvContent } from '../../../types/content';
+import { TypedField } from '../TypedField';
+import { useCvEditing, type OpenLine } from './cvEditing';
+import { PartSheet } from './PartSheet';
+
+export function LineSheet({ cv, place, line }: OpenLine & { cv: CvContent }): ReactElement {
+  const { t } = useTranslation('editor');
+  const { apply, material } = useCvEditing();
+  const editing = useCvPart(cv, lineList(place), line, apply);
+  const { part } = editing;
+  const own = ownLine(part, place.section, cv.sources);
+  return (
+    <PartSheet
+      title={
+        place.section === 'headline' ? t('cv.headline') : WORDING[material.language].headings[place.section]
+      }
+      editing={editing}
+      isBlank={part.text.trim() === ''}
+      onOwnWords={own ? () => editing.replace(own) : undefined}
+    >
+      <TypedField
+        key={editing.revision}
+        label={t('cv.text')}
+        lines={3}
+        // The keyboard would hide the sources, which a new line does not have.
+        autoFocus={line.text === ''}
+        stored={part.text}
+        onSave={(text) => editing.type({ text })}
+      />
+    </PartSheet>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CvPart } from '../../../hooks/useCvPart';
+import { toast } from '../../../store/feedback';
+import type { Traced } from '../../../types/content';
+import { Button } from '../../shared/Button';
+import { IconAction } from '../../shared/IconAction';
+import { Sheet } from '../../shared/Sheet';
+import { Evidence } from '../evidence/Evidence';
+import { useCvEditing } from './cvEditing';
+
+interface Props<Part extends Traced> {
+  title: string;
+  editing: CvPart<Part>;
+  /** A part that is left blank is removed. */
+  isBlank: boolean;
+  /** Missing where the profile has no other words for it. */
+  onOwnWords?: () => void;
+  /** Whether all that is typed could be saved. The sheet stays open until it could. */
+  mayClose?: () => Promise<boolean>;
+  /** The fields. */
+  children: ReactNode;
+}
+
+export function PartSheet<Part extends Traced>({
+  title,
+  editing,
+  isBlank,
+  onOwnWords,
+  mayClose,
+  children,
+}: Props<Part>): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const { material, open } = useCvEditing();
+  const { part, index, count } = editing;
+  const isInCv = index >= 0;
+
+  function remove(undo: () => void): void {
+    open(null);
+    editing.remove();
+    toast(t('cv.removed'), { label: t('common:undo'), onPress: undo });
+  }
+
+  async function close(): Promise<void> {
+    if (isBlank && isInCv) remove(editing.restore);
+    else if (isBlank || !mayClose || (await mayClose())) open(null);
+  }
+
+  return (
+    <Sheet
+      title={isInCv && count > 1 ? t('cv.position', { title, position: index + 1, total: count }) : title}
+      onClose={close}
+      footer={
+        <>
+          <View style={styles.tools}>
+            <IconAction
+              icon="arrow-up"
+              label={t('cv.moveUp')}
+              disabled={index <= 0}
+              onPress={() => editing.move(-1)}
+            />
+            <IconAction
+              icon="arrow-down"
+              label={t('cv.moveDown')}
+              disabled={!isInCv || index === count - 1}
+              onPress={() => editing.move(1)}
+            />
+            <IconAction
+              icon="undo"
+              label={t('cv.restore')}
+              disabled={!editing.isChanged}
+              onPress={editing.restore}
+            />
+            <IconAction
+              icon="trash-can-outline"
+              label={t('cv.remove')}
+              disabled={!isInCv}
+              onPress={() => remove(editing.putBack)}
+            />
+          </View>
+          <Button grow mode="filled" label={t('common:done')} onPress={close} />
+        </>
+      }
+    >
+      {children}
+      {(part.origin !== 'user' || part.sourceIds.length > 0) && (
+        <Evidence origin={part.origin} sourceIds={part.sourceIds} sources={material.sources} />
+      )}
+      {onOwnWords && <Button icon="format-quote-close" label={t('useOwnWords')} onPress={onOwnWords} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { flexDirection: 'row', marginLeft: -6 } });
