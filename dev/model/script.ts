@@ -2,7 +2,7 @@
 export interface Cue {
   /** Only requests for this task, such as `summary` or `reading`. */
   task?: string;
-  /** Only requests whose data holds this text. */
+  /** Only requests whose data, as JSON, holds this text. */
   contains?: string;
   /** Only so many times. Otherwise for as long as the script stands. */
   times?: number;
@@ -37,5 +37,9 @@ export function holds({ data }: ModelRequest, text: string): boolean {
 }
 
 export function fits(cue: Cue, request: ModelRequest): boolean {
-  return cue.times !== 0 && (cue.task ?? request.task) === request.task && holds(request, cue.contains ?? '');
+  return (
+    cue.times !== 0 &&
+    (cue.task ?? request.task) === request.task &&
+    request.data.includes(cue.contains ?? '')
+  );
 }

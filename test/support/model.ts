@@ -1,4 +1,6 @@
 import { localUrl } from '../../dev/addresses';
+import { CASES, type CaseName } from '../../dev/model/replays/cases/cases';
+import { faithfulReplies } from '../../dev/model/replays/replies';
 import type { Cue, ModelRequest } from '../../dev/model/script';
 
 // Each helper acts only on requests that hold `marker`, so tests can share the stand-in.
@@ -25,4 +27,14 @@ export async function stallModel(marker: string, task?: string): Promise<() => P
 export async function modelRequests(marker: string, url = localUrl('model')): Promise<ModelRequest[]> {
   const response = await fetch(`${url}/requests?${new URLSearchParams({ marker })}`);
   return (await response.json()) as ModelRequest[];
+}
+
+/**
+ * Makes the shared stand-in give a case's model-written replies, for its CV and its letter.
+ * Returns the profile and the job to create the user with. All sections must be on.
+ */
+export async function replayModel(name: CaseName) {
+  const { profile, ad } = CASES[name];
+  await scriptModel(ad.company, faithfulReplies(name));
+  return { profile, job: { title: ad.title, company: ad.company, text: ad.text } };
 }

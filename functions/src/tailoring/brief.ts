@@ -21,7 +21,7 @@ export interface Assignment {
 export interface Brief extends Assignment {
   facts: Fact[];
   ad: AdPart[];
-  /** How well a fact answers the ad. 0 is unrelated. */
+  /** How much a fact is worth in this application. */
   relevance: (fact: Fact) => number;
   /** Whether a text holds something that the model may not see. */
   isPrivate: (text: string) => boolean;
@@ -39,6 +39,13 @@ export interface Setting {
 
 /** Leaves time for a second try and its checks inside the generation's deadline. */
 const PATIENCE_MS = 35_000;
+
+/** Recruiters look for results with figures, so these count as much as a word from the ad. */
+const MEASURED_BONUS = 1;
+
+function isMeasured({ section, kind, text }: Fact): boolean {
+  return section === 'experience' && kind === 'statement' && /\d/.test(text);
+}
 
 export function prepareBrief(
   assignment: Assignment,
@@ -72,7 +79,7 @@ export function prepareBrief(
     ...assignment,
     facts: splitProfile(profile, choices),
     ad: splitAd(job),
-    relevance: memoize((fact: Fact) => relevance(fact.text)),
+    relevance: memoize((fact: Fact) => relevance(fact.text) + (isMeasured(fact) ? MEASURED_BONUS : 0)),
     isPrivate: (text) => anonymise(text) !== text,
     ask,
     follow,

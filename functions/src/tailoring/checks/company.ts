@@ -1,6 +1,7 @@
 const LEGAL_FORM =
   /\s(?:a\/s|aps|i\/s|p\/s|k\/s|a\.?m\.?b\.?a|ab|as|ltd|limited|plc|llc|llp|inc|corp|gmbh)\.?$/i;
 const DEPARTMENT_OR_PLACE = /,| [-–|] | \(/;
+const SMALL_WORDS = ['the', 'and', 'og'];
 
 function plain(text: string): string {
   const words =
@@ -8,7 +9,7 @@ function plain(text: string): string {
       .normalize('NFC')
       .toLowerCase()
       .match(/[\p{L}\d]+/gu) ?? [];
-  return words.join(' ');
+  return words.filter((word) => !SMALL_WORDS.includes(word)).join(' ');
 }
 
 /** The name as one would say it: "Nordkaj Logistik" for "Nordkaj Logistik A/S, Aarhus". */

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { Refusal } from '../../../../src/types/refusal';
 import type { Brief } from '../brief';
 import { showDraft, sourcesOf, type Draft, type Verdict } from '../draft';
@@ -38,8 +39,9 @@ async function mend(
 }
 
 /** Checks a section's lines by rule and by a second reading, and gives each stopped line one rewrite. */
-export async function vet(section: Draft[], brief: Brief, advance: Advance): Promise<Verdict[]> {
+export async function vet(drafts: Draft[], brief: Brief, advance: Advance): Promise<Verdict[]> {
   advance('checking');
+  const section = uniqBy(drafts, ({ place, text }) => `${place.form} ${place.entryId} ${text}`);
   const faults = await findFaults(section, brief);
   let mended = new Map<Draft, Draft>();
   if (faults.size > 0) {

@@ -8,7 +8,7 @@ import { overview } from '../material/overview';
 import { markOpening } from '../opening';
 import { motivationPrompt } from '../prompts/motivation';
 
-const FACT_CHARACTERS = 900;
+const FACT_CHARACTERS = 1_300;
 const AD: AdBudget = { requirement: 200, work: 400, employer: 700 };
 const MOST_SENTENCES = 4;
 

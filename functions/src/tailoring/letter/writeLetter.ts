@@ -22,6 +22,10 @@ const VOICE_CHARACTERS = 800;
 const AD: AdBudget = { requirement: 800, work: 800, employer: 1_100 };
 const MOST_SENTENCES_IN_PARAGRAPH = 6;
 
+/** Code adds these, but a model may write them out of habit. */
+const COURTESY =
+  /^(dear|kære|(kind|best|warm) regards|(yours )?(sincerely|faithfully)|(med )?venlig hilsen)\b[^.]{0,40}\.?$/i;
+
 const replySchema = z.object({
   headline: z.string(),
   opening: someLines,
@@ -57,7 +61,8 @@ export async function writeLetter(brief: Brief): Promise<LetterContent> {
     const place = placeFor('sentence');
     const drafts = paragraph
       .slice(0, MOST_SENTENCES_IN_PARAGRAPH)
-      .map((sentence) => readDraft(sentence, place));
+      .map((sentence) => readDraft(sentence, place))
+      .filter(({ text }) => !COURTESY.test(text));
     return paragraph === opening ? markOpening(drafts, brief) : drafts;
   });
   const verdicts = await vet([readDraft(headline, placeFor('headline')), ...sentences], brief, advance);

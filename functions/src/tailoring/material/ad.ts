@@ -8,14 +8,18 @@ import { shortSentences, tidy, type Fact } from './facts';
 
 export interface AdPart extends Fact {
   topic: 'requirement' | 'employer' | 'work' | 'practical';
+  namesCompany: boolean;
 }
 
 const PRACTICAL =
   /ansøgningsfrist|\b(send|vedhæft\w*|upload\w*|submit|attach) (os |us )?(din|dit|your)\b|samtaler\w* (forventes|afholdes|finder)|løn-? og ansættelse|gældende overenskomst|yderligere (information|oplysning)|velkommen til at kontakte|uanset (alder|køn)|straffeattest|børneattest|application deadline|closing date|to apply\b|apply (now|here|online)|equal opportunit|(regardless of|without regard to) (age|race|gender)|privacy (policy|notice)|further information|reasonable accommodation/i;
-const FIRST_PERSON = /\b(vi|vores|os|we|our|us)\b/i;
+const PERKS = /\b(tilbyder|offer)\b.{0,200}(pension|forsikring|insurance|holiday|days of|frokost)/i;
+const ABOUT_US = /^(vores|our|hos os)\b|\b(vi|we)\b/i;
 /** Headings such as "About us" give nothing to write from. */
-const HEADING = /^\S+( \S+){0,8}:\**$|^\*.*\*$|^(om|about) \S+$/i;
+const HEADING = /^\S+( \S+){0,8}:\**$|^\*.*\*$|^(om|about|the|what|who|hvad|hvem|dine?|your)( \S+){1,3}$/i;
 const SHORTEST_REQUIREMENT_PIECE = 20;
+/** Many ads leave "About us" to the end, so a sentence that names the company counts as so many places earlier. */
+const NAMING_HEAD_START = 10;
 
 /** The ad's sentences, numbered a1, a2, ..., followed by any requirements that the user has typed. */
 export function splitAd(job: Pick<JobPosting, 'company' | 'rawText' | 'requirements'>): AdPart[] {
@@ -28,8 +32,9 @@ export function splitAd(job: Pick<JobPosting, 'company' | 'rawText' | 'requireme
 
   function topicOf(text: string): AdPart['topic'] {
     if (requirements.some((requirement) => overlap(text, requirement))) return 'requirement';
-    if (PRACTICAL.test(text) || HEADING.test(text) || redact(text) !== text) return 'practical';
-    return FIRST_PERSON.test(text) || namesCompany(text, job.company) ? 'employer' : 'work';
+    if ([PRACTICAL, PERKS, HEADING].some((pattern) => pattern.test(text)) || redact(text) !== text)
+      return 'practical';
+    return ABOUT_US.test(text) || namesCompany(text, job.company) ? 'employer' : 'work';
   }
 
   return uniq([...sentences, ...typed]).map((text, index) => ({
@@ -42,6 +47,7 @@ export function splitAd(job: Pick<JobPosting, 'company' | 'rawText' | 'requireme
     kind: 'statement',
     foreign: true,
     topic: topicOf(text),
+    namesCompany: namesCompany(text, job.company),
   }));
 }
 
@@ -56,7 +62,11 @@ export function adExcerpt(ad: AdPart[], facts: Fact[], budget: AdBudget): AdPart
   const chosen = new Set([
     ...bestWithin(budget.requirement, on('requirement'), (part) => nearness(part.text)),
     ...bestWithin(budget.work, on('work'), (part) => nearness(part.text)),
-    ...bestWithin(budget.employer, on('employer'), (_part, index) => -index),
+    ...bestWithin(
+      budget.employer,
+      on('employer'),
+      (part, index) => (part.namesCompany ? NAMING_HEAD_START : 0) - index,
+    ),
   ]);
   return ad.filter((part) => chosen.has(part));
 }

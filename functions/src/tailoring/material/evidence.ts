@@ -29,5 +29,5 @@ export function evidenceOf(facts: Fact[]): Evidence {
   const sections: Record<string, Fact[]> = groupBy(facts, (fact) => fact.section);
   const { ad, experience, ...others } = sections;
   const jobs = experience && Object.values(groupBy(experience, (fact) => `job ${fact.entryId}`));
-  return { profile: { experience: jobs?.map(byId), ...mapValues(others, byId) }, ad: ad && byId(ad) };
+  return { profile: { ...mapValues(others, byId), experience: jobs?.map(byId) }, ad: ad && byId(ad) };
 }
