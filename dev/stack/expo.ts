@@ -19,8 +19,13 @@ export async function startMetro(): Promise<void> {
     {
       name: 'Expo',
       command: ['expo', 'start', 'dev', '--web', '--localhost', '--port', String(PORTS.app)],
-      // Expo listens on "localhost", and every other address here is IPv4.
-      env: { ...EXPO_ENV, NODE_OPTIONS: '--dns-result-order=ipv4first' },
+      env: {
+        ...EXPO_ENV,
+        // Metro cannot serve a chunk on demand from outside dev/, its root.
+        EXPO_NO_METRO_LAZY: '1',
+        // Expo listens on "localhost", and every other address here is IPv4.
+        NODE_OPTIONS: '--dns-result-order=ipv4first',
+      },
     },
     { ready: /Waiting on http/, shown: /Bundling failed|Unable to resolve|SyntaxError/ },
   );

@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { FontSource } from 'expo-font';
 
 export const FONT = {
@@ -7,6 +8,7 @@ export const FONT = {
 };
 
 export const FONT_FILES: Record<string, FontSource> = {
+  ...MaterialCommunityIcons.font,
   [FONT.regular]: require('../../assets/fonts/PublicSans-Regular.ttf'),
   [FONT.semibold]: require('../../assets/fonts/PublicSans-SemiBold.ttf'),
   [FONT.bold]: require('../../assets/fonts/PublicSans-Bold.ttf'),

@@ -15,7 +15,6 @@ test('the Board opens from the cache with no network, and leads to a job', async
 test("a date is picked with the platform's own picker, to the month", async () => {
   await openApp('/profile/experience?id=entry-1');
   fireEvent.press(await screen.findByLabelText('Pick from a calendar: Start'));
-  await act(async () => {});
   const picker = screen.UNSAFE_getByType(DateTimePicker);
   expect(picker.props.value).toEqual(new Date(2022, 8, 1));
 

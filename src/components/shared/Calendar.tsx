@@ -15,7 +15,7 @@ export interface CalendarProps {
   onClose: (date?: Date) => void;
 }
 
-export default function Calendar({ title, date, language, onClose }: CalendarProps): ReactElement {
+export function Calendar({ title, date, language, onClose }: CalendarProps): ReactElement {
   const { t } = useTranslation();
   const { dark } = useAppTheme();
   const [picked, setPicked] = useState(date);

@@ -5,7 +5,7 @@ import type { CalendarProps } from './Calendar';
 registerTranslation('da', da);
 registerTranslation('en', enGB);
 
-export default function Calendar({ title, date, language, onClose }: CalendarProps): ReactElement {
+export function Calendar({ title, date, language, onClose }: CalendarProps): ReactElement {
   return (
     <DatePickerModal
       visible

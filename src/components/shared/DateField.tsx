@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,10 +7,9 @@ import { dayKey, formatDay, formatPartialDate } from '../../domain/dates/format'
 import { parseDay, parsePartialDate } from '../../domain/dates/parse';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
+import { Calendar } from './Calendar';
 import { FormField, type FormFieldProps } from './FormField';
 import { IconAction } from './IconAction';
-
-const Calendar = lazy(() => import('./Calendar'));
 
 interface Props<Values extends FieldValues, Output> extends FormFieldProps<Values, Output> {
   precision: 'day' | 'month';
@@ -53,9 +52,7 @@ export function DateField<Values extends FieldValues, Output>({
         }
       />
       {picking && (
-        <Suspense>
-          <Calendar title={props.label} date={parseISO(typed ?? today)} language={language} onClose={close} />
-        </Suspense>
+        <Calendar title={props.label} date={parseISO(typed ?? today)} language={language} onClose={close} />
       )}
     </>
   );
