@@ -7,6 +7,10 @@ export const {
   sendMagicLink,
   signInPage,
   exchangeMagicLink,
+  importJob,
+  readCv,
+  readCvWithAi,
+  generateDocument,
   verifyPurchase,
   appleNotification,
   collectPlayRefunds,
@@ -17,4 +21,5 @@ export const {
   // The emulator would ask the real Secret Manager for any that were named.
   secrets: { mail: [], model: [] },
   stores: localStores(localUrl('stores')),
+  fetchPage: async (url) => (await import('../ads/fetcher')).fetchDevPage(url),
 });

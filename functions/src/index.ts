@@ -6,6 +6,10 @@ export const {
   sendMagicLink,
   signInPage,
   exchangeMagicLink,
+  importJob,
+  readCv,
+  readCvWithAi,
+  generateDocument,
   verifyPurchase,
   appleNotification,
   collectPlayRefunds,
@@ -16,4 +20,5 @@ export const {
   region: defineString('FUNCTIONS_REGION', { default: 'europe-west1' }),
   secrets: { mail: ['SMTP_URL'], model: ['MODEL_KEY'] },
   stores: realStores,
+  fetchPage: async (url) => (await import('./import/fetchPage')).fetchPublicPage(url),
 });

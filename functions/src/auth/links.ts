@@ -54,11 +54,10 @@ function isLive(link: StoredLink): boolean {
   return link.expiresAt.toMillis() > Date.now();
 }
 
-function countMail(emailOrNetwork: string, limit: RateLimit): Promise<void> {
+function countMail(emailOrNetwork: string, limit: RateLimit, now: number): Promise<void> {
   const counter = mailCounter(emailOrNetwork);
   return db.runTransaction(async (transaction) => {
     const earlier: number[] = (await transaction.get(counter)).get('sentAt') ?? [];
-    const now = Date.now();
     if (isAtLimit(earlier, limit, now)) throw new Refusal('rate_limited');
     transaction.set(counter, {
       sentAt: [...earlier.filter((instant) => isWithinDay(instant, now)), now],
@@ -67,14 +66,18 @@ function countMail(emailOrNetwork: string, limit: RateLimit): Promise<void> {
   });
 }
 
-export async function issueLink(email: string, network: string | undefined): Promise<Secrets> {
-  if (network) await countMail(network, MAILS_PER_NETWORK);
-  await countMail(email, MAILS_PER_ADDRESS);
+export async function issueLink(
+  email: string,
+  network: string | undefined,
+  now: number = Date.now(),
+): Promise<Secrets> {
+  if (network) await countMail(network, MAILS_PER_NETWORK, now);
+  await countMail(email, MAILS_PER_ADDRESS, now);
 
   const token = randomBytes(32).toString('base64url');
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const id = sha256Hex(token);
-  const expiresAt = Timestamp.fromMillis(Date.now() + MAGIC_LINK_MINUTES * millisecondsInMinute);
+  const expiresAt = Timestamp.fromMillis(now + MAGIC_LINK_MINUTES * millisecondsInMinute);
   await links.doc(id).create({ email, codeHash: hashCode(id, code), wrongTries: 0, expiresAt });
   return { token, code };
 }
