@@ -9,6 +9,9 @@ import { i18n, phoneLanguage } from '../../i18n';
 import { tellPlatform } from '../../services/platformLook';
 import { darkTheme, lightTheme } from '../../styles/theme';
 import { FeedbackHost } from '../layout/FeedbackHost';
+import { Glyph } from '../shared/Glyph';
+
+const PAPER_SETTINGS = { icon: Glyph };
 
 interface Props extends Partial<Pick<Preferences, 'appearance' | 'appLanguage'>> {
   children: ReactNode;
@@ -40,7 +43,7 @@ export function AppLook({ appearance = 'system', appLanguage = 'system', childre
   }, [theme]);
 
   return (
-    <PaperProvider theme={theme}>
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <FeedbackHost />

@@ -4,7 +4,7 @@ import type { CollectionName } from '../../types/collections';
 import type { Change, Replica } from './replica';
 
 // By default react-query tells components on a timer, and a text field fed a tick late loses its caret.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 /** Typed into keystroke by keystroke, and shown by no list. */
 const TYPED_FIELDS = ['content', 'notes', 'updatedAt'];
