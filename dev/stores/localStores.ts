@@ -7,10 +7,6 @@ export function localStores(url: string): Stores {
       rootCertificate: (await (await fetch(`${url}/apple/root`)).json()) as string,
       onlineChecks: false,
     }),
-    google: async () => {
-      const { androidpublisher, auth } = await import('@googleapis/androidpublisher');
-      const fixedToken = new auth.OAuth2({ credentials: { access_token: 'stand-in' } });
-      return androidpublisher({ version: 'v3', rootUrl: url, auth: fixedToken });
-    },
+    google: async () => (await import('./localPlayClient')).localPlayClient(url),
   };
 }

@@ -2,16 +2,14 @@ import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { hasValidConsent } from '../../../src/domain/consent';
 import type { LedgerEntry } from '../../../src/types/account';
 import type { TailoredDocument } from '../../../src/types/document';
-import { readBalance } from '../shared/ledger';
 import { readRecord, synced, userCollection } from '../shared/userRecords';
 import type { Attempt } from './attempts';
 
-/** A document to be written, with all that decides whether it may be. */
+/** A document to be written, with the records that decide whether it may be. */
 export interface Order {
   document: TailoredDocument | undefined;
   debit: LedgerEntry | null;
   hasConsent: boolean;
-  balance: number;
   attempts: Attempt[];
 }
 
@@ -20,18 +18,16 @@ function attemptsRecord(uid: string): DocumentReference {
 }
 
 export async function readOrder(uid: string, documentId: string, transaction: Transaction): Promise<Order> {
-  const [attempts, document, debit, consent, balance] = await Promise.all([
+  const [attempts, document, debit, consent] = await Promise.all([
     transaction.get(attemptsRecord(uid)),
     readRecord(uid, 'documents', documentId, transaction),
     readRecord(uid, 'ledger', documentId, transaction),
     readRecord(uid, 'consent', uid, transaction),
-    readBalance(uid, transaction),
   ]);
   return {
     document,
     debit: debit ?? null,
     hasConsent: hasValidConsent(consent),
-    balance,
     attempts: attempts.get('attempts') ?? [],
   };
 }

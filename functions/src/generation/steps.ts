@@ -7,7 +7,7 @@ import type { TailoredDocument } from '../../../src/types/document';
 import { jobSchema, type JobPosting } from '../../../src/types/job';
 import type { FullProfile } from '../../../src/types/profile';
 import { Refusal, type GenerationFailure } from '../../../src/types/refusal';
-import { addLedgerEntry } from '../shared/ledger';
+import { addLedgerEntry, readBalance } from '../shared/ledger';
 import { userCollection, userTransaction } from '../shared/userRecords';
 import { isRunning, obstacleToAttempt, withFailed, withPaid, withStarted } from './attempts';
 import { conclude, readOrder, saveAttempts } from './order';
@@ -22,7 +22,7 @@ type Start =
 /** Takes the hold, or marks the document failed. Only the one call that gets `started` may ask the model. */
 export function startAttempt(uid: string, documentId: string, profile: FullProfile): Promise<Start> {
   return userTransaction(uid, async (transaction): Promise<Start> => {
-    const { document, debit, hasConsent, balance, attempts } = await readOrder(uid, documentId, transaction);
+    const { document, debit, hasConsent, attempts } = await readOrder(uid, documentId, transaction);
     if (!document) return { status: 'failed', failure: 'not_found' };
     if (document.state === 'failed') return { status: 'failed', failure: document.failure ?? 'failed' };
 
@@ -43,7 +43,8 @@ export function startAttempt(uid: string, documentId: string, profile: FullProfi
     if (!job) return fail('not_found');
     if (!hasConsent) return fail('no_consent');
     if (!hasMaterial(profile, document.sections)) return fail('empty_profile');
-    const obstacle = obstacleToAttempt(attempts, balance, now);
+    // A hold needs no lock on the whole ledger: a debit also changes the attempts, which are locked.
+    const obstacle = obstacleToAttempt(attempts, await readBalance(uid), now);
     if (obstacle) return fail(obstacle);
 
     saveAttempts(uid, withStarted(attempts, documentId, now), transaction);
@@ -54,13 +55,13 @@ export function startAttempt(uid: string, documentId: string, profile: FullProfi
 /** Checks everything again, since the writing took a while, then saves the draft and its debit together. */
 export function deliver(uid: string, documentId: string, content: DocumentContent): Promise<Delivery> {
   return userTransaction(uid, async (transaction) => {
-    const { document, debit, hasConsent, balance, attempts } = await readOrder(uid, documentId, transaction);
+    const { document, debit, hasConsent, attempts } = await readOrder(uid, documentId, transaction);
     if (!document) throw new Refusal('not_found');
     // Firestore runs a transaction again where the answer to its commit was lost.
     if (debit) return { document, debit };
     if (document.state !== 'generating') throw new Refusal(document.failure ?? 'failed');
     if (!hasConsent) throw new Refusal('no_consent');
-    if (balance < GENERATION_COST) throw new Refusal('no_credits');
+    if ((await readBalance(uid, transaction)) < GENERATION_COST) throw new Refusal('no_credits');
 
     saveAttempts(uid, withPaid(attempts, documentId), transaction);
     return {

@@ -4,9 +4,10 @@ import type { LedgerEntry } from '../../../src/types/account';
 import { synced, userCollection } from './userRecords';
 
 /** Firestore does the sum, at one read for each thousand entries. */
-export async function readBalance(uid: string, transaction: Transaction): Promise<number> {
+export async function readBalance(uid: string, transaction?: Transaction): Promise<number> {
   const sum = userCollection(uid, 'ledger').aggregate({ delta: AggregateField.sum('delta') });
-  return balanceOf([(await transaction.get(sum)).data()]);
+  const total = await (transaction ? transaction.get(sum) : sum.get());
+  return balanceOf([total.data()]);
 }
 
 /** Entries are only ever added: an id that is taken fails the transaction. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useOnline } from '../../hooks/useOnline';
+import { usePurchaseRecovery } from '../../hooks/usePurchaseRecovery';
 import { layout } from '../../styles/metrics';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';
@@ -16,6 +17,8 @@ export function CreditsScreen(): ReactElement {
   const { t } = useTranslation('credits');
   const online = useOnline();
   const { buy, restore, busy, buyingId, outcome } = useCheckout();
+  // A reload or a link opens this screen without the tabs, which otherwise do this.
+  usePurchaseRecovery();
   return (
     <Screen
       title={t('title')}
