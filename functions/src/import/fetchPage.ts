@@ -45,6 +45,8 @@ export function createPageFetcher(
         size: bytes,
         signal: AbortSignal.timeout(timeMs),
       });
+      // node-fetch follows a redirect to a `data:` address without asking the agent.
+      if (!response.url.startsWith('http')) throw new Error('Not a web address');
       return {
         url: response.url,
         status: response.status,

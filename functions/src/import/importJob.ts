@@ -9,7 +9,7 @@ import { Refusal } from '../../../src/types/refusal';
 import { parseRecord, readRecord, synced, userCollection, userTransaction } from '../shared/userRecords';
 import type { PageFetcher } from './fetchPage';
 import { currentImportDay, type ImportDay } from './importDay';
-import { readPage } from './page/readPage';
+import { readLink } from './readLink';
 
 /** Failures don't use up the ten, so this keeps the function from serving as a free crawler. */
 export const DAILY_FETCH_LIMIT = 100;
@@ -68,7 +68,7 @@ export async function importJob(
   if (known) return { job: known, duplicate: true };
 
   const day = await beginAttempt(uid, utcOffset);
-  const ad = readPage(await fetchPage(link), day);
+  const ad = await readLink(link, fetchPage, day);
   const job = newJob({ ...ad, sourceUrl: link }, { id: randomUUID(), userId: uid, now: Date.now() });
   return saveWithinLimit(job, link, day);
 }

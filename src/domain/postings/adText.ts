@@ -4,6 +4,7 @@ const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 // Control characters, soft hyphens, zero-width spaces, direction marks and halves of a surrogate pair.
 const INVISIBLE =
   /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\ufffc\ud800-\udfff]/gu;
+const ODD_SPACING = /[^\S\n]{2,}|[^\S\n ]/g;
 const NOT_WORDING = /[^\p{L}\p{N}+#]+/gu;
 const HEADING_MARK = /(?<!\p{L})#+/gu;
 
@@ -13,7 +14,7 @@ export function tidyAdText(text: string): string {
     .replace(LINE_BREAK, '\n')
     .replace(INVISIBLE, '')
     .normalize('NFC')
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(ODD_SPACING, ' ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import type { AdLine } from './lines';
 import { OCCUPATION_WORDS } from './occupations';
-import { containing, exactly } from './phrases';
+import { containing, countWords, exactly } from './phrases';
 
 const INVITATION =
   containing(`kontakt~, ringe?, skrive? til, henvende~, spørgsmål, (?:yderligere|nærmere|flere|supplerende|mere) (?:oplysninger|information~), (?:vide|høre) mere, att,
@@ -25,11 +25,18 @@ const CAPITALISED_RUN = new RegExp(
 );
 const AFTER_PLACE_WORD = /(?:^| )(?:of|for|in|at|from|i|af|på|fra|the|om|about|&) $/i;
 const REACHABLE = /\d\d ?\d\d ?\d\d|@/;
+/** Wording after which a name is the contact, even with no phone number or address beside it. */
+const NAMES_A_PERSON = containing(
+  `kontaktperson~, kontakte, kontakt(?= ), att, contact (?:person|name), (?:please|to) contact, hiring manager`,
+);
+const OCCUPATION_AFTER = containing(`${OCCUPATION_WORDS}, partner, team`);
 const LINES_UNDER_LABEL = 3;
 
 /** The name in a run of capitalised words such as "Field Manager Mette Holm". */
 function nameIn(run: string, afterPlaceWord: boolean): string | null {
   if (ORGANISATION.test(run)) return null;
+  // In "Head of Sales Force Excellence Mette Holm", nothing shows where the name begins.
+  const longest = afterPlaceWord ? 3 : 4;
   const parts = run
     .split(' ')
     .map((word) => (NOT_A_NAME.test(word.split('-').at(-1) ?? word) ? '|' : word))
@@ -39,7 +46,7 @@ function nameIn(run: string, afterPlaceWord: boolean): string | null {
   return (
     parts
       .slice(afterPlaceWord ? 1 : 0)
-      .findLast((part) => /^\S+(?: \S+){1,3}$/.test(part) && !part.endsWith('.')) ?? null
+      .findLast((part) => countWords(part) >= 2 && countWords(part) <= longest && !part.endsWith('.')) ?? null
   );
 }
 
@@ -54,8 +61,6 @@ function namesIn(text: string): { name: string; reachable: boolean }[] {
   });
 }
 
-const OCCUPATION_AFTER = containing(`${OCCUPATION_WORDS}, partner, team`);
-
 /** The first person that the ad invites the reader to contact. */
 export function findContactPerson(lines: AdLine[], company: string): string | null {
   const candidates = lines.flatMap(({ text }, index) => {
@@ -65,8 +70,11 @@ export function findContactPerson(lines: AdLine[], company: string): string | nu
     const below = isLabel
       ? lines.slice(index + 1, index + 1 + LINES_UNDER_LABEL).filter((line) => line.text.length < 100)
       : [];
-    const passage = [text.slice(from), ...below.map((line) => line.text)].join('\n');
-    const isDirect = isLabel || /(?:kontakt|contact|att)/i.test(text);
+    const passage = [
+      /kontaktes|contacted|reached/.test(text) ? text : text.slice(from),
+      ...below.map((line) => line.text),
+    ].join('\n');
+    const isDirect = NAMES_A_PERSON.test(text);
     return namesIn(passage).filter(
       ({ name, reachable }) => (reachable || isDirect) && !company.includes(name),
     );

@@ -21,13 +21,13 @@ const APPLICANT = containing(
 );
 
 const APPLICANT_HAS =
-  containing(`du (?:~ ){0,2}(?:har|er|kan|taler|skriver|behersker|mestrer|besidder|trives|evner|formår|medbringer|arbejder|kommunikerer),
+  containing(`du (?:~ ){0,2}(?:har|er|kan|taler|skriver|behersker|mestrer|besidder|trives|evner|formår|medbringer|arbejder|kommunikerer|kender|formulerer|brænder),
   (?:har|er|kan|taler|besidder|behersker|trives) du, (?:du (?:skal|bør|må)|(?:skal|bør) du) (?:~ ){0,2}(?:have|være|kunne),
-  your?(?: ~)? (?:have|are|bring|hold|possess|speak|thrive|enjoy|can|work|know|master|communicate), you'(?:re|ve), you(?:'ll| will)? (?:~ )?(?:must|should|need|bring|have),
+  your?(?: ~)? (?:have|are|bring|hold|possess|speak|write|understand|thrive|enjoy|can|work|know|master|communicate), you'(?:re|ve), you(?:'ll| will)? (?:~ )?(?:must|should|need|bring), you(?:'ll| will) have (?:~ ){0,3}(?:experience|degree),
   (?:candidate|applicant)s? (?:~ )?(?:has|have|is|must|should|holds?|brings?|with), (?:ansøger|kandidat)~ (?:skal|bør|har|er|med|forventes)`);
 
 const DEMAND =
-  containing(`(?:vi|der) (?:~ )?(?:forvente[rs]|forestiller os|lægge[rs] (?:~ )?vægt|ser gerne|kræver|søger|leder efter), (?:forventer|søger|forestiller) vi,
+  containing(`(?:vi|der) (?:~ )?(?:forvente[rs]|forestiller os|lægge[rs] (?:~ )?vægt|ser gerne|kræver|leder efter), vi søger (?:~ ){0,3}(?:en|et|dig|kandidater|medarbejdere|kolleg~), (?:forventer|søger|forestiller) vi,
   ser vi gerne, kræve[rs], påkrævet, forudsætte[rs], (?:et|en) (?:~ )?(?:krav|fordel|plus|must|forudsætning|betingelse), tæller positivt, foretrække[rs], ønskelig~, vægtes,
   (?:vigtigt|afgørende|nødvendigt),? at du, we(?: ~)? (?:expect|imagine|require|seek|need|prefer), looking for, seeking, required, requires, essential, mandatory,
   preferred, desirable, beneficial, advantageous, an? (?:~ )?(?:advantage|plus|must|asset|requirement|prerequisite)`);
@@ -43,14 +43,14 @@ const BARE_QUALIFICATION =
   familiar~, proven, demonstrated, excellent, strong, solid, minimum, mindst, at least, bachelor~, master's`);
 
 const PROCESS =
-  containing(`ansøgning~, ~samtaler(?:ne)? (?:~ ){0,2}(?:afholde?[st]|finder|løbende|den|i uge), til (?:~ )?samtale, afholde[rs]?, tiltrædelse, opfordre[rs]?, uanset (?:køn|alder|~ baggrund),
+  containing(`ansøgning~, ~samtaler(?:ne)? (?:~ ){0,2}(?:afholde?[st]|finder|løbende|den|i uge), til (?:~ )?samtale, afholde[rs]? (?:~ ){0,2}~samtale~, samtalerunde~, samtalerne, arbejdsstedet, background checks?, tiltrædelse, opfordre[rs]?, uanset (?:køn|alder|~ baggrund),
   (?:har du|du har|ved) (?:~ )?spørgsmål, velkommen til, (?:vide|høre|læse?) mere, høre fra dig, glæder (?:vi )?os, ser (?:vi )?frem, søg (?:stillingen|jobbet|nu|via|senest), vedhæft~, vedlæg~, indhente[rst]?,
   your (?:application|cv|resume|résumé), applications? (?:must|should|will|deadline), cover letter, (?:to|please) apply(?! (?:~ )?(?:knowledge|methods|to|them|it|these)), apply (?:now|today|via|by|online|here|anyway),
   interviews? (?:will|are), encourage[sd]?(?= (?:you|all|to|appl|every|cand|people)), regardless of, without regard, equal[- ](?:employment )?opportunit~, reasonable (?:accommodation|adjustment)s?,
   (?:any|have) questions, (?:please|to) contact, (?:read|learn|know) more, hear(?:ing)? from you, privacy (?:policy|notice), cookies, assess(?:or|ment committee), shortlist~`);
 
 const OFFER =
-  containing(`vi (?:~ )?tilbyder?, tilbyder vi, tilbydes, du får, får du, (?:du bliver|bliver du) (?:en )?del, (?:du har|har du) (?:~ )?mulighed~, overenskomst, pensionsordning, løn(?:nen)? (?:efter|og ans|er|fast~|aftales),
+  containing(`vi (?:~ )?tilbyder?, tilbyder vi, tilbydes, giver dig, (?:der er|er der) (?:~ )?mulighed~, du får, får du, (?:du bliver|bliver du) (?:en )?del, (?:du har|har du) (?:~ )?mulighed~, overenskomst, pensionsordning, løn(?:nen)? (?:efter|og ans|er|fast~|aftales),
   we(?: ~)? (?:offer|provide), you(?:'ll| will)(?: ~)? (?:get|receive|gain|join|be (?:a )?part|be joining|be offered), (?:opportunit~|chance) to, salary, pay range, compensation (?:package|range)`);
 
 const ABOUT_EMPLOYER = startingWith(`vi, vores, hos, we, our, at [^ ]+,`);

@@ -10,6 +10,10 @@ export interface DayMention {
 }
 
 const ORDINAL = '(?:st|nd|rd|th)?';
+/** Two bare numbers may as well be a time, a fraction or "24/7". */
+const BEFORE_A_DATE = String.raw`(?=\d)(?<=(?:[:\n]|\bd\.?|den|dag|frist|deadline|senest|inden|før|\b(?:er|is|by|on|than|before|until)) ?)`;
+/** Numbers are read day first, unless one of the text's dates makes sense only month first. */
+const MONTH_FIRST = /\b(?:0?\d|1[0-2])\/(?:1[3-9]|[23]\d)\/(?:20)?\d\d\b/;
 const SPELLINGS = [
   // 2027-03-15
   { order: 'ymd', pattern: String.raw`(20\d\d)[-/.](\d\d?)[-/.](\d\d?)(?:T[\d:]+Z?)?` },
@@ -21,14 +25,14 @@ const SPELLINGS = [
   // March 15th, 2027
   {
     order: 'mdy',
-    pattern: String.raw`(${MONTH_PATTERN})[.,]? (?:the )?(\d\d?)${ORDINAL}(?:[.,]? ?(20\d\d))?`,
+    pattern: String.raw`(${MONTH_PATTERN})[.,]? (?:the )?(\d\d?)${ORDINAL}(?:(?: [\d:]{8} [a-z]{3,4})?[.,]? ?(20\d\d))?`,
   },
   // 15.03.2027, 15/3-27, 15/3 2027, 15/3
   {
     order: 'dmy',
     pattern: String.raw`(\d\d?)(?:\. ?|[/-])(\d\d?)(?:[./-]| ?- ?|\.? (?=20\d\d))((?:20)?\d\d)`,
   },
-  { order: 'dmy', pattern: String.raw`(?<!kl\.? ?|at )(\d\d?)[./](\d\d?)(?! ?(?:[ap]\.?m|%|timer|hours))` },
+  { order: 'dmy', pattern: String.raw`${BEFORE_A_DATE}(\d\d?)[./](\d\d?)(?! ?(?:[ap]\.?m|%|timer|hours))` },
 ].map(({ order, pattern }) => ({
   order,
   pattern: new RegExp(String.raw`\b(?<!\d[./:])${pattern}${WORD_END}`, 'gi'),
@@ -47,10 +51,8 @@ function dayKeyOf(year: number, month: number, day: number): string | null {
 
 function resolve(match: RegExpExecArray, order: string, today: string): string | null {
   const part = (letter: string): string => match[order.indexOf(letter) + 1] ?? '';
-  let [day, month] = [Number(part('d')), monthNumber(part('m')) ?? Number(part('m'))];
+  const [day, month] = [Number(part('d')), monthNumber(part('m')) ?? Number(part('m'))];
   const year = part('y');
-  // The American order is taken only where the European one makes no date.
-  if (month > 12 && year) [day, month] = [month, day];
   if (year) return dayKeyOf(2000 + (Number(year) % 100), month, day);
   const likely = Date.parse(today) + LIKELY_DAYS_AHEAD * DAY_MS;
   const candidates = [-1, 0, 1].flatMap(
@@ -64,12 +66,13 @@ export function findDayMentions(text: string, today: string): DayMention[] {
   const matches = SPELLINGS.flatMap(({ order, pattern }) =>
     [...text.matchAll(pattern)].map((match) => ({ match, order })),
   );
+  const isAmerican = MONTH_FIRST.test(text);
   const mentions: DayMention[] = [];
   let end = 0;
   for (const { match, order } of matches.sort((a, b) => a.match.index - b.match.index)) {
     if (match.index < end) continue;
     end = match.index + match[0].length;
-    const day = resolve(match, order, today);
+    const day = resolve(match, isAmerican && /^\d\d?\/\d/.test(match[0]) ? 'mdy' : order, today);
     if (day) mentions.push({ day, hasYear: !!match[order.indexOf('y') + 1], start: match.index, end });
   }
   return mentions;

@@ -7,7 +7,7 @@ const NAMES_DEADLINE =
   containing(`~frist(?:en)?, ~deadline, sidste (?:ansøgningsda~|dag for ansøgning~), søg (?:senest|inden|før), closing(?: date)?, apply (?:by|before|until),
   applications? (?:~ ){0,3}(?:due|closes?|until|through|ends?), last (?:day|date) (?:to apply|for appl~|of appl~), last application da~, posting end date, due date`);
 const NAMES_EXPIRY = containing(
-  `udløber, udløbsdato, lukker, expires?, expiry, expiration, closes, open (?:until|till), valid (?:through|until)`,
+  `udløber, udløbsdato, lukker, (?:job|ad|advert|posting|vacancy|listing) expir~, closes, open (?:until|till), valid (?:through|until)`,
 );
 const APPLYING = containing(
   `~ansøg~, søge?, send~, indsend~, upload~, cv, i hænde, hører? fra dig, modtage~, apply~, applications?, submit~, received?, hear from you`,

@@ -4,9 +4,9 @@ import { anyOf, containing, countWords, exactly, startingWith } from './phrases'
 export type Topic = 'wanted' | 'tasks' | 'other';
 
 const QUALIFIER = anyOf(`din, dine, dit, vores, faglige?, personlige?, ønskede, nødvendige, tekniske, øvrige,
-  formelle, relevante?, your, our, the, key, core, minimum, basic, required, preferred, desired, desirable, essential,
+  formelle, your, our, the, key, core, minimum, basic, required, preferred, desired, desirable, essential,
   additional, technical, personal, professional, job, role, candidate, ideal, soft, hard, other, general, formal,
-  work, language, bonus, mandatory, relevant, position, selection, og, and, &`);
+  work, language, bonus, mandatory, position, selection, og, and, &`);
 const WANTED_NOUN = anyOf(`~kvalifikationer, ~kompetencer, ~krav, profil(?:en)?, baggrund, erfaring(?:er)?,
   uddannelse, egenskaber, forventninger, forudsætninger, færdigheder, sprog, kørekort, personlighed, qualifications?,
   requirements?, skills?, skill ?set, competenc(?:i?es|e), experiences?, education, background, profile, knowledge,
@@ -47,19 +47,19 @@ const OFFER_LEAD =
   (?:du kan|kan du) forvente, we(?: ~)? (?:offer|provide|give), our offer, on offer, benefits, perks, in it for you, in return, you(?:'ll| will)? (?:get|receive|enjoy),
   (?:you can|can you) (?:expect|look forward), compensation`);
 const PROCESS_LEAD =
-  containing(`vedhæft~, vedlæg~, vedlagt, bilag, ansøgningen (?:skal|bør), please (?:include|attach|submit|upload|send),
-  applications? (?:must|should), following (?:documents|attachments), (?:interview|hiring|recruitment|application) process`);
+  containing(`vedhæft~, vedlæg~, vedlagt, bilag, ansøgning~ (?:skal|bør), please (?:include|attach|submit|upload|send),
+  applications? (?:must|should), following (?:documents|attachments), kontakte, please contact, to apply:, (?:interview|hiring|recruitment|application) process`);
 const OTHER_OPENING =
   startingWith(`(?:lidt |mere |kort )?om(?! dig| at du), (?:more )?about(?! you(?!r)| \\d), hvem (?:er vi|vi er), who (?:we are|are we), hvorfor, why,
-  vil du (?:vide|høre) mere, har du spørgsmål, (?:er du )?interesseret(?! i at), (?:are you )?interested(?! in), lyder det, sådan søger, send (?:din|os), søg, how to apply,
-  ready to, want to know, (?:yderligere|mere|flere|praktiske?|further|more|additional|practical|other) (?:info~|oplysninger|details),
+  vil du (?:vide|høre) mere, har du spørgsmål, spørgsmål (?:til|om), questions (?:about|regarding), (?:er du )?interesseret(?! i at), (?:are you )?interested(?! in), lyder det, sådan søger, send (?:din|os), søg, how to apply,
+  ready to, want to know, (?:yderligere|mere|flere|praktiske?|further|more|additional|practical|other|(?:other )?important) (?:info~|oplysninger|details),
   løn[- ]+og, ansættelses~, (?:life|working) at, join (?:us|our), equal (?:employment )?opportunit~, terms of, salary, next steps?,
   (?:din|dit|dine) (?:nye|kommende) (?:arbejdsplads|team|kolleg~|afdeling), your (?:new )?(?:team|colleagues|department|application),
   (?:det |hvad )?(?:vi (?:kan )?tilbyder?|tilbyder vi|kan vi tilbyde|får du), what (?:do |can )?we (?:can )?offer, we offer, what's in it`);
 const OTHER_NOUN =
   anyOf(`(?:din )?ansøgning~, ansættelse, frist, kontakt~, spørgsmål, løn, vilkår, arbejdstid~, arbejdssted, arbejdsplads~, afdelingen, teamet,
   virksomhed~, praktisk, ~goder, fordele, samtaler?, tiltrædelse, mangfoldighed, applications?(?: ~)?, apply(?: now)?, deadline, contact(?: ~)?, questions,
-  benefits, perks, compensation, location, diversity, inclusion, info~, (?:the|our) (?:team|company|department|offer|culture|values|mission|story|benefits),
+  benefits, perks, compensation, location, diversity, inclusion, conditions, info(?:rmation~)?, (?:the|our) (?:team|company|department|offer|culture|values|mission|story|benefits),
   (?:~ ){0,2}process?, company(?: ~)?, seniority level, employment(?: ~)?`);
 const OTHER_HEADING = exactly(`${OTHER_NOUN}(?: (?:og|and|&) ~(?: ~)?)?`);
 

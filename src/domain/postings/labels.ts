@@ -2,13 +2,20 @@ import type { AdLine } from './lines';
 
 const LONGEST_VALUE = 100;
 
-/** The value of a fact such as "Virksomhed: Nordlys A/S", which may stand on the line under its label. */
-export function labelledValue(lines: AdLine[], label: RegExp): string | undefined {
-  for (const [index, { text }] of lines.entries()) {
+interface Fact {
+  value: string;
+  /** Without a colon, the label and its value may just be two entries of a menu. */
+  hasColon: boolean;
+}
+
+/** Facts such as "Virksomhed: Nordlys A/S", where the value may stand on the line under its label. */
+export function labelledFacts(lines: AdLine[], label: RegExp): Fact[] {
+  return lines.flatMap(({ text }, index) => {
     const [name = '', ...rest] = text.split(':');
-    if (!label.test(name)) continue;
+    if (!label.test(name)) return [];
     const value = rest.join(':').trim() || lines[index + 1]?.text;
-    if (value && value.length <= LONGEST_VALUE && !/[:?!]$/.test(value)) return value;
-  }
-  return undefined;
+    return value && value.length <= LONGEST_VALUE && !/[:?!]/.test(value)
+      ? { value, hasColon: rest.length > 0 }
+      : [];
+  });
 }

@@ -23,6 +23,10 @@ export function exactly(list: string): RegExp {
   return new RegExp(`^${anyOf(list)}[\\s:?!.…]*$`, 'i');
 }
 
+export function isShouted(text: string): boolean {
+  return text === text.toUpperCase() && /\p{L}{4}/u.test(text);
+}
+
 export function countWords(text: string): number {
   return text.split(' ').length;
 }

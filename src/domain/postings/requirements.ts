@@ -2,82 +2,95 @@ import { uniqBy, upperFirst } from 'es-toolkit';
 import { LIMITS } from '../../types/limits';
 import { splitSentences } from '../text/sentences';
 import { shorten } from './adText';
-import { toBlocks } from './blocks';
+import { leadsOn, toBlocks, type List } from './blocks';
 import { describesApplicant, isAside, namesQuality, readsAsQualification, statesRequirement } from './cues';
 import { announcedTopic, headingTopic, type Topic } from './headings';
 import type { AdLine } from './lines';
+import { containing } from './phrases';
 
-/** `listed` stands where the ad says what it wants; `stated` stands elsewhere; `asked` is a teasing question. */
-interface Found {
-  text: string;
-  how: 'listed' | 'stated' | 'asked';
+/** Where the reader stands in the ad. */
+interface Place {
+  topic: Topic | null;
+  /** The line above named the topic, which is surer than one that lingers from further up. */
+  announced: boolean;
 }
 
 const RUN_IN_HEADING = /^([^:?]{2,50})[:?] (.+)/;
+const ONLY_INTRODUCES =
+  containing(`følgende, nedenstående, disse, kvalifikationer, kompetencer, following, below, these, qualifications, skills,
+  (?:med|til|om|for|inden for|indenfor|with|in|of|to|within):?$`);
 const LONGEST_WHOLE_ITEM = 250;
 const ENOUGH_WITHOUT_QUESTIONS = 4;
 
-function fromSentences(sentences: string[], topic: Topic | null): Found[] {
-  return sentences
-    .filter(
-      (text) => (topic === 'wanted' ? describesApplicant(text) : statesRequirement(text)) && !isAside(text),
-    )
-    .map((text) => ({ text, how: text.endsWith('?') ? 'asked' : topic === 'wanted' ? 'listed' : 'stated' }));
+function fromSentences(sentences: string[], topic: Topic | null): string[] {
+  const isRequirement = topic === 'wanted' ? describesApplicant : statesRequirement;
+  return sentences.filter((text) => isRequirement(text) && !isAside(text));
 }
 
-/** A list under a heading that we don't know is judged by what its items say. */
-function isWantedList(items: string[], topic: Topic | null, announced: boolean): boolean {
-  if (topic === 'wanted') return true;
-  if (items.length < 2 || (announced && topic === 'other')) return false;
+/** "Du er uddannet pædagog og:" asks for something itself, before its list does. */
+function fromLeadIn(text: string): string[] {
+  return ONLY_INTRODUCES.test(text) || headingTopic(text) ? [] : fromSentences([text], null);
+}
+
+/** A list that no known heading announces is judged by what its items say. */
+function isWantedList({ items, bulleted }: List, { topic, announced }: Place): boolean {
   const share = (test: (item: string) => boolean): number => items.filter(test).length / items.length;
-  const needed = announced ? 0.6 : 0.3;
-  return share(readsAsQualification) >= needed && share(namesQuality) >= 0.5;
+  if (topic === 'wanted') return announced || share(namesQuality) >= (bulleted ? 0.25 : 0.5);
+  if (topic === 'other' && announced) return false;
+  return (
+    items.length > 1 && share(readsAsQualification) >= (announced ? 0.6 : 0.3) && share(namesQuality) >= 0.5
+  );
 }
 
-function fromList(items: string[], topic: Topic | null, announced: boolean): Found[] {
-  if (!isWantedList(items, topic, announced)) {
-    return announced && topic === 'other' ? [] : fromSentences(items, topic);
-  }
-  return items
+function fromList(list: List, place: Place): string[] {
+  if (place.announced && place.topic === 'other' && list.bulleted) return [];
+  if (!isWantedList(list, place)) return fromSentences(list.items, place.topic);
+  return list.items
     .flatMap((item) => (item.length > LONGEST_WHOLE_ITEM ? splitSentences(item) : item))
-    .filter((text) => !isAside(text) || (namesQuality(text) && readsAsQualification(text)))
-    .map((text) => ({ text, how: 'listed' }));
+    .filter((text) => !isAside(text) || (namesQuality(text) && readsAsQualification(text)));
 }
 
-function findAll(lines: AdLine[]): Found[] {
+function findAll(lines: AdLine[]): string[] {
   const blocks = toBlocks(lines);
-  const found: Found[] = [];
-  let topic: Topic | null = null;
-  let announced = false;
-  for (const [index, block] of blocks.entries()) {
+  const place: Place = { topic: null, announced: false };
+  const moveTo = (topic: Topic | null, otherwise: Topic | null): void => {
+    Object.assign(place, { topic: topic ?? otherwise, announced: topic !== null });
+  };
+
+  return blocks.flatMap((block, index) => {
     if (block.kind === 'list') {
-      found.push(...fromList(block.items, topic, announced));
-      announced = false;
-    } else if (block.kind === 'heading') {
-      topic = announcedTopic(block.text);
-      announced = topic !== null;
-    } else {
-      const [, label = '', rest = ''] = RUN_IN_HEADING.exec(block.text) ?? [];
-      const labelled = headingTopic(label);
-      topic = labelled ?? topic;
-      const sentences = splitSentences(labelled ? rest : block.text);
-      const leadIn =
-        blocks[index + 1]?.kind === 'list' && !/[.!?]$/.test(block.text) ? sentences.pop() : undefined;
-      found.push(...fromSentences(sentences, topic));
-      const next = leadIn ? announcedTopic(leadIn) : null;
-      announced = next !== null;
-      topic = next ?? topic;
+      const found = fromList(block, place);
+      moveTo(null, place.topic);
+      return found;
     }
-  }
-  return found;
+    if (block.kind === 'heading') {
+      // A heading straight under another, such as "Technical" under "Requirements", stays within its topic.
+      const isSubheading = blocks[index - 1]?.kind === 'heading';
+      moveTo(announcedTopic(block.text) ?? (isSubheading ? place.topic : null), null);
+      return fromLeadIn(block.text);
+    }
+    const [, label = '', rest = ''] = RUN_IN_HEADING.exec(block.text) ?? [];
+    const labelled = headingTopic(label);
+    const topic = labelled ?? place.topic;
+    const sentences = splitSentences(labelled ? rest : block.text);
+    const next = blocks[index + 1];
+    const beforeBullets = next?.kind === 'list' && next.bulleted;
+    const isLeadIn =
+      next?.kind === 'list' && (leadsOn(block.text) || (beforeBullets && !/[.!?]$/.test(block.text)));
+    const last = sentences.at(-1) ?? '';
+    moveTo(isLeadIn || (beforeBullets && !topic) ? announcedTopic(last) : null, topic);
+    return isLeadIn
+      ? [...fromSentences(sentences.slice(0, -1), topic), ...fromLeadIn(last)]
+      : fromSentences(sentences, topic);
+  });
 }
 
-/** What the ad asks of the applicant, in its own words and order. */
+/** What the ad asks of the applicant, in its own words and order. Its teasing questions count only if it says little else. */
 export function findRequirements(lines: AdLine[]): string[] {
-  const all = uniqBy(findAll(lines), ({ text }) => text.toLowerCase());
-  const firm = all.filter(({ how }) => how !== 'asked');
-  const chosen = firm.length < ENOUGH_WITHOUT_QUESTIONS ? all : firm;
-  return chosen
-    .slice(0, LIMITS.requirements)
-    .map(({ text }) => shorten(upperFirst(text.replace(/[,;:]$/, '')), LIMITS.line));
+  const tidied = findAll(lines).map((text) =>
+    shorten(upperFirst(text.replace(/(?:,? (?:og|and))?[,;:]$/, '')), LIMITS.line),
+  );
+  const all = uniqBy(tidied.filter(Boolean), (text) => text.toLowerCase());
+  const stated = all.filter((text) => !text.endsWith('?'));
+  return (stated.length < ENOUGH_WITHOUT_QUESTIONS ? all : stated).slice(0, LIMITS.requirements);
 }

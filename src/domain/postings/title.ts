@@ -1,9 +1,18 @@
-import { upperFirst } from 'es-toolkit';
+import { groupBy, upperFirst } from 'es-toolkit';
 import { headingTopic } from './headings';
-import { labelledValue } from './labels';
+import { labelledFacts } from './labels';
 import type { AdLine } from './lines';
 import { OCCUPATION, OCCUPATION_WORDS } from './occupations';
-import { anyOf, containing, countWords, exactly, startingWith, WORD_END, WORD_START } from './phrases';
+import {
+  anyOf,
+  containing,
+  countWords,
+  exactly,
+  isShouted,
+  startingWith,
+  WORD_END,
+  WORD_START,
+} from './phrases';
 
 const LABEL = exactly(
   `stilling(?:sbetegnelse|stitel)?, (?:job)?titel, (?:job |position )?title, position, role`,
@@ -20,13 +29,15 @@ const INTRODUCED = new RegExp(
   'gim',
 );
 const PRAISE =
-  exactly(`nye?, dygtige?, erfar(?:en|ne), engagere(?:t|de), ~(?:lig|lige|ig|ige|isk|iske|iv|ive|øs|øse|ret|rede|bevidst|minded|fuld|bel|bil), stærke?, glade?, skarp, frisk, god, fast, og, en, vores,
+  exactly(`nye?, dygtige?, erfar(?:en|ne), engagere(?:t|de), ~(?:lig|lige|ig|ige|isk|iske|iv|ive|øs|øse|ret|rede|bevidst|minded|fuld|bel|bil), stærke?, glade?, skarp, frisk, gode?, faste?, og, en, vores,
   new, next, experienced, skilled, talented, ~(?:ated|ized|ised|fied|oriented|driven|ive|ous|ic|able|ible|ful|ly), passionate, strong, great, committed, caring, outgoing, and`);
 const FUNCTION_WORD = containing(
   `til, der, som, med, i, på, af, at, dig, du, vi, er, har, to, who, with, in, for, the, a, an, you, we, our, will, is`,
 );
 const TOO_GENERAL = exactly(`medarbejdere?, ansvarlig, leder, worker, leader, lead, specialist, intern`);
-const HEADLINE_LINES = 12;
+/** "Tekniker" and "servicetekniker" share their last letters. */
+const OCCUPATION_ENDING = 6;
+const HEADLINE_LINES = 30;
 const LONGEST_HEADLINE_WORDS = 16;
 
 function isHeadline({ text, bullet }: AdLine): boolean {
@@ -68,23 +79,21 @@ function withoutPraise(phrase: string): string {
   return words.slice(lastPraise + 1).join(' ');
 }
 
+/** The title that the text introduces most often. Two that are introduced equally often leave it open. */
 function introduced(lines: AdLine[]): string | undefined {
-  const text = lines.map((line) => line.text).join('\n');
-  for (const [, phrase = ''] of text.matchAll(INTRODUCED)) {
-    const title = withoutPraise(phrase);
-    if (!FUNCTION_WORD.test(phrase) && !TOO_GENERAL.test(title) && !/ of$/i.test(title))
-      return upperFirst(title);
-  }
-  return undefined;
+  const text = lines.map((line) => (isShouted(line.text) ? line.text.toLowerCase() : line.text)).join('\n');
+  const titles = [...text.matchAll(INTRODUCED)]
+    .flatMap(([, phrase = '']) => (FUNCTION_WORD.test(phrase) ? [] : withoutPraise(phrase)))
+    .filter((title) => !TOO_GENERAL.test(title) && !title.endsWith(' of'));
+  const byOccupation = groupBy(titles, (title) => title.toLowerCase().slice(-OCCUPATION_ENDING));
+  const [first, second] = Object.values(byOccupation).sort((a, b) => b.length - a.length);
+  return first?.[0] && first.length > (second?.length ?? 0) ? upperFirst(first[0]) : undefined;
 }
 
 /** Empty unless the text names the job: by a label, as its headline, or as in "we are looking for a ...". */
 export function findTitle(lines: AdLine[]): string {
-  const labelled = labelledValue(lines.slice(0, HEADLINE_LINES * 2), LABEL);
-  return (
-    (labelled && OCCUPATION.test(labelled) && !labelled.endsWith('.') ? labelled : undefined) ??
-    headline(lines) ??
-    introduced(lines) ??
-    ''
+  const labelled = labelledFacts(lines.slice(0, HEADLINE_LINES), LABEL).find(
+    ({ value }) => OCCUPATION.test(value) && !value.endsWith('.'),
   );
+  return labelled?.value ?? headline(lines) ?? introduced(lines) ?? '';
 }

@@ -1,75 +1,27 @@
-import { escapeRegExp, maxBy, sumBy, uniqBy } from 'es-toolkit';
+import { escapeRegExp, maxBy, sumBy } from 'es-toolkit';
 import {
+  areRelated,
   companyKey,
   isCompanyName,
-  labelledCompany,
   rankCompanies,
 } from '../../../../src/domain/postings/company';
 import type { AdLine } from '../../../../src/domain/postings/lines';
-import { anyOf } from '../../../../src/domain/postings/phrases';
-import { oneLine } from './htmlText';
-import { namesOf, visibleLines, type Outline } from './outline';
-import { splitTitle } from './pageTitle';
+import type { Clue } from './employerClues';
+import type { Outline } from './outline';
 import { isMiddleman, isSiteName } from './siteNames';
 
-export interface Clue {
-  name: string;
-  weight: number;
+interface Ad {
+  title: string;
+  text: string;
+  lines: AdLine[];
 }
 
-const EMPLOYER_NAME =
-  /\b(?:(?:company|employer|org|organi[sz]ation|virksomhed|firma) ?(?:name|navn|link|title)\b|(?:company|employer|virksomhed|arbejdsgiver)(?: ,|$))/;
-const CAREER_WORD = anyOf(
-  `careers?(?: site| portal| page)?, jobs?(?: board| portal| details| openings)?, karriere~, ledige (?:stillinger|jobs?), vacanc(?:y|ies), (?:open|vacant) positions, recruitment, rekruttering, (?:company )?logo, home(?:page)?, forside~`,
-);
-const CAREER_WORDS = new RegExp(
-  `^(?:${CAREER_WORD}(?: (?:og|and|&))? )+(?:(?:at|with|for|of|hos|i|på|ved) )?|(?:^|[ -]+)${CAREER_WORD}$`,
-  'gi',
-);
-const COPYRIGHT =
-  /^(?:copyright |© ?){1,2}(?:[\d –-]{4,12},? )?(\D{2,60}?)(?:[.,|] .*| [-–] .*| ?\d{4}.*| all rights.*|\.)?$/i;
 const SHARED_LABELS = new Set(
   'www job jobs career careers karriere apply boards candidate recruitment stillinger search view'.split(' '),
 );
 const ENOUGH_EVIDENCE = 2;
-
-/** Names that the page's markup, titles and small print suggest. Gathered before its furniture is removed. */
-export function employerClues(page: Outline, pageLines: AdLine[]): Clue[] {
-  const { elements, meta } = page;
-  const titles = page.titles.map(splitTitle);
-  const marked = elements
-    .filter(({ attribs }) =>
-      /company|employer|org|virksomhed|firma|arbejdsgiver/i.test(
-        `${attribs.class}${attribs.id}${attribs['data-testid']}`,
-      ),
-    )
-    .filter((element) => EMPLOYER_NAME.test(namesOf(element)))
-    .slice(0, 5)
-    .map((element) => visibleLines([element]))
-    .find((lines) => lines.length === 1)?.[0];
-  const logo = elements.find(
-    ({ name, attribs }) =>
-      name === 'img' &&
-      attribs.alt &&
-      /logo/i.test(`${attribs.alt}${attribs.class}${attribs.src?.slice(0, 200)}`),
-  );
-  const sources: [number, (string | undefined)[]][] = [
-    [5, [labelledCompany(pageLines)]],
-    [4, [marked?.replace(/^(?:at|hos|about|om) /i, '')]],
-    [4, titles.map(({ company }) => company)],
-    [1.5, titles.flatMap(({ parts }) => parts)],
-    [2, [meta.get('og:site_name')]],
-    [1, [meta.get('author')]],
-    [1, [logo?.attribs.alt]],
-    [1, pageLines.slice(-30).map(({ text }) => COPYRIGHT.exec(text)?.[1])],
-  ];
-  return sources.flatMap(([weight, names]) =>
-    uniqBy(
-      names.map((name) => oneLine(name).slice(0, 200).replace(CAREER_WORDS, '')),
-      companyKey,
-    ).map((name) => ({ name, weight })),
-  );
-}
+/** The weight from which a clue says outright that the name is the employer's. */
+const OUTRIGHT = 4;
 
 /** The employer's own site, and its corner of a recruiting system, carry its name. The ad shows how it is spelt. */
 function namesInAddress({ url }: Outline, text: string): Clue[] {
@@ -86,34 +38,53 @@ function namesInAddress({ url }: Outline, text: string): Clue[] {
     .map((name) => ({ name, weight: 1.5 }));
 }
 
+/** Whether `short` is like "SDU" to "Syddansk Universitet". */
+function abbreviates(short: string, name: string): boolean {
+  return (
+    /^\p{Lu}{2,4}$/u.test(short) &&
+    name.includes(' ') &&
+    new RegExp(`^${[...short].join('.{0,20}')}`, 'i').test(name)
+  );
+}
+
 /** The name with most evidence, or none. A site's own name counts only if the ad uses it, which rules out boards. */
-export function chooseEmployer(
-  page: Outline,
-  clues: Clue[],
-  ad: { title: string; text: string; lines: AdLine[] },
-): string {
-  const wording = companyKey(ad.text.replace(ad.title, ''));
-  const inText = rankCompanies(ad.lines)
-    .slice(0, 4)
-    .map(({ name, weight }) => ({ name, weight: Math.min(weight, 6) / 2 }));
-  const candidates = [...clues, ...inText, ...namesInAddress(page, ad.text)]
+export function chooseEmployer(page: Outline, clues: Clue[], { title, text, lines }: Ad): string {
+  const wording = companyKey(text.replace(title, ''));
+  const inText = [
+    ...rankCompanies(lines)
+      .slice(0, 4)
+      .map(({ name, weight }) => ({ name, weight: Math.min(weight, 6) / 2 })),
+    ...namesInAddress(page, text),
+  ];
+  const isPlace = (name: string): boolean =>
+    new RegExp(`(?:\\b[Ii]n?|\\d{4}|[Ll]ocation:?|[Ss]ted:?)\\s+${escapeRegExp(name)}`).test(text) &&
+    !isSiteName(name, page) &&
+    !inText.some((other) => areRelated(companyKey(other.name), companyKey(name)));
+  const isPlausible = ({ name, weight }: Clue): boolean => {
+    if (weight >= OUTRIGHT) return true;
+    return wording.includes(companyKey(name))
+      ? !isPlace(name)
+      : !isSiteName(name, page) && !title.includes(name);
+  };
+
+  const candidates = [...clues.filter(isPlausible), ...inText]
     .map((clue) => ({ ...clue, key: companyKey(clue.name) }))
     .filter(
       ({ name, key }) =>
-        key.length > 1 && isCompanyName(name) && !isMiddleman(name) && key !== companyKey(ad.title),
-    )
-    .filter(
-      ({ name, key, weight }) =>
-        weight >= 4 || wording.includes(key) || !(isSiteName(name, page) || ad.title.includes(name)),
+        key.length > 1 && isCompanyName(name) && !isMiddleman(name) && key !== companyKey(title),
     );
   const scored = candidates.map(({ name, key, weight }) => {
-    const agreement = sumBy(
-      candidates,
-      (other) =>
-        other.weight *
-        (other.key === key ? 1 : other.key.startsWith(key) || key.startsWith(other.key) ? 0.6 : 0),
+    const own = sumBy(candidates, (other) => (other.key === key ? other.weight : 0));
+    const kin = sumBy(candidates, (other) =>
+      other.key !== key && areRelated(key, other.key) ? other.weight : 0,
     );
-    return { name, evidence: agreement + weight / 10 + (wording.includes(key) ? 0.5 : 0) };
+    const initials = sumBy(candidates, (other) =>
+      !areRelated(key, other.key) && abbreviates(other.name, name) ? other.weight : 0,
+    );
+    return {
+      name,
+      evidence: own + Math.min(own, kin / 2) + initials + weight / 10 + (wording.includes(key) ? 0.5 : 0),
+    };
   });
   const best = maxBy(scored, ({ evidence }) => evidence);
   return best && best.evidence >= ENOUGH_EVIDENCE ? best.name : '';

@@ -1,11 +1,12 @@
 import { compile } from 'html-to-text';
 import { tidyAdText } from '../../../../src/domain/postings/adText';
+import { restoreBreaks } from '../../../../src/domain/postings/lineBreaks';
 
 const ONE_BREAK = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 
 const convert = compile({
   wordwrap: false,
-  limits: { maxDepth: 300 },
+  limits: { maxDepth: 100 },
   selectors: [
     { selector: 'a', format: 'inline' },
     { selector: 'ul', options: { itemPrefix: '• ' } },
@@ -18,7 +19,9 @@ const convert = compile({
   ],
 });
 
+const LONGEST_FIELD = 300_000;
 const BREAKING_TAG = /<\/?(?:p|br|li|div|h\d)\b/i;
+const ESCAPED_BREAK = /(?:\\r)?\\n/g;
 const ESCAPED_TAG = /&lt;\/?(?:p|br|li|div|h\d|strong)\b/i;
 
 /** Plain text with its paragraphs, and a bullet before each list item. */
@@ -30,8 +33,11 @@ export function htmlToText(html: string): string {
 
 /** Structured data holds HTML, HTML that was escaped once more, or plain text with line breaks. */
 export function fieldToText(value: string): string {
-  const html = ESCAPED_TAG.test(value) && !BREAKING_TAG.test(value) ? convert(value) : value;
-  return htmlToText(BREAKING_TAG.test(html) ? html : html.replaceAll('\n', '<br>'));
+  const source = value.slice(0, LONGEST_FIELD).replace(ESCAPED_BREAK, '\n');
+  const html = ESCAPED_TAG.test(source) && !BREAKING_TAG.test(source) ? convert(source) : source;
+  return BREAKING_TAG.test(html)
+    ? htmlToText(html)
+    : restoreBreaks(htmlToText(html.replaceAll('\n', '<br>')));
 }
 
 export function oneLine(text: string | undefined): string {

@@ -1,5 +1,6 @@
 import { isText, type AnyNode, type Element, type ParentNode } from 'domhandler';
 import { maxBy, sumBy } from 'es-toolkit';
+import { countOwnLines } from '../../../../src/domain/postings/otherAds';
 import { htmlToText } from './htmlText';
 import { holdsText, isHidden, namesOf, type Outline } from './outline';
 
@@ -17,10 +18,13 @@ interface Weight {
 const AD_WORDS =
   /erfaring|uddanne|kvalifikation|kompetence|opgaver|stillingen|ansøg|kolleg|vi søger|tilbyder|samarbejd|experience|qualifi|skills|responsib|knowledge|degree|abilit|colleague|looking for|we offer|you will|the role|position|candidate|team|erfahrung|aufgaben|erfarenhet/gi;
 const SHORTEST_PROSE = 40;
+/** Anything longer is a link that was never closed. */
+const LONGEST_LINK = 1_000;
 
 const FURNITURE_TAGS = new Set(['nav', 'footer', 'aside', 'dialog', 'form']);
 const FURNITURE_NAME =
-  /\b(?:\w*cookie\w*|consent|gdpr|onetrust|coi|modal|dialog|popup|overlay|nav(?:bar|igation)?|\w*menu|breadcrumbs?|footer|contentinfo|complementary|side ?bar|share|sharing|social|related|similar|recommend\w*|also viewed|newsletter|subscribe|job ?(?:alert|agent)|log ?in|sign ?(?:in|up)|skip|toolbar|tooltip|comments?)\b/;
+  /\b(?:\w*cookie\w*|consent|gdpr|onetrust|coi|modal|dialog|popup|overlay|nav(?:bar|igation)?|\w*menu|breadcrumbs?|footer|contentinfo|complementary|side ?bar|share|sharing|social|related|similar|recommend\w*|also viewed|newsletter|subscribe|job ?(?:alert|agent)|log ?in|sign ?(?:in|up)|skip|btn|button|toolbar|tooltip|comments?)\b/;
+const FOLDED_SECTION = /accordion|collaps|tab ?pane|read ?more/;
 const TEXT_TAGS = new Set(['p', 'ul', 'ol']);
 
 /** A wrapper that is named like furniture, or hidden until a script runs, stays if the ad is inside it. */
@@ -53,12 +57,10 @@ function weigh(node: AnyNode, weights: Map<AnyNode, Weight>, inItem: boolean = f
   return weight;
 }
 
-/** Anything longer is a link that was never closed. */
-const LONGEST_LINK = 1_000;
-
 function isFurniture(element: Element, { links, linkText, text }: Weight): boolean {
-  if (FURNITURE_TAGS.has(element.name) || isHidden(element)) return true;
-  return (links >= 3 && linkText > 2 * text) || FURNITURE_NAME.test(namesOf(element));
+  if (FURNITURE_TAGS.has(element.name) || (links >= (text === 0 ? 2 : 3) && linkText > 2 * text)) return true;
+  const names = namesOf(element);
+  return FURNITURE_NAME.test(names) || (isHidden(element) && !FOLDED_SECTION.test(names));
 }
 
 export interface MainText {
@@ -110,5 +112,6 @@ export function extractMainText({ $ }: Outline, heading: Element | undefined): M
       : parent;
   };
   const container = narrow(root);
-  return { text: htmlToText($.html(container.children)), container };
+  const lines = htmlToText($.html(container.children)).split('\n');
+  return { text: lines.slice(0, countOwnLines(lines)).join('\n').trim(), container };
 }

@@ -14,8 +14,10 @@ export interface Outline {
   titles: string[];
 }
 
-const MOST_TAGS = 150_000;
+const MOST_TAGS = 100_000;
 const DEEPEST_NESTING = 500;
+const MOST_TEXT = 600_000;
+const LONGEST_LABEL = 1_000;
 const NEVER_TEXT = new Set(
   'script style noscript template svg iframe select textarea button title object video'.split(' '),
 );
@@ -42,24 +44,30 @@ export function namesOf({ attribs }: Element): string {
   return [attribs.id, attribs.class, attribs.role, attribs['data-testid'], attribs['data-automation-id']]
     .filter(Boolean)
     .join(' ')
+    .slice(0, LONGEST_LABEL)
     .replace(/\s+/g, ' , ')
     .replace(/(?<=[a-z])(?=[A-Z])|[-_]+/g, ' ')
     .toLowerCase();
 }
 
 /** The lines that a visitor would see. */
-export function visibleLines(nodes: AnyNode[]): string[] {
-  const pieces: string[] = [];
+export function visibleLines(nodes: AnyNode[], limit: number = Infinity): string[] {
+  let text = '';
   const visit = (node: AnyNode): void => {
-    if (isText(node)) pieces.push(node.data);
-    if (!holdsText(node) || isHidden(node)) return;
+    if (isText(node)) text += node.data.slice(0, limit);
+    if (text.length > limit || !holdsText(node) || isHidden(node)) return;
     const edge = INLINE.has(node.name) ? '' : '\0';
-    pieces.push(edge);
+    text += edge;
     node.children.forEach(visit);
-    pieces.push(edge);
+    text += edge;
   };
   nodes.forEach(visit);
-  return pieces.join('').split('\0').map(oneLine).filter(Boolean);
+  return text.split('\0').map(oneLine).filter(Boolean);
+}
+
+/** The lines of a heading or a link. One that was never closed holds the rest of the page, which is not read. */
+export function labelLines(element: Element): string[] {
+  return visibleLines(element.children, LONGEST_LABEL);
 }
 
 function countTags(bytes: Buffer): number {
@@ -79,11 +87,13 @@ export function outlinePage({ bytes, contentType, url }: FetchedPage): Outline {
     },
   });
   const elements: Element[] = [];
+  let textLength = 0;
   const gather = (nodes: AnyNode[], depth: number): void => {
-    if (depth > DEEPEST_NESTING) throw new Refusal('page_too_large');
-    for (const element of nodes.filter(isTag)) {
-      elements.push(element);
-      if (element.name !== 'svg') gather(element.children, depth + 1);
+    for (const node of nodes) {
+      if (isText(node)) textLength += node.data.trim().length;
+      if (depth > DEEPEST_NESTING || textLength > MOST_TEXT) throw new Refusal('page_too_large');
+      if (isTag(node)) elements.push(node);
+      if (holdsText(node)) gather(node.children, depth + 1);
     }
   };
   gather($.root().contents().toArray(), 0);

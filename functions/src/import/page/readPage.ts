@@ -1,8 +1,10 @@
+import { maxBy, sumBy } from 'es-toolkit';
 import { shorten } from '../../../../src/domain/postings/adText';
 import { findContactPerson } from '../../../../src/domain/postings/contactPerson';
 import { findDeadline } from '../../../../src/domain/postings/deadline';
 import { toLines } from '../../../../src/domain/postings/lines';
 import type { JobAd } from '../../../../src/domain/postings/newJob';
+import { OCCUPATION } from '../../../../src/domain/postings/occupations';
 import { countOwnLines } from '../../../../src/domain/postings/otherAds';
 import { findRequirements } from '../../../../src/domain/postings/requirements';
 import { findTitle } from '../../../../src/domain/postings/title';
@@ -10,35 +12,46 @@ import { daySchema } from '../../../../src/types/common';
 import { LIMITS } from '../../../../src/types/limits';
 import { Refusal } from '../../../../src/types/refusal';
 import type { FetchedPage } from '../fetchPage';
-import { chooseEmployer, employerClues } from './employer';
+import { chooseEmployer } from './employer';
+import { employerClues } from './employerClues';
+import { isExpired } from './expiry';
+import { oneLine } from './htmlText';
 import { extractMainText } from './mainText';
 import { outlinePage, visibleLines, type Outline } from './outline';
 import { findPageTitle, LIST_TITLE } from './pageTitle';
-import { contentFailure, countJobLinks, replyFailure, saysExpired } from './refusals';
+import { contentFailure, replyFailure } from './refusals';
 import { isMiddleman } from './siteNames';
 import { findPostings, postingText, type Posting } from './structuredData';
 
-/** Structured data shorter than this may be a teaser for the text on the page. */
-const SURELY_WHOLE = 900;
+const SHORTEST_PARAGRAPH = 150;
+/** Structured data is the cleaner text, but some sites leave whole sections out of it. */
+const SHARE_LEFT_OUT = 0.5;
 
-/** Of several postings, the page's own is the one that its title names. */
-function ownPosting(page: Outline): Posting | undefined {
+/** Of several postings, the page's own is the one that it has as its title. */
+function ownPosting(page: Outline, pageTitle: string): Posting | undefined {
   const postings = findPostings(page);
   if (postings.length <= 1) return postings[0];
-  const own = postings.find(
-    ({ title }) =>
-      title &&
-      page.titles.some(
-        (name) =>
-          name.includes(title) && !LIST_TITLE.test(name.slice(0, name.indexOf(title) + title.length + 6)),
-      ),
+  const named = postings.filter(
+    ({ title }) => title && pageTitle.toLowerCase().includes(title.toLowerCase()),
   );
-  if (!own) throw new Refusal('job_list');
+  const own = maxBy(named, ({ title }) => title.length);
+  if (LIST_TITLE.test(pageTitle) || !(own || OCCUPATION.test(pageTitle))) throw new Refusal('job_list');
   return own;
 }
 
-function beforeOtherAds(lines: string[]): string[] {
-  return lines.slice(0, countOwnLines(lines));
+function fullerText(stated: string, shown: string): string {
+  if (stated.length < LIMITS.adMin) return shown;
+  const known = oneLine(stated);
+  const leftOut = shown
+    .split('\n')
+    .filter(
+      (line) =>
+        (line.length >= SHORTEST_PARAGRAPH || line.startsWith('•')) && !known.includes(line.slice(2, 50)),
+    );
+  return sumBy(leftOut, (line) => line.length) > stated.length * SHARE_LEFT_OUT &&
+    shown.length > stated.length
+    ? shown
+    : stated;
 }
 
 /** The job ad on a fetched page. Throws a Refusal that says why, if the page is anything else. */
@@ -46,51 +59,36 @@ export function readPage(fetched: FetchedPage, today: string): JobAd {
   const refused = replyFailure(fetched);
   if (refused) throw new Refusal(refused);
   const page = outlinePage(fetched);
-  const shown = beforeOtherAds(visibleLines(page.$.root().contents().toArray()));
-  if (saysExpired([...page.titles, ...shown])) throw new Refusal('expired');
+  const everything = visibleLines(page.$.root().contents().toArray());
+  const shown = everything.slice(0, countOwnLines(everything));
+  if (isExpired(page, shown)) throw new Refusal('expired');
 
-  const posting = ownPosting(page);
-  const statedText = posting ? postingText(posting) : '';
+  // The employer, the deadline and the contact often stand in a box beside the text.
+  const facts = shown
+    .filter((text) => text.length <= LIMITS.name)
+    .map((text) => ({ text, bullet: false, emphasised: false }));
+  const pageTitle = findPageTitle(page, shown);
+  const posting = ownPosting(page, pageTitle?.text ?? '');
   const statedCompany = posting && !isMiddleman(posting.company) ? posting.company : '';
-  const pageLines = shown.map((text) => ({ text, bullet: false, emphasised: false }));
-  const clues = statedCompany ? [] : employerClues(page, pageLines);
-  const pageTitle = posting?.title && statedText.length >= SURELY_WHOLE ? undefined : findPageTitle(page);
-  const main = statedText.length >= SURELY_WHOLE ? undefined : extractMainText(page, pageTitle?.heading);
-  const mainText = beforeOtherAds(main?.text.split('\n') ?? [])
-    .join('\n')
-    .trim();
-  const isStated = statedText.length >= LIMITS.adMin;
+  const clues = statedCompany ? [] : employerClues(page, facts, pageTitle?.heading);
+  const main = extractMainText(page, pageTitle?.heading);
 
-  const text = shorten(
-    isStated && mainText.length < 2 * statedText.length ? statedText : mainText,
-    LIMITS.ad,
-  );
+  const text = shorten(fullerText(posting ? postingText(posting) : '', main.text), LIMITS.ad);
   const lines = toLines(text);
   const requirements = findRequirements(lines);
   const title = posting?.title || pageTitle?.text || findTitle(lines);
-  if (main && !(posting?.title && text.length >= LIMITS.adMin)) {
-    const failure = contentFailure(page, {
-      title,
-      text,
-      requirements: requirements.length,
-      jobLinksInText: countJobLinks(main.container.children),
-    });
-    if (failure) throw new Refusal(failure);
-  }
+  const isDeclaredAd = !!posting?.title && text.length >= LIMITS.adMin;
+  const failure = isDeclaredAd ? null : contentFailure(page, { ...main, title, text, requirements });
+  if (failure) throw new Refusal(failure);
 
   const company = statedCompany || chooseEmployer(page, clues, { title, text, lines });
-  // A box of facts often stands beside the text.
-  const facts = pageLines.filter((line) => line.text.length <= LIMITS.name);
+  const listedUntil = daySchema.safeParse(posting?.validThrough.slice(0, 10)).data;
   return {
     title,
     company,
     text,
     requirements,
-    deadline:
-      findDeadline(lines, today) ??
-      findDeadline(facts, today) ??
-      daySchema.safeParse(posting?.validThrough.slice(0, 10)).data ??
-      null,
+    deadline: findDeadline(lines, today) ?? findDeadline(facts, today) ?? listedUntil ?? null,
     contactPerson: findContactPerson(lines, company) ?? findContactPerson(facts, company),
   };
 }

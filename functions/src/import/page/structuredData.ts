@@ -23,6 +23,8 @@ const TEXT_PROPERTIES = [
   'jobBenefits',
 ];
 const JOB_POSTING = /JobPosting/i;
+const DEEPEST_NESTING = 8;
+const MOST_ITEMS = 20;
 const LONGEST_REPAIRED = 200_000;
 
 /** Sites leave raw line breaks, trailing commas and comment marks in their JSON-LD. */
@@ -36,11 +38,10 @@ function parseLeniently(source: string): unknown {
   return attempt((): unknown => JSON.parse(jsonrepair(json)))[1];
 }
 
-function postingsIn(value: unknown, depth: number = 0): Record<string, unknown>[] {
-  if (typeof value !== 'object' || value === null || depth > 8) return [];
-  if (isPlainObject(value) && [value['@type']].flat().some((type) => JOB_POSTING.test(wordsOf(type))))
-    return [value];
-  return Object.values(value).flatMap((inner) => postingsIn(inner, depth + 1));
+function thingsIn(value: unknown, depth: number = 0): Record<string, unknown>[] {
+  if (typeof value !== 'object' || value === null || depth > DEEPEST_NESTING) return [];
+  const inner = Object.values(value).flatMap((child) => thingsIn(child, depth + 1));
+  return isPlainObject(value) ? [value, ...inner] : inner;
 }
 
 function wordsOf(value: unknown): string {
@@ -50,14 +51,22 @@ function wordsOf(value: unknown): string {
 }
 
 function fromJsonLd({ $, elements }: Outline): Posting[] {
-  return elements
+  const things = elements
     .filter(({ name, attribs }) => name === 'script' && /ld\+json/i.test(attribs.type ?? ''))
     .map((script) => $(script).text())
     .filter((source) => JOB_POSTING.test(source))
-    .flatMap((source) => postingsIn(parseLeniently(source)))
+    .flatMap((source) => thingsIn(parseLeniently(source)));
+  const namesById = new Map(
+    things.flatMap((thing) => (thing['@id'] && thing.name ? [[thing['@id'], thing.name]] : [])),
+  );
+  const nameOf = (value: unknown): string =>
+    oneLine(fieldToText(wordsOf(value) || wordsOf(isPlainObject(value) && namesById.get(value['@id']))));
+
+  return things
+    .filter((thing) => JOB_POSTING.test(wordsOf(thing['@type'])))
     .map((posting) => ({
-      title: oneLine(fieldToText(wordsOf(posting.title ?? posting.name))),
-      company: oneLine(fieldToText(wordsOf([posting.hiringOrganization].flat()[0]))),
+      title: nameOf(posting.title ?? posting.name),
+      company: nameOf([posting.hiringOrganization].flat()[0]),
       description: TEXT_PROPERTIES.map((property) => wordsOf(posting[property])).filter(Boolean),
       validThrough: wordsOf(posting.validThrough),
     }));
@@ -71,7 +80,7 @@ function fromMicrodata({ $, elements }: Outline): Posting[] {
       .toArray()
       .flatMap((child) => [
         ...('itemprop' in child.attribs ? [child] : []),
-        ...('itemscope' in child.attribs ? [] : propertiesOf(child)),
+        ...('itemscope' in child.attribs || 'itemtype' in child.attribs ? [] : propertiesOf(child)),
       ]);
   const named = (properties: Element[], ...names: string[]): Element[] =>
     properties.filter(({ attribs }) => names.includes(attribs.itemprop ?? ''));
@@ -80,15 +89,16 @@ function fromMicrodata({ $, elements }: Outline): Posting[] {
 
   return elements
     .filter(({ attribs }) => JOB_POSTING.test(attribs.itemtype ?? ''))
+    .slice(0, MOST_ITEMS)
     .map(propertiesOf)
     .map((properties) => {
       const [employer] = named(properties, 'hiringOrganization');
       return {
         title: valueOf(named(properties, 'title')[0]),
         company: valueOf(employer && (named(propertiesOf(employer), 'name')[0] ?? employer)),
-        description: named(properties, ...TEXT_PROPERTIES).map(
-          (element) => element.attribs.content ?? $.html(element),
-        ),
+        description: named(properties, ...TEXT_PROPERTIES)
+          .slice(0, MOST_ITEMS)
+          .map((element) => element.attribs.content ?? $.html(element)),
         validThrough: valueOf(named(properties, 'validThrough')[0]),
       };
     });

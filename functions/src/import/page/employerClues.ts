@@ -1,0 +1,77 @@
+import { isText, type Element } from 'domhandler';
+import { uniqBy } from 'es-toolkit';
+import { companyKey, labelledCompany } from '../../../../src/domain/postings/company';
+import type { AdLine } from '../../../../src/domain/postings/lines';
+import { anyOf } from '../../../../src/domain/postings/phrases';
+import { oneLine } from './htmlText';
+import { labelLines, namesOf, type Outline } from './outline';
+import { splitTitle } from './pageTitle';
+
+export interface Clue {
+  name: string;
+  /** Below zero, it speaks against the name. */
+  weight: number;
+}
+
+const EMPLOYER_NAME =
+  /\b(?:(?:company|employer|org|organi[sz]ation|virksomhed|firma) ?(?:name|navn|link|title)\b|(?:company|employer|virksomhed|arbejdsgiver)(?: ,|$))/;
+const PLACE_NAME = /\b(?:location|city|job ?(?:ad )?area|arbejdssted)\b/;
+const MAY_BE_MARKED = /company|employer|org|virksomhed|firma|arbejds|location|city|area/i;
+const CAREER_WORD = anyOf(
+  `careers?(?: site| portal| page)?, jobs?(?: board| portal| details| openings)?, karriere~, ledige (?:stillinger|jobs?), vacanc(?:y|ies), (?:open|vacant) positions, recruitment, rekruttering, (?:company )?logo, home(?:page)?, forside~`,
+);
+const CAREER_WORDS = new RegExp(
+  `^(?:${CAREER_WORD}(?: (?:og|and|&))? )+(?:(?:at|with|for|of|hos|i|på|ved) )?|(?:^|[ -]+)${CAREER_WORD}$`,
+  'gi',
+);
+const COPYRIGHT =
+  /^(?:copyright |© ?){1,2}(?:[\d –-]{4,12},? )?(\D{2,60}?)(?:[.,|] .*| [-–] .*| ?\d{4}.*| all rights.*|\.)?$/i;
+
+/** The text of the first element, outside the site's menus, that the markup calls by one of these names. */
+function markedText({ $, elements }: Outline, name: RegExp): string | undefined {
+  return elements
+    .filter(
+      (element) => MAY_BE_MARKED.test(Object.values(element.attribs).join()) && name.test(namesOf(element)),
+    )
+    .slice(0, 10)
+    .filter((element) => $(element).closest('nav, footer, label').length === 0)
+    .map((element) => labelLines(element))
+    .find((lines) => lines.length === 1)?.[0];
+}
+
+/** The first few pieces of text under the title, where boards put the employer and the place. */
+function labelsAfter(heading: Element, elements: Element[]): string[] {
+  const start = elements.indexOf(heading) + 1;
+  const leaves = elements.slice(start, start + 40).filter(({ children }) => children.every(isText));
+  return leaves.flatMap((leaf) => labelLines(leaf)).slice(0, 3);
+}
+
+/** Names that the page's markup, titles and small print suggest. Gathered before its furniture is removed. */
+export function employerClues(page: Outline, pageLines: AdLine[], heading: Element | undefined): Clue[] {
+  const { elements, meta } = page;
+  const titles = page.titles.map(splitTitle);
+  const logo = elements.find(
+    ({ name, attribs }) =>
+      name === 'img' &&
+      attribs.alt &&
+      /logo/i.test(`${attribs.alt}${attribs.class}${attribs.src?.slice(0, 200)}`),
+  );
+  const sources: [number, (string | undefined)[]][] = [
+    [5, [labelledCompany(pageLines)]],
+    [4, [markedText(page, EMPLOYER_NAME)?.replace(/^(?:at|hos|about|om) /i, '')]],
+    [-3, markedText(page, PLACE_NAME)?.replace(/\d+/g, '').split(',') ?? []],
+    [4, titles.map(({ company }) => company)],
+    [1.5, titles.flatMap(({ parts }) => parts)],
+    [2, [meta.get('og:site_name')]],
+    [1, heading ? labelsAfter(heading, elements) : []],
+    [1, [meta.get('author')]],
+    [1, [logo?.attribs.alt]],
+    [1, pageLines.slice(-30).map(({ text }) => COPYRIGHT.exec(text)?.[1])],
+  ];
+  return sources.flatMap(([weight, names]) =>
+    uniqBy(
+      names.map((name) => oneLine(name).slice(0, 200).replace(CAREER_WORDS, '')),
+      companyKey,
+    ).map((name) => ({ name, weight })),
+  );
+}
