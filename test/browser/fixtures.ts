@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
+export { signIn } from '../../dev/logins/signIn';
 export { expect };
 
 /** Fails a test whose page throws. */
@@ -14,17 +15,6 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
-
-/** Signs in with a test Google account, then opens `path`. */
-export async function signIn(page: Page, user: { email: string }, path?: string) {
-  await page.goto('/sign-in');
-  const account = page.getByLabel('Test Google account');
-  await account.fill(user.email);
-  await account.press('Enter');
-  await expect(page).not.toHaveURL(/sign-in/);
-  await expect(account).toBeHidden();
-  if (path) await page.goto(path);
-}
 
 /** Screens under the top one stay in the page, hidden, and `getByText` would find their text too. */
 export function shown(page: Page, text: string | RegExp) {
