@@ -36,7 +36,7 @@ export function CoverageSheet({ matches, type, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={t('coverage.title')} onClose={onClose}>
-      {(['met', 'partial', 'missing'] as const).map((status) => (
+      {(['missing', 'partial', 'met'] as const).map((status) => (
         <RequirementGroup
           key={status}
           status={status}

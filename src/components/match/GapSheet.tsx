@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import {
 import { useFullProfile } from '../../hooks/useProfile';
 import { useUserData } from '../../hooks/useUserData';
 import { toast } from '../../store/feedback';
+import { openProfilePart } from '../profile/openProfilePart';
 import { Button } from '../shared/Button';
 import { FormField } from '../shared/FormField';
 import { Hint } from '../shared/Hint';
@@ -52,7 +52,7 @@ export function GapSheet({ requirement, onClose }: Props): ReactElement {
 
   function addEducation(): void {
     onClose();
-    router.push('/profile/education');
+    openProfilePart('education');
   }
 
   // The question is asked here, since a sheet covers the app's own confirmation dialog.

@@ -1,32 +1,47 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Text } from 'react-native-paper';
+import type { RequirementMatch } from '../../domain/matching/match';
 import { tally } from '../../domain/matching/tally';
 import { useMatch } from '../../hooks/useMatch';
-import { layout } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import type { JobPosting } from '../../types/job';
 import { Button } from '../shared/Button';
 import { IconAction } from '../shared/IconAction';
-import { Meter } from '../shared/Meter';
 import { Notice } from '../shared/Notice';
 import { Panel } from '../shared/Panel';
 import { Section } from '../shared/Section';
+import { Sheet } from '../shared/Sheet';
 import { EvidenceLines } from './EvidenceLines';
 import { GapSheet } from './GapSheet';
+import { MatchSummary } from './MatchSummary';
 import { RequirementGroup } from './RequirementGroup';
-import { FIT_LOOKS } from './tones';
+
+/** The gaps come first, since they are what the user can do something about. */
+const COUNTED = ['missing', 'partial', 'met'] as const;
+const ROWS_SHOWN = 3;
 
 export function MatchCard({ job }: { job: Pick<JobPosting, 'id' | 'requirements'> }): ReactElement {
   const { t } = useTranslation('match');
-  const { colors, tones } = useAppTheme();
+  const { colors } = useAppTheme();
   const matches = useMatch(job.requirements);
-  const [gap, setGap] = useState<string | null>(null);
-  const { met, total, fit } = tally(matches);
-  const { tone, icon } = FIT_LOOKS[fit];
+  const [opened, setOpened] = useState<RequirementMatch | null>(null);
+  const close = (): void => setOpened(null);
   const edit = (): void => router.push({ pathname: '/job/edit', params: { id: job.id } });
+
+  function renderDetail({ status, evidence }: RequirementMatch): ReactElement {
+    return (
+      <>
+        <EvidenceLines evidence={evidence.slice(0, 1)} />
+        {status !== 'met' && (
+          <Text variant="labelMedium" style={{ color: colors.primary }}>
+            {t('gap.question')}
+          </Text>
+        )}
+      </>
+    );
+  }
 
   if (matches.length === 0) {
     return (
@@ -43,43 +58,16 @@ export function MatchCard({ job }: { job: Pick<JobPosting, 'id' | 'requirements'
       action={<IconAction icon="pencil-outline" label={t('editRequirements')} onPress={edit} />}
     >
       <Panel>
-        <View style={layout.row}>
-          <Text variant="titleSmall" style={layout.fill}>
-            {t(total > 0 ? 'metLabel' : 'nothingToCount')}
-          </Text>
-          {total > 0 && (
-            <Text variant="headlineSmall" style={{ color: tones[tone].ink }}>
-              {t('count', { met, total })}
-            </Text>
-          )}
-        </View>
-        {total > 0 && (
-          <>
-            <Meter value={met / total} label={t('metLabel')} tone={tone} />
-            <Notice tone={tone} icon={icon} title={t(`fit.${fit}.title`)} message={t(`fit.${fit}.message`)} />
-          </>
-        )}
-        <RequirementGroup
-          status="met"
-          title={t('groups.met')}
-          matches={matches}
-          renderDetail={({ evidence }) => <EvidenceLines evidence={evidence} />}
-        />
-        {(['partial', 'missing'] as const).map((status) => (
+        <MatchSummary {...tally(matches)} />
+        {COUNTED.map((status) => (
           <RequirementGroup
             key={status}
             status={status}
             title={t(`groups.${status}`)}
             matches={matches}
-            onPress={({ requirement }) => setGap(requirement)}
-            renderDetail={({ evidence }) => (
-              <>
-                <EvidenceLines evidence={evidence} />
-                <Text variant="labelMedium" style={{ color: colors.primary }}>
-                  {t('gap.question')}
-                </Text>
-              </>
-            )}
+            foldTo={ROWS_SHOWN}
+            renderDetail={renderDetail}
+            onPress={setOpened}
           />
         ))}
         <RequirementGroup
@@ -87,9 +75,17 @@ export function MatchCard({ job }: { job: Pick<JobPosting, 'id' | 'requirements'
           title={t('groups.personal')}
           hint={t('personalHint')}
           matches={matches}
+          foldTo={1}
         />
       </Panel>
-      {gap !== null && <GapSheet requirement={gap} onClose={() => setGap(null)} />}
+      {opened?.status === 'met' ? (
+        <Sheet title={t('evidenceTitle')} onClose={close}>
+          <Text variant="bodyLarge">{opened.requirement}</Text>
+          <EvidenceLines evidence={opened.evidence} />
+        </Sheet>
+      ) : (
+        opened && <GapSheet requirement={opened.requirement} onClose={close} />
+      )}
     </Section>
   );
 }

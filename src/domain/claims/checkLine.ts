@@ -3,12 +3,23 @@ import { checkAdditions } from './additionRule';
 import { checkCredentials } from './credentialRule';
 import { checkFigures } from './figureRule';
 import type { Finding } from './finding';
+import { checkLevels } from './levelRule';
 import { checkNames } from './nameRule';
 import { checkNegations } from './negationRule';
 import { checkRank } from './rankRule';
 import { readLine, type LineToCheck } from './reading';
+import { checkShare } from './shareRule';
 
-const RULES = [checkFigures, checkNegations, checkCredentials, checkRank, checkNames, checkAdditions];
+const RULES = [
+  checkFigures,
+  checkNegations,
+  checkCredentials,
+  checkRank,
+  checkShare,
+  checkLevels,
+  checkNames,
+  checkAdditions,
+];
 
 /** What a written line says beyond the facts that it cites. No findings means that it is accepted. */
 export function checkLine(input: LineToCheck): Finding[] {

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { opensClause, splitPhrases } from '../text/clauses';
 import { readFigures, type Figure } from '../text/figures';
 import type { Passage } from '../text/passage';
-import { isSpecific, type Term } from '../text/terms';
+import { isContent, isSpecific, type Term } from '../text/terms';
 import { frequencyOf, YEAR } from '../text/units';
 import { support, wordingOf } from '../text/wording';
 import { durationsIn } from './durations';
@@ -37,7 +37,7 @@ function countsIn({ text, language, terms }: Omit<Passage, 'wording'>): Count[] 
     const end = ahead.findIndex(
       (term) => term.kind === 'function' || term.kind === 'figure' || opensClause(term),
     );
-    const counted = figure.unit ? [] : (end < 0 ? ahead : ahead.slice(0, end)).filter(isSpecific);
+    const counted = figure.unit ? [] : (end < 0 ? ahead : ahead.slice(0, end)).filter(isContent);
     return {
       ...figure,
       counted,
@@ -66,12 +66,17 @@ function countsTheSame(stated: Count, given: Count): boolean {
 
 function restates(stated: Count, given: Count, all: Count[]): boolean {
   if (stated.per && given.per && stated.per !== given.per) return false;
+  const isReversed =
+    stated.isStartingPoint && !given.isStartingPoint && all[all.indexOf(given) - 1]?.isStartingPoint;
+  if (isReversed && !isCalendarYear(stated)) return false;
   if (isCalendarYear(stated) && given.text.length === 2) return stated.text.endsWith(given.text);
   if (stated.unit && given.unit) {
     const slack =
       stated.unit.dimension === 'time' && stated.unit.size !== given.unit.size ? CONVERSION_SLACK : 0;
     return stated.unit.dimension === given.unit.dimension && admits(stated, sizeOf(given), slack);
   }
+  if (stated.unit?.dimension === 'percent' && given.isIncidental)
+    return given.value > 1 && admits(stated, 100 / given.value, ROUNDING_SLACK);
   // "15 dealers" is not "15%", but "children aged 3" are "3 years old".
   if (stated.unit || given.unit) {
     return (
@@ -124,17 +129,14 @@ function followsFromDates(stated: Count, { sources, today }: Reading): boolean {
 }
 
 /** "Three languages" follows from a list of three, if the sources put no other figure on it. */
-function followsFromList(stated: Count, given: Count[], { sources, cited }: Reading): boolean {
+function followsFromList(stated: Count, given: Count[], { sources }: Reading): boolean {
   if (stated.unit || stated.value > LONGEST_COUNTED_LIST || /\d/.test(stated.text)) return false;
-  if (given.some((figure) => !figure.isIncidental && figure.counted.length > 0)) return false;
+  if (given.some((figure) => !figure.isIncidental && countsTheSame(stated, figure))) return false;
   const terms = sources.flatMap((source) => source.terms);
   const named = splitPhrases(terms).filter((phrase) =>
     phrase.some((term) => term.isName || term.kind === 'language'),
   );
-  const isNewNoun = stated.counted.every((term) => support(term, cited) === 0);
-  return (
-    [named.length, sources.length].includes(stated.value) && (isNewNoun || named.length === stated.value)
-  );
+  return named.length >= stated.value || sources.length === stated.value;
 }
 
 function frequenciesIn(terms: Term[]): { term: Term; period: number }[] {
@@ -147,14 +149,23 @@ function frequenciesIn(terms: Term[]): { term: Term; period: number }[] {
   });
 }
 
-/** "Weekly" where the sources say "monthly" and nothing else. */
+/** "Weekly reports" where the sources say "monthly reports". */
 function changedFrequencies({ claimed, sources }: Reading): Finding[] {
-  const given = sources.flatMap((source) => frequenciesIn(source.terms)).map(({ period }) => period);
-  const stated = frequenciesIn(claimed);
-  if (given.every((period) => stated.some((frequency) => frequency.period === period))) return [];
-  return stated
-    .filter(({ period }) => !given.includes(period))
-    .map(({ term }) => ({ kind: 'figure', text: term.text }));
+  const given = sources
+    .flatMap(({ terms }) => splitPhrases(terms))
+    .filter((phrase) => frequenciesIn(phrase).length > 0);
+  const periods = given.flatMap(frequenciesIn).map(({ period }) => period);
+  return splitPhrases(claimed).flatMap((phrase) => {
+    const changed = frequenciesIn(phrase).filter(
+      ({ term, period }) => !isSpecific(term) && !periods.includes(period),
+    );
+    const isSameWork =
+      changed.length > 0 &&
+      given
+        .map(wordingOf)
+        .some((wording) => phrase.some((term) => isSpecific(term) && support(term, wording) === 1));
+    return isSameWork ? changed.map(({ term }): Finding => ({ kind: 'figure', text: term.text })) : [];
+  });
 }
 
 /** Every figure must be in the sources with its unit, or follow from them. */
@@ -163,10 +174,14 @@ export function checkFigures(reading: Reading): Finding[] {
   const given = reading.sources.flatMap(countsIn);
   const isAmong = (stated: Count, counts: Count[]): boolean =>
     counts.some((count) => restates(stated, count, counts));
-  const findings = countsIn({ text: line, language, terms }).flatMap((stated): Finding[] => {
+  const findings = countsIn({ text: line, language, terms }).flatMap((stated, at, all): Finding[] => {
     if (stated.isIncidental || stated.value === 0 || isAmong(stated, given)) return [];
     if (followsFromChange(stated, given) || followsFromSum(stated, given)) return [];
-    if (followsFromDates(stated, reading) || followsFromList(stated, given, reading)) return [];
+    // In "eleven years, the last five as a manager" the unit is understood.
+    const unit =
+      stated.unit ??
+      (stated.counted.length === 0 ? (all.slice(0, at).findLast((count) => count.unit)?.unit ?? null) : null);
+    if (followsFromDates({ ...stated, unit }, reading) || followsFromList(stated, given, reading)) return [];
     const term = terms.find(({ end }) => end > stated.start);
     if (term?.kind === 'tool') return [];
     if (

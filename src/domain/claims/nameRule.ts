@@ -1,89 +1,93 @@
 import { splitBefore } from '../text/clauses';
+import type { Passage } from '../text/passage';
 import { isContent, type Term } from '../text/terms';
-import { support } from '../text/wording';
+import { UNITS } from '../text/units';
+import { MOSTLY, support } from '../text/wording';
 import { isCapitalised } from '../text/words';
 import { wordSet } from '../text/wordSet';
+import { hasCognate } from './echo';
 import type { Finding } from './finding';
 import { findingAt, isIn, type Reading } from './reading';
 
-const NOT_NAMES = wordSet('cv aps ltd inc gmbh plc amba a s i p ok pc');
+const NOT_NAMES = wordSet('CV ApS Ltd Inc GmbH A S I P OK PC');
+const ALWAYS_NAMES: Term['kind'][] = ['tool', 'place', 'language'];
 const ENGLISH_COMMON_WORD =
-  /(ing|ion|ment|logy|ics?|ary|ery|al|ist|ant|ent|ive|ity|ance|ence|ure|er|or|ian|ship|ed)s?$/i;
-const PRODUCT_SHAPE = /^.+[A-ZÆØÅ\d#+]/;
-const COGNATE_LETTERS = 5;
-const MOSTLY = 0.8;
+  /(ing|ion|ment|logy|ic|[aeo]ry|cy|al|ist|[ae]nt|ive|ity|[ae]nce|ure|[eo]r|ian|ship|ed)s?$/;
+const INFLECTED = /(ed|ing|ly|ede|[^aeiou]te|ende|else|isk|ig|en|et)$/;
+const PRODUCT_SHAPE = /[^ -][A-ZÆØÅ\d#+]/;
+const ACRONYM = /^[A-ZÆØÅ&]{2,5}s?$/;
+const AFTER_SUBJECT = wordSet('was is hired employed var er ansatte');
+const EVERYDAY_ACRONYMS = wordSet('IT HR PR QA QC UX UI KPI KPIs B2B B2C');
 
-/** "Kardiologisk" and "Cardiology" start alike once the spelling is evened out. */
-function soundOf(word: string): string {
-  return word
-    .replace(/ph/g, 'f')
-    .replace(/ch|c|q/g, 'k')
-    .replace(/th/g, 't')
-    .replace(/ae|æ/g, 'e')
-    .replace(/x/g, 'ks')
-    .slice(0, COGNATE_LETTERS);
+function isNamedIn(texts: Passage[], term: Term): boolean {
+  return texts.some(({ terms }) => terms.some((other) => other.isName && other.lower === term.lower));
 }
 
-function isHeading({ terms }: Reading): boolean {
-  return terms.filter(isContent).every((term) => isCapitalised(term.text));
+/** A capital says nothing at the start of a sentence, so there a name must show in another way. */
+function isName(term: Term, next: Term | undefined, { vacancy, others, isTranslated }: Reading): boolean {
+  if (NOT_NAMES.has(term.text) || UNITS.has(term.lower)) return false;
+  if (term.isName || ALWAYS_NAMES.includes(term.kind)) return true;
+  if (term.kind !== 'subject' || term.ids.length > 0 || !isCapitalised(term.text)) return false;
+  const opensName =
+    next?.gap === ' ' &&
+    ((next.isName && next.kind === 'subject' && next.ids.length > 0 && !PRODUCT_SHAPE.test(next.text)) ||
+      AFTER_SUBJECT.has(next.lower));
+  return (
+    isNamedIn([...vacancy, ...others], term) ||
+    (opensName && !isTranslated && term.parts.length === 0 && !INFLECTED.test(term.lower))
+  );
+}
+
+/** "KOL" may become "COPD": an abbreviation may stand for one in the original that the line has dropped. */
+function replacesAcronym(term: Term, originals: Term[], { terms }: Reading): boolean {
+  const isDropped = ({ text, ids }: Term): boolean =>
+    ACRONYM.test(text) && ids.length === 0 && !terms.some((kept) => kept.text === text);
+  return ACRONYM.test(term.text) && originals.some(isDropped);
 }
 
 /** English gives capitals to titles, subjects and departments, which are translated and not copied. */
-function isCommonNoun(term: Term, reading: Reading): boolean {
-  if (['tool', 'place', 'language'].includes(term.kind)) return false;
-  if (term.kind === 'credential' || (!isContent(term) && !term.keys[0]?.startsWith('month'))) return true;
-  if (!reading.isTranslated || term.text.split(' ').some((word) => PRODUCT_SHAPE.test(word))) return false;
-  const isCognate = reading.sources.some(({ terms }) =>
-    terms.some(({ lower }) => soundOf(lower) === soundOf(term.lower)),
-  );
-  const isEnglishWord =
+function isTranslationOf(texts: Passage[], term: Term, reading: Reading): boolean {
+  const originals = texts
+    .filter(({ language }) => language !== reading.language)
+    .flatMap(({ terms }) => terms);
+  if (originals.length === 0 || ALWAYS_NAMES.includes(term.kind)) return false;
+  if (PRODUCT_SHAPE.test(term.text)) return replacesAcronym(term, originals, reading);
+  const isHeading = reading.terms.filter(isContent).every(({ text }) => isCapitalised(text));
+  const isCommon =
     term.ids.length > 0 ||
-    isHeading(reading) ||
-    (ENGLISH_COMMON_WORD.test(term.lower) && !isNamedElsewhere(term, reading));
-  return isCognate || (reading.language === 'en' && isEnglishWord);
-}
-
-function isNamedElsewhere(term: Term, { vacancy, others }: Reading): boolean {
-  return [...vacancy, ...others].some(({ terms }) =>
-    terms.some((other) => other.isName && other.lower === term.lower),
-  );
-}
-
-/** A capital says nothing at the start of a sentence, unless the word is a name elsewhere too. */
-function isName(term: Term, reading: Reading): boolean {
-  if (NOT_NAMES.has(term.lower) && term.text !== 'PLC') return false;
-  if (term.isName || term.kind === 'language' || term.kind === 'place') return true;
-  return (
-    term.kind === 'subject' &&
-    term.ids.length === 0 &&
-    isCapitalised(term.text) &&
-    isNamedElsewhere(term, reading)
-  );
+    isHeading ||
+    (ENGLISH_COMMON_WORD.test(term.lower) && !isNamedIn(reading.others, term));
+  return (reading.language === 'en' && isCommon) || hasCognate(term, originals);
 }
 
 /** "Danish payroll rules" from a profile in Danish adds nothing. */
-function isHomeCountry(term: Term, next: Term | undefined, reading: Reading): boolean {
+function isHomeCountry(term: Term, next: Term | undefined, { sources }: Reading): boolean {
   const isAttribute =
     term.ids[0] === 'denmark' || (term.ids[0] === 'danish' && next?.gap === ' ' && isContent(next));
-  return isAttribute && reading.sources.some((source) => source.language === 'da');
+  return isAttribute && sources.some(({ language }) => language === 'da');
+}
+
+function isUnbacked(term: Term, next: Term | undefined, reading: Reading): boolean {
+  const { cited, claimed, sources, vacancy } = reading;
+  if (support(term, cited) >= MOSTLY || !isName(term, next, reading)) return false;
+  // "IT", "HR" and "KPIs" name nothing in particular, and nor do "Level" and "Bachelor".
+  const isPlainWord =
+    term.ids.length > 0 &&
+    (['credential', 'framing', 'general'].includes(term.kind) || EVERYDAY_ACRONYMS.has(term.text));
+  if (isPlainWord || isHomeCountry(term, next, reading) || isTranslationOf(sources, term, reading))
+    return false;
+  return (
+    claimed.includes(term) || !(isIn(vacancy, term) || isTranslationOf(vacancy.slice(0, 1), term, reading))
+  );
 }
 
 /** Every employer, place, product and language must be in the sources, or in the ad where the company is the subject. */
 export function checkNames(reading: Reading): Finding[] {
-  const { terms, claimed, cited, vacancy, others } = reading;
-  const unbacked = terms.filter((term, index) => {
-    if (support(term, cited) >= MOSTLY || !isName(term, reading) || isCommonNoun(term, reading)) return false;
-    if (isHomeCountry(term, terms[index + 1], reading)) return false;
-    if (claimed.includes(term)) return true;
-    const isAdTranslated = vacancy[0]?.language !== reading.language;
-    return (
-      !isIn(vacancy, term) &&
-      !isCommonNoun(term, { ...reading, sources: vacancy, isTranslated: isAdTranslated })
-    );
-  });
-  const names = splitBefore(unbacked, (term, index) => term.start - (unbacked[index - 1]?.end ?? 0) > 1);
+  const { terms, vacancy, others } = reading;
+  const unbacked = terms.filter((term, at) => isUnbacked(term, terms[at + 1], reading));
+  const names = splitBefore(unbacked, (term, at) => term.start - (unbacked[at - 1]?.end ?? 0) > 1);
   return names.map((name) => {
-    const isFrom = (passages: Reading['others']): boolean => name.every((term) => isIn(passages, term));
+    const isFrom = (texts: Passage[]): boolean => name.every((term) => isIn(texts, term));
     return findingAt(isFrom(others) ? 'moved' : isFrom(vacancy) ? 'from_ad' : 'name', name, reading);
   });
 }

@@ -23,10 +23,11 @@ export function checkNegations(reading: Reading): Finding[] {
   );
   const kept = hedgesIn(reading.terms);
   return splitBefore(reading.terms, opensClause).flatMap((clause) => {
-    if (RESERVED.test(spoken(clause)) || clause.some((term) => kept.has(term))) return [];
+    if (RESERVED.test(spoken(clause))) return [];
     const asserted = clause.filter(
       (term) =>
         isSpecific(term) &&
+        !kept.has(term) &&
         reading.claimed.includes(term) &&
         support(term, doubtful) > Math.max(support(term, certain), 0.5),
     );

@@ -1,40 +1,14 @@
 import type { Language } from '../../types/common';
-import { isConjunction, opensClause, opensSentence, splitAround, splitBefore, spoken } from '../text/clauses';
+import { isConjunction, opensClause, splitAround, splitBefore, spoken } from '../text/clauses';
 import { NEGATION } from '../text/hedges';
 import { isSpecific, type Term } from '../text/terms';
 import { isCapitalised, readWords } from '../text/words';
-import { anyOf, wordSet } from '../text/wordSet';
+import * as cues from './stanceCues';
 
-/** A `claim` is about the applicant's past or present. The rest is about the company or the future. */
+/** A `claim` is about the applicant's past or present. An `outlook` is about the company or the future. */
 type Stance = 'claim' | 'outlook';
-
-const MY = wordSet('my min mit mine');
-const YOU = wordSet('you your yours jer jeres');
-const WISH =
-  anyOf(`would(?! often| usually), will, i'd, i'll, want, wish, hope, hoping, aim to, forward to, keen, eager,
-  excite[ds], drawn, draws, drew me, attract(ed|s), appeals?, interest(ed|s), motivate[ds], inspire[ds], impresse[ds],
-  admire, curious, ready, willing, glad, happy to, apply, applying, writing to, (read|see|saw|noticed|understand|like|know) (that|how),
-  caught my, (can|could) (contribute|help|put|add), (matters?|speaks?|stands? out|stood out) to me, welcome the, next step,
-  looking (for|to), seeking, chance to, opportunity to, my (goal|aim|ambition|interest|application),
-  vil, ville, gerne, ønsker, håber, glæder, frem til, søger, ansøger, ansøgning, tiltaler, tiltalt, tiltrækker, tiltrukket,
-  motiverer, motiveret, motiveres, interesserer, interesseret, inspirerer, imponere[rt], nysgerrig, lyst til, mod på,
-  klar til, parat til, indstillet på, fange[rt], fangede, (læst|læser|læste|se|forstår) at, kan (jeg )?(bidrage|bruge|bringe),
-  næste skridt, mulighed(en)? for, (min|mit) (mål|interesse|ambition|ønske|motivation)`);
-/** What follows these is to be learnt, not had: "develop my skills in ...". */
-const GROWTH = anyOf('develop, grow, broaden, expand, extend, start, begin, udvikle, udvide, starte, tage');
-const SELF_DESCRIPTION = wordSet('as with having after being som med efter');
-const OFFERING = anyOf(
-  'bring, bringing, offer, draw on, bidrage med, medbringe, tilbyde, trække på, komme med',
-);
-const OWN_RECORD = /^(experience|knowledge|expert|year)$/;
-const TOWARDS = wordSet('to into at for in as til hos i på som');
-const WORKED_AT = wordSet('at for from and with hos på for fra og i ved');
-const THE_VACANCY =
-  anyOf(`(this|the) (role|position|job|post|vacancy|ad|advert|posting), stillingen, jobbet, rollen, opslaget,
-  (denne|dette) (stilling|rolle|job)`);
-const FITS =
-  anyOf(`fits?, match(es)?, relevant, suits?, prepared me, useful, needs?, asks?, bring, contribute,
-  passer, matcher, svarer til, ruste[rt], gavn, brug for, efterspørger, bidrage, klædt`);
+/** Whom a word refers to. */
+type Party = 'I' | 'my' | 'company' | undefined;
 
 interface Setting {
   language: Language;
@@ -43,6 +17,8 @@ interface Setting {
   cites: boolean;
 }
 
+const LONGEST_PREDICATE = 7;
+
 /** Tells the terms that are part of the company's name. */
 export function companyTest(company: string): (term: Term) => boolean {
   const words = readWords(company).flatMap(({ lower }) => [lower, `${lower}s`]);
@@ -50,81 +26,118 @@ export function companyTest(company: string): (term: Term) => boolean {
     kind !== 'function' && isCapitalised(text) && words.includes(readWords(text)[0]?.lower ?? '');
 }
 
-function isSelf(term: Term, language: Language): boolean {
-  return language === 'da' ? term.lower === 'jeg' : /^i('|$)/.test(term.lower);
+function isSelf({ lower }: Term, language: Language): boolean {
+  return language === 'da' ? lower === 'jeg' : lower === 'i' || lower.startsWith("i'");
 }
 
-/** Danish "I" means "you", except where it opens a sentence as "in": "I 2019", but "I skriver". */
-function isDanishYou(sentence: Term[], at: number): boolean {
-  if (sentence[at]?.text !== 'I') return false;
-  const next = sentence[at + 1];
-  const isVerb =
-    !!next &&
-    !next.isName &&
-    /^(har|er|vil|kan|skal|går|står|gør|får|.{2,}er)$/.test(next.text.split(' ')[0] ?? '');
+function wordsBefore(sentence: Term[], at: number, count: number): Term[] {
+  return sentence.slice(Math.max(at - count, 0), at);
+}
+
+/** What an "I" is doing, from the words up to the next clause and the verb that Danish may put first. */
+function stanceOfSelf(sentence: Term[], at: number): Stance {
+  const ahead = sentence.slice(at, at + LONGEST_PREDICATE);
+  const [predicate = []] = splitBefore(
+    ahead,
+    (term, index) => index > 3 && (opensClause(term) || isConjunction(term)),
+  );
+  return cues.WISH.test(spoken([...wordsBefore(sentence, at, 1), ...predicate])) ? 'outlook' : 'claim';
+}
+
+/** The company's name is a claim only where it reads as a place where the applicant has worked. */
+function isWorkplace(sentence: Term[], at: number, language: Language): boolean {
+  const words = spoken(sentence);
+  if (
+    !cues.WORKED_AT.has(sentence[at - 1]?.lower ?? '') ||
+    cues.FITS.test(words) ||
+    cues.THE_VACANCY.test(words)
+  )
+    return false;
+  if (at > 1) return true;
+  const self = sentence.slice(0, LONGEST_PREDICATE).findIndex((term) => isSelf(term, language));
   return (
-    at > 0 ||
-    (isVerb &&
-      !sentence
-        .slice(2, 6)
-        .some((term) => term.lower === 'jeg' && term.gap === ' ' && !sentence.slice(2, 6).some(opensClause)))
+    self >= 0 &&
+    [sentence[self - 1], sentence[self + 1]].some((verb) => cues.PAST_TENSE.test(verb?.text ?? ''))
   );
 }
 
-function addressesCompany(sentence: Term[], at: number, setting: Setting): boolean {
-  const term = sentence[at];
-  if (!term) return false;
-  if (YOU.has(term.lower) || (setting.language === 'da' && isDanishYou(sentence, at))) return true;
-  if (!setting.isCompany(term)) return false;
-  const before = sentence[at - 1];
-  if (before && setting.isCompany(before)) return false;
-  return (
-    !WORKED_AT.has(before?.lower ?? '') ||
-    at === 1 ||
-    FITS.test(spoken(sentence)) ||
-    THE_VACANCY.test(spoken(sentence))
-  );
+function partiesIn(sentence: Term[], { language, isCompany }: Setting): Party[] {
+  return sentence.map((term, at) => {
+    if (isSelf(term, language)) return 'I';
+    if (cues.MY.has(term.lower) && sentence[at - 1]?.kind !== 'figure') return 'my';
+    // Danish "I" means "you", except where it opens a sentence as "in": "I skriver", but "I perioder har jeg".
+    const isDanishYou =
+      term.text === 'I' &&
+      (at > 0 || (cues.DANISH_PRESENT_TENSE.test(sentence[1]?.text ?? '') && sentence[3]?.lower !== 'jeg'));
+    const opensName = isCompany(term) && !wordsBefore(sentence, at, 1).some(isCompany);
+    return cues.YOU.has(term.lower) || isDanishYou || (opensName && !isWorkplace(sentence, at, language))
+      ? 'company'
+      : undefined;
+  });
 }
 
-/** The words that tell what an "I" is doing: up to the next clause, and the verb that Danish may put first. */
-function predicateOf(sentence: Term[], at: number): string {
-  const ahead = sentence.slice(at, at + 7);
-  const end = ahead.findIndex((term, index) => index > 2 && (opensClause(term) || isConjunction(term)));
-  const words = [...sentence.slice(Math.max(at - 1, 0), at), ...(end < 0 ? ahead : ahead.slice(0, end))];
-  return spoken(words) + spoken(words.filter((term) => term !== sentence[at]));
+/** "With 14 shops, Norvik is ..." describes whoever the main clause is about. */
+function stanceOfDescription(sentence: Term[], clause: Term[], parties: Party[], cites: boolean): Stance {
+  const isSubject = (at: number): boolean =>
+    sentence.slice(at, at + 1).some(opensClause) || cues.AUXILIARIES.has(sentence[at - 1]?.lower ?? '');
+  const described = parties.find((party, at) => party && (party !== 'company' || isSubject(at)));
+  const isRecord = clause.some(({ kind, ids }) => kind === 'credential' || cues.OWN_RECORD.has(ids[0] ?? ''));
+  return described === 'company' || cues.HAVING_READ.test(spoken(clause)) || (!cites && !isRecord)
+    ? 'outlook'
+    : 'claim';
 }
 
-function openingStance(sentence: Term[], setting: Setting): Stance {
+function openingStance(sentence: Term[], parties: Party[], cites: boolean): Stance {
   const [clause = []] = splitBefore(sentence, opensClause);
-  const selfAt = sentence.findIndex((term) => isSelf(term, setting.language));
-  if (SELF_DESCRIPTION.has(sentence[0]?.lower ?? '') && (selfAt >= 0 || setting.cites)) return 'claim';
-  if (selfAt >= 0 && selfAt < clause.length)
-    return WISH.test(predicateOf(sentence, selfAt)) ? 'outlook' : 'claim';
-  const isPersonal =
-    selfAt >= 0 || sentence.some((term) => MY.has(term.lower) || /^(me|mig)$/.test(term.lower));
+  if (cues.OPENS_DESCRIPTION.has(sentence[0]?.lower ?? ''))
+    return stanceOfDescription(sentence, clause, parties, cites);
+  const opening = parties.slice(0, clause.length);
+  if (opening.includes('I')) return stanceOfSelf(sentence, opening.indexOf('I'));
+  const isPersonal = sentence.some(
+    (term, at) => cues.ME.has(term.lower) || parties[at] === 'I' || parties[at] === 'my',
+  );
   const looksAhead =
-    WISH.test(spoken(isPersonal ? clause : clause.slice(0, 3))) || THE_VACANCY.test(spoken(clause));
-  const isOutlook =
-    looksAhead || !setting.cites || clause.some((_, at) => addressesCompany(sentence, at, setting));
-  return isOutlook ? 'outlook' : 'claim';
+    cues.WISH.test(spoken(isPersonal ? clause : clause.slice(0, 3))) ||
+    cues.THE_VACANCY.test(spoken(clause.slice(0, 4)));
+  return looksAhead || !cites || opening.includes('company') ? 'outlook' : 'claim';
+}
+
+/** "... and look forward to" and "... og har" go on without repeating the "I". */
+function stanceAfterJoint(sentence: Term[], at: number, parties: Party[]): Stance | undefined {
+  const beforeWish = splitAround(sentence.slice(at, at + 5), cues.WISH)?.before;
+  if (beforeWish && !beforeWish.some(isSpecific)) return 'outlook';
+  const isMine = parties.slice(0, at).findLast((party) => party && party !== 'my') === 'I';
+  return isMine &&
+    cues.AUXILIARIES.has(sentence[at + 1]?.lower ?? '') &&
+    sentence.slice(at, at + 1).some(isConjunction)
+    ? 'claim'
+    : undefined;
 }
 
 function claimedInSentence(sentence: Term[], setting: Setting): Term[] {
-  let stance = openingStance(sentence, setting);
-  // In "I hope to bring my SAP skills to Horsens", only the part from "my" to "to" is claimed.
+  const parties = partiesIn(sentence, setting);
+  let stance = openingStance(sentence, parties, setting.cites);
+  // In "I hope to bring my SAP skills to Horsens", only the aside from "my" to "to" is claimed.
   let aside: Term[] | null = null;
   return sentence.filter((term, at) => {
-    const before = spoken(sentence.slice(Math.max(at - 3, 0), at));
+    const before = spoken(wordsBefore(sentence, at, 3));
     const offersRecord =
-      OFFERING.test(before) && sentence.slice(at, at + 4).some((next) => OWN_RECORD.test(next.ids[0] ?? ''));
-    if (isSelf(term, setting.language)) {
-      [stance, aside] = [WISH.test(predicateOf(sentence, at)) ? 'outlook' : 'claim', null];
-    } else if (addressesCompany(sentence, at, setting)) {
-      [stance, aside] = ['outlook', null];
-    } else if (MY.has(term.lower) || (offersRecord && !aside)) {
+      cues.OFFERING.test(before) &&
+      sentence.slice(at, at + 4).some(({ ids }) => cues.OWN_RECORD.has(ids[0] ?? ''));
+    if (parties[at] === 'I' || parties[at] === 'company') {
+      stance = parties[at] === 'I' ? stanceOfSelf(sentence, at) : 'outlook';
+      aside = null;
+      return stance === 'claim';
+    }
+    if (at > 0 && (isConjunction(term) || opensClause(term)))
+      stance = stanceAfterJoint(sentence, at, parties) ?? stance;
+    if (parties[at] === 'my' || (offersRecord && !aside)) {
       aside =
-        GROWTH.test(before) || WISH.test(spoken(sentence.slice(Math.max(at - 1, 0), at + 3))) ? null : [];
-    } else if (aside?.some(isSpecific) && (TOWARDS.has(term.lower) || opensClause(term))) {
+        cues.GROWTH.test(before) || cues.WISH.test(spoken(wordsBefore(sentence, at + 3, 4))) ? null : [];
+    } else if (
+      aside?.some(isSpecific) &&
+      ((term.kind === 'function' && !cues.WITHIN_ASIDE.has(term.lower)) || opensClause(term))
+    ) {
       aside = null;
     }
     aside?.push(term);
@@ -134,14 +147,12 @@ function claimedInSentence(sentence: Term[], setting: Setting): Term[] {
 
 /** The terms with which a line says something about the applicant. Owning up to a gap claims nothing. */
 export function claimedTerms(terms: Term[], setting: Setting): Term[] {
-  const admitted = new Set(
-    splitBefore(terms, opensClause).flatMap((clause) => {
-      const split = splitAround(clause, NEGATION);
-      if (!split || !split.before.slice(-3).some((term) => isSelf(term, setting.language))) return [];
-      return split.after.some(isSpecific) ? split.after : clause;
-    }),
-  );
-  return splitBefore(terms, opensSentence)
+  const admitted = splitBefore(terms, opensClause).flatMap((clause) => {
+    const split = splitAround(clause, NEGATION);
+    if (!split?.before.slice(-3).some((term) => isSelf(term, setting.language))) return [];
+    return split.after.some(isSpecific) ? split.after : clause;
+  });
+  return splitBefore(terms, (term) => term.opensSentence)
     .flatMap((sentence) => claimedInSentence(sentence, setting))
-    .filter((term) => !admitted.has(term) || term.kind === 'figure');
+    .filter((term) => !admitted.includes(term) || term.kind === 'figure');
 }

@@ -1,12 +1,15 @@
+import { once } from 'es-toolkit';
 import type { SectionKey } from '../../types/choices';
 import type { Language, Period } from '../../types/common';
 import { ITEM_SECTIONS, type ItemSection } from '../../types/content';
 import type { FullProfile } from '../../types/profile';
+import { opensClause, splitBefore } from '../text/clauses';
 import { hedgesIn } from '../text/hedges';
 import { likelyLanguage, readPassage, type Passage } from '../text/passage';
 import { splitSentences } from '../text/sentences';
 import { implies, type Term } from '../text/terms';
 import { unionOf, wordingOf, type Wording } from '../text/wording';
+import { tellingOfOthers } from './otherPeople';
 import type { Evidence } from './verdict';
 
 /** A job, an education, an item or a paragraph, before it is read. */
@@ -25,13 +28,14 @@ export interface Fact extends Passage {
   evidence: Evidence;
   /** With what is under way. `terms` and `wording` hold only what is so today. */
   prospects: Wording;
+  clauses: () => Wording[];
 }
 
 export interface Entry {
   section: SectionKey;
   period?: Period;
   facts: Fact[];
-  wording: Wording;
+  wording: ReadonlySet<string>;
 }
 
 /** A profile or a document, read once for any number of requirements. */
@@ -60,28 +64,38 @@ const WORKPLACES = [
   'audit',
   'construction',
 ];
+const PROSE_SECTIONS: SectionKey[] = ['experience', 'summary', 'motivation'];
 const LANGUAGE_SAMPLE = 1_000;
+
+function tellsOfWork(term: Term): boolean {
+  return term.ids.length + term.parts.length === 0 || WORKPLACES.some((id) => implies(term, id));
+}
 
 function readFact(text: string, entry: EntryText, language: Language, heading: string): Fact {
   const passage = readPassage(text, language);
-  const nameFrom = text === heading ? (entry.title?.length ?? 0) : Infinity;
+  const isHeading = text === heading;
+  const isProse = !isHeading && PROSE_SECTIONS.includes(entry.section);
+  const nameFrom = isHeading ? (entry.title?.length ?? 0) : Infinity;
   const own = (entry.ownTerms?.(passage) ?? passage.terms).filter(
-    (term) =>
-      term.start < nameFrom ||
-      term.ids.length + term.parts.length === 0 ||
-      WORKPLACES.some((id) => implies(term, id)),
+    (term) => term.start < nameFrom || tellsOfWork(term),
   );
   const hedges = hedgesIn(passage.terms);
-  const terms = own.filter((term) => !hedges.has(term));
-  const wording = terms.length === passage.terms.length ? passage.wording : wordingOf(terms);
+  const affirmed = own.filter((term) => !hedges.has(term));
+  const terms = isProse ? tellingOfOthers(affirmed) : affirmed;
+  const wording = passage.terms.every((term, at) => term === terms[at]) ? passage.wording : wordingOf(terms);
   return {
     ...passage,
     terms,
     wording,
     prospects: hedges.size === 0 ? wording : wordingOf(own.filter((term) => hedges.get(term) !== 'denied')),
+    clauses: once(() =>
+      isProse && /[,;]/.test(text)
+        ? splitBefore(terms, (term) => opensClause(term) && !/[(:]/.test(term.gap)).map(wordingOf)
+        : [wording],
+    ),
     evidence: {
       text,
-      label: heading && text !== heading ? heading : null,
+      label: heading && !isHeading ? heading : null,
       section: entry.section,
       entryId: entry.id,
     },

@@ -1,28 +1,16 @@
 import type { Meaning } from '../text/meaning';
+import { isProfession } from '../text/roles';
 import { headOf, isContent, mentions, type Term } from '../text/terms';
-import { hasConcept, support, type Wording } from '../text/wording';
+import { hasConcept, MOSTLY, support, type Wording } from '../text/wording';
 import type { Background, Fact } from './background';
 import type { Demand } from './demands';
-import { judgeExperience, judgeLists, MOSTLY, neededTerms } from './experience';
+import { judgeExperience, judgeLists, neededTerms } from './experience';
 import type { Subject } from './topic';
 import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
 
 const LEVELS = ['phd', 'mba', 'master', 'bachelor', 'diploma'];
+const WITH_THE_TITLE = ['qualification', 'trade qualification', 'authorisation'];
 const VAGUE = ['qualification', 'degree', 'exam'];
-/** In Denmark, the education for each of these is a bachelor's degree or more. */
-const GRADUATE_PROFESSIONS = [
-  'nurse',
-  'teacher',
-  'pedagogue',
-  'social worker',
-  'physiotherapist',
-  'occupational therapist',
-  'midwife',
-  'engineer',
-  'marine engineer',
-  'doctor',
-  'journalist',
-];
 
 /** The kinds of paper that would do. "Degree" adds nothing to "a master's degree". */
 function papersAskedFor(terms: Term[]): string[] {
@@ -39,7 +27,7 @@ function isPaper(id: string, { evidence: { section } }: Fact, wording: Wording, 
   if (id === 'course') return hasField && (section === 'education' || hasConcept(wording, 'certificate'));
   if (section !== 'education') return false;
   if (id === 'degree' || id === 'bachelor')
-    return GRADUATE_PROFESSIONS.some((profession) => hasConcept(wording, profession));
+    return isProfession((profession) => hasConcept(wording, profession));
   return id === 'qualification' || (hasField && id === 'trade qualification');
 }
 
@@ -92,10 +80,14 @@ export function judgeCredential({ terms, topic }: Demand, background: Background
     return isOpen && papers.every((id) => id === 'qualification') ? atMost(PARTLY, anyField) : anyField;
   const verdict = judgeLists(topic, (subject) => judgePaper(papers, subject, background));
   if (verdict.score > 0) return verdict;
-  const acceptsPractice =
-    terms.some((term) => mentions(term, 'experience')) ||
-    (papers.includes('qualification') && terms.some(({ kind }) => kind === 'occupation'));
-  const practice = acceptsPractice ? judgeExperience(topic, background) : NOT_FOUND;
+  // Having held the title suggests the papers, without showing them.
+  const isTitle =
+    papers.every((id) => WITH_THE_TITLE.includes(id)) &&
+    terms.some(({ kind, ids }) => kind === 'occupation' && ids.length > 0);
+  const practice =
+    isTitle || terms.some((term) => mentions(term, 'experience'))
+      ? judgeExperience(topic, background)
+      : NOT_FOUND;
   if (practice.score === MET) return atMost(PARTLY, practice);
   return isOpen && !papers.includes('qualification') && !papers.includes('certificate')
     ? atMost(PARTLY, anyField)

@@ -1,5 +1,5 @@
-import { isConjunction, opensClause, opensSentence, splitAround, splitBefore, spoken } from '../text/clauses';
-import { readFigures } from '../text/figures';
+import { isConjunction, opensClause, splitAround, splitBefore, spoken } from '../text/clauses';
+import { readFigures, type Figure } from '../text/figures';
 import { NEGATION } from '../text/hedges';
 import { likelyLanguage } from '../text/passage';
 import { remember } from '../text/remember';
@@ -8,7 +8,8 @@ import { YEAR } from '../text/units';
 import { withSpellings } from '../text/wording';
 import { anyOf, wordSet } from '../text/wordSet';
 import { isAboutDriving } from './driving';
-import { isAboutLanguage } from './languages';
+import { isAboutLanguage, isAboutSomethingElse } from './languages';
+import { askingAboutOthers } from './otherPeople';
 import { readTopic, type Topic } from './topic';
 
 /** One thing that a requirement asks for. "A nurse's degree and two years on a ward" holds two. */
@@ -19,19 +20,39 @@ export interface Demand {
   years: number | null;
 }
 
-const OPENS_DEMAND = wordSet(`du har er kan taler skriver behersker gerne helst mindst minimum
-  you have has are can hold speak must ideally preferably least`);
-const A_WISH = anyOf('gerne, helst, eventuelt, evt, fortrinsvis, ideally, preferably');
-const DESCRIBES_PERSON = anyOf(
-  '(?<=^ )((at )?(du |you )?(er|are|be|kan|can|har|have|evner|formår|tør|able|ability))',
-);
+const OPENS_DEMAND = wordSet(`du har er kan taler behersker gerne helst mindst minimum vi
+  you have has are can hold speak must ideally preferably least we`);
+const CONTINUES_DEMAND = wordSet('or eller fx feks eg such');
+const WITH = wordSet('with med');
+/** What follows is a preference or an explanation: "in sales, ideally from retail". */
+const AFTERTHOUGHT = anyOf(`gerne, helst, eventuelt, evt, fortrinsvis, især, da, fordi, idet, hvor,
+  ideally, preferably, particularly, perhaps, as (we|you), since, because, where`);
 const SEVERAL_YEARS = anyOf('(several|many|multiple|flere|mange|nogle) (years|års?), (fler|mange)årig');
 const SEVERAL = 3;
+const AGE = anyOf('old, aged?, gammel, fyldt, alderen, børn, children, årige?, left, tilbage');
+const KNOWING = /^(knowledge|familiar|kendskab|viden$|proficien)/;
+const DESCRIBES_PERSON = anyOf('(?<=^ )(at )?(du |you )?(er|are|be|har e[nt]|have an?)');
+/** "A background as a trained ..." asks for the papers. */
+const BACKGROUND = wordSet('background baggrund');
+/** On their own, these describe a good colleague and not a line of work. */
+const SOFT_SUBJECTS = [
+  'communication',
+  'collaborate',
+  'team',
+  'staff',
+  'language',
+  'motivate',
+  'social',
+  'energy',
+  'driving',
+  'agile',
+  'learning',
+];
 /** Room for the requirements of some hundred jobs. */
 const REMEMBERED_CHARACTERS = 400_000;
 
 function isRecord(term: Term): boolean {
-  return mentions(term, 'experience') || /^(knowledge|familiar|kendskab|viden|proficien)/.test(term.lower);
+  return mentions(term, 'experience') || KNOWING.test(term.lower);
 }
 
 /** Something that a profile can show, as opposed to a way of being. */
@@ -44,61 +65,85 @@ function isCheckable(term: Term): boolean {
   );
 }
 
+function opensDemand(phrase: Term[], current: Term[]): boolean {
+  const [first, second] = phrase;
+  if (!first || first.opensSentence || first.gap.includes(';')) return true;
+  const isComplete = current.some(isAboutSomethingElse) || isAboutLanguage(current);
+  if (
+    !isComplete ||
+    /[(:]/.test(first.gap) ||
+    CONTINUES_DEMAND.has(first.lower) ||
+    CONTINUES_DEMAND.has(second?.lower ?? '')
+  )
+    return false;
+  if (OPENS_DEMAND.has(first.lower) || (first.kind === 'function' && OPENS_DEMAND.has(second?.lower ?? '')))
+    return true;
+  const isChoice = phrase.some(({ lower }) => CONTINUES_DEMAND.has(lower));
+  if (
+    phrase.some((term) => isRecord(term) || (term.kind === 'credential' && !isChoice && isConjunction(first)))
+  )
+    return true;
+  if (isAboutDriving(current)) return phrase.some((term) => isSpecific(term) && term.text.length > 2);
+  return isAboutLanguage(current)
+    ? phrase.some(isAboutSomethingElse) && isConjunction(first)
+    : isAboutLanguage(phrase) && phrase.length > 2;
+}
+
 function splitDemands(terms: Term[]): Term[][] {
   const demands: Term[][] = [];
-  const isJoint = (term: Term): boolean =>
-    opensClause(term) || isConjunction(term) || /^(with|med)$/.test(term.lower);
-  for (const phrase of splitBefore(terms, isJoint)) {
+  for (const phrase of splitBefore(
+    terms,
+    (term) => opensClause(term) || isConjunction(term) || WITH.has(term.lower),
+  )) {
     const current = demands[demands.length - 1];
-    const [first, second] = phrase;
-    const isAside = !first || /[(:]/.test(first.gap) || /^(or|eller|fx|feks|eg|such)$/.test(first.lower);
-    const isOwnClause = [first, second].some(
-      (term, at) => OPENS_DEMAND.has(term?.lower ?? '') && (at === 0 || first?.kind === 'function'),
-    );
-    const hasOwnHead = phrase.some((term) => isRecord(term) || term.kind === 'credential');
-    const isComplete = !!current?.some(isSpecific);
-    const changesKind =
-      !!current &&
-      isComplete &&
-      !!first &&
-      isConjunction(first) &&
-      phrase.some((term) => isSpecific(term) && term.text.length > 2) &&
-      (isAboutDriving(current) ||
-        isAboutLanguage(current) !==
-          isAboutLanguage([...current, ...phrase].filter((term) => term.kind !== 'general')));
-    const opens =
-      !!first &&
-      (opensSentence(first) || (isComplete && !isAside && (isOwnClause || hasOwnHead || changesKind)));
-    if (!current || opens) demands.push(phrase);
+    if (!current || opensDemand(phrase, current)) demands.push(phrase);
     else current.push(...phrase);
   }
   return demands;
 }
 
-/** "Experience in sales, ideally from retail" asks for sales. */
-function withoutWish(terms: Term[], isFirst: boolean): Term[] {
-  const split = splitAround(terms, A_WISH);
+/** Drops "but it is not a must", and keeps the subject of "SAP is not a must". */
+function withoutDenials(terms: Term[]): Term[] {
+  return splitBefore(terms, opensClause).flatMap((clause) => {
+    const split = splitAround(clause, NEGATION);
+    return split && split.after[0]?.gap !== '-' ? split.before : clause;
+  });
+}
+
+function withoutAfterthought(terms: Term[], isFirst: boolean): Term[] {
+  const split = splitAround(terms, AFTERTHOUGHT);
   return split && (split.before.some(isSpecific) || (!isFirst && split.before.length < 2))
     ? split.before
     : terms;
 }
 
-function isPersonal(terms: Term[], requirement: Term[]): boolean {
-  if (terms.some(isCheckable)) return false;
-  if (!terms.some(isSpecific) || terms.some((term) => term.kind === 'trait')) return true;
-  const namesWork = terms.some((term) =>
+/** Without a word such as "experience" to go by, only what comes before the first personal quality counts. */
+function withoutQualities(terms: Term[], isAlone: boolean): Term[] {
+  if (terms.some(isCheckable)) return terms;
+  const clauses = splitBefore(terms, opensClause);
+  const personal = clauses.findIndex((clause) => clause.some(({ kind }) => kind === 'trait'));
+  const kept = personal < 0 ? terms : clauses.slice(0, personal).flat();
+  const subjects = kept.filter((term) => isSpecific(term) && !SOFT_SUBJECTS.includes(term.ids[0] ?? ''));
+  const namesWork = subjects.some((term) =>
     [term, ...term.parts].some((part) => isSpecific(part) && part.ids.length > 0),
   );
-  return (
-    !namesWork &&
-    (requirement.some((term) => term.kind === 'trait') ||
-      (DESCRIBES_PERSON.test(spoken(terms)) && !terms.some((term) => term.kind === 'general')))
-  );
+  const isBareSubject =
+    isAlone && personal < 0 && subjects.length > 0 && !DESCRIBES_PERSON.test(spoken(terms));
+  return namesWork || isBareSubject ? kept : [];
+}
+
+function yearsIn(terms: Term[], durations: Figure[]): number | null {
+  const duration = durations.find(({ start }) => terms.some((term) => term.start === start));
+  if (!duration?.unit) return SEVERAL_YEARS.test(spoken(terms)) ? SEVERAL : null;
+  const after = terms.findIndex(({ start }) => start >= duration.end);
+  return AGE.test(spoken(after < 0 ? terms : terms.slice(0, after + 1)))
+    ? null
+    : (duration.value * duration.unit.size) / YEAR;
 }
 
 function kindOf(terms: Term[]): Demand['kind'] {
   if (isAboutDriving(terms)) return 'driving';
-  const record = terms.findIndex(isRecord);
+  const record = terms.findIndex((term) => isRecord(term) && !BACKGROUND.has(term.form));
   const paper = terms.findIndex((term) => term.kind === 'credential');
   if (paper >= 0 && (record < 0 || paper < record)) return 'credential';
   return isAboutLanguage(terms) ? 'language' : 'experience';
@@ -107,27 +152,17 @@ function kindOf(terms: Term[]): Demand['kind'] {
 /** What a requirement asks for that a profile could show. Nothing, if it only describes a person. */
 export const readDemands = remember((requirement): Demand[] => {
   const language = likelyLanguage(requirement, 'en');
-  const all = withSpellings(readTerms(requirement, language), 'asked');
-  const durations = all.some((term) => mentions(term, 'year'))
-    ? readFigures(requirement, language).filter(
-        ({ unit, text }) => unit?.dimension === 'time' && unit.size >= YEAR / 12 && !/årig/.test(text),
-      )
-    : [];
-  return splitDemands(all).flatMap((whole, index): Demand[] => {
-    const terms = withoutWish(whole, index === 0);
-    const duration = durations.find(({ start }) => terms.some((term) => term.start === start));
-    const isAge = / (old|aged?|gammel|fyldt|alderen|børn|children) /.test(
-      spoken(terms.filter(({ start }) => start < (duration?.end ?? 0) + 8)),
-    );
-    const years =
-      duration && !isAge
-        ? (duration.value * (duration.unit?.size ?? 0)) / YEAR
-        : SEVERAL_YEARS.test(spoken(terms))
-          ? SEVERAL
-          : null;
-    if (NEGATION.test(spoken(terms)) || (years === null && isPersonal(terms, all))) return [];
+  const all = withoutDenials(withSpellings(readTerms(requirement, language), 'asked'));
+  const figures = all.some((term) => mentions(term, 'year')) ? readFigures(requirement, language) : [];
+  const durations = figures.filter(
+    ({ unit, per }) => unit?.dimension === 'time' && unit.size >= YEAR / 12 && !per,
+  );
+  return splitDemands(all).flatMap((whole, index, { length }): Demand[] => {
+    const stated = withoutAfterthought(whole, index === 0);
+    const years = yearsIn(stated, durations);
+    const terms = years === null ? withoutQualities(stated, length === 1) : stated;
     const kind = kindOf(terms);
-    const topic = readTopic(terms, kind === 'credential');
+    const topic = readTopic(kind === 'experience' ? askingAboutOthers(terms) : terms, kind === 'credential');
     return kind === 'experience' && topic.lists.length === 0 && years === null
       ? []
       : [{ kind, terms, topic, years }];

@@ -38,5 +38,6 @@ export function judgeDriving(terms: Term[], { facts }: Background): Verdict {
     const licence = licences.find((fact) => category === CAR || categoriesIn(fact.terms).includes(category));
     return licence ? { score: MET, evidence: [licence.evidence] } : NOT_FOUND;
   });
-  return isChoice ? bestOf(verdicts) : allOf(verdicts);
+  if (isChoice) return bestOf(verdicts);
+  return verdicts.includes(NOT_FOUND) ? NOT_FOUND : allOf(verdicts);
 }

@@ -1,37 +1,44 @@
 import { maxBy, sumBy } from 'es-toolkit';
-import { isSpecific, mentions, type Term } from '../text/terms';
-import { hasConcept, support, weightOf, type Wording } from '../text/wording';
+import { splitBefore } from '../text/clauses';
+import { isSpecific, type Term } from '../text/terms';
+import {
+  hasConcept,
+  isActivity,
+  MOSTLY,
+  support,
+  supportOfParts,
+  weightOf,
+  type Wording,
+} from '../text/wording';
 import type { Background, Entry, Fact } from './background';
-import type { Subject, Topic } from './topic';
+import { isProperName, type Subject, type Topic } from './topic';
 import { allOf, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
 
-/** A compound is found even where its general part is not: "betalingsløsning" in "payments". */
-export const MOSTLY = 0.8;
-/** Another product of the same kind is no evidence for the one that is named. */
-const WRONG_NAME = 0.6;
-const MOST_LINES = 2;
+/** Words that follow each other, as in "method validation". They count as one compound. */
+type Run = Term[];
 
-function isProperName(term: Term): boolean {
-  return term.isName && (term.ids.length === 0 || term.kind === 'tool');
-}
+/** Another product of the same kind is no evidence for the one that is named. */
+const WRONG_NAME = 0.5;
+const MOST_LINES = 2;
 
 /** "Danish payroll" goes without saying in a profile that is written in Danish. */
 export function neededTerms(subject: Subject, { language }: Background): Term[] {
-  const isImplied = (term: Term): boolean =>
-    language === 'da' && /^(danish|denmark)$/.test(term.ids[0] ?? '');
-  return subject.filter(
-    (term) =>
-      (isSpecific(term) || mentions(term, 'responsible') || term.form === 'management') && !isImplied(term),
-  );
+  return subject.filter((term, at) => {
+    if (language === 'da' && (term.ids[0] === 'danish' || term.ids[0] === 'denmark')) return false;
+    const before = subject[at - 1];
+    return (
+      isSpecific(term) ||
+      (isActivity(term) && !!before && isSpecific(before) && term.start === before.end + 1)
+    );
+  });
 }
 
-export function coverage(terms: Term[], wording: Wording): number {
-  const held = terms.map((term) => support(term, wording));
-  if (held.every((share) => share >= MOSTLY)) return MET;
-  const share = sumBy(terms, (term, at) => weightOf(term) * (held[at] ?? 0)) / sumBy(terms, weightOf);
-  return terms.some((term, at) => isProperName(term) && (held[at] ?? 0) < MOSTLY)
-    ? share * WRONG_NAME
-    : share;
+function coverage(runs: Run[], wording: Wording): number {
+  const terms = runs.flat();
+  const lacking = terms.filter((term) => support(term, wording) < MOSTLY);
+  if (lacking.length === 0) return MET;
+  const share = sumBy(runs, (run) => run.length * supportOfParts(run, wording)) / terms.length;
+  return Math.min(share * (lacking.some(isProperName) ? WRONG_NAME : 1), MOSTLY);
 }
 
 /** The line that holds most of the subject, and a second one if the first leaves something out. */
@@ -50,23 +57,33 @@ function linesFor(subject: Term[], facts: Fact[], room: number = MOST_LINES): Fa
   ];
 }
 
-function judgeEntry(subject: Subject, needed: Term[], entry: Entry): Verdict {
-  if (coverage(needed, entry.wording) === 0) return NOT_FOUND;
-  const lines = linesFor(subject, entry.facts);
-  // The parts of one compound must stand in one line: "machine" here and "learning" there are nothing.
-  const isWhole = needed.every((term) => lines.some((line) => support(term, line.wording) >= MOSTLY));
+/** A compound must stand in one clause, or follow from it and the job's title: "cell" here and "culture" there are nothing. */
+function holdsTogether(run: Run, { facts }: Entry): boolean {
+  const title = facts[1]?.evidence.label ? facts[0]?.wording : undefined;
+  return facts.some(({ clauses }) =>
+    clauses().some(
+      (clause) => coverage([run], { has: (key) => clause.has(key) || !!title?.has(key) }) === MET,
+    ),
+  );
+}
+
+function judgeEntry(subject: Subject, runs: Run[], entry: Entry): Verdict {
+  const score = coverage(runs, entry.wording);
+  if (score === 0 || entry.section === 'languages') return NOT_FOUND;
   const isSlight =
     entry.section === 'interests' || (entry.section === 'skills' && hasConcept(entry.wording, 'basic'));
-  const score = Math.min(coverage(needed, entry.wording), isSlight ? PARTLY : isWhole ? MET : MOSTLY);
-  return { score, evidence: lines.map((line) => line.evidence) };
+  const isScattered = score === MET && !runs.every((run) => holdsTogether(run, entry));
+  return {
+    score: score * (isSlight || isScattered ? PARTLY : 1),
+    evidence: linesFor(subject, entry.facts).map((line) => line.evidence),
+  };
 }
 
 function judgeSubject(subject: Subject, background: Background): Verdict {
   const needed = neededTerms(subject, background);
-  if (needed.length === 0 || coverage(needed, background.wording) === 0) return NOT_FOUND;
-  const verdicts = background.entries
-    .filter(({ section }) => section !== 'languages')
-    .map((entry) => judgeEntry(subject, needed, entry));
+  const runs = splitBefore(needed, (term, at) => term.start !== (needed[at - 1]?.end ?? 0) + 1);
+  if (runs.length === 0 || coverage(runs, background.wording) === 0) return NOT_FOUND;
+  const verdicts = background.entries.map((entry) => judgeEntry(subject, runs, entry));
   return bestOf(verdicts.sort((a, b) => a.evidence.length - b.evidence.length));
 }
 

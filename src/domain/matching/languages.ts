@@ -34,6 +34,8 @@ const LEVELS: [RegExp, number][] = [
 ];
 const OF_LANGUAGE = ['language', 'fluent', 'native', 'communication'];
 
+const USES = [...OF_LANGUAGE, 'talk', 'write', 'read', 'communicator'];
+
 function languageOf(term: Term): Meaning | undefined {
   return [term, ...term.parts].find(({ kind, ids }) => kind === 'language' && ids.length > 0);
 }
@@ -43,26 +45,21 @@ function levelIn(terms: Term[]): number | undefined {
   return LEVELS.find(([pattern]) => pattern.test(words))?.[1];
 }
 
+/** Names neither a language nor a level in one. */
+export function isAboutSomethingElse(term: Term): boolean {
+  return isSpecific(term) && !languageOf(term) && !OF_LANGUAGE.some((id) => mentions(term, id));
+}
+
 /** "Fluent German" is, and "German tax law" or "teaching German" is not. */
 export function isAboutLanguage(terms: Term[]): boolean {
   if (!terms.some(languageOf)) return false;
-  const isOther = (term: Term): boolean =>
-    isSpecific(term) &&
-    !languageOf(term) &&
-    !levelIn([term]) &&
-    !OF_LANGUAGE.some((id) => mentions(term, id));
+  const isOther = (term?: Term): boolean =>
+    !!term && isAboutSomethingElse(term) && term.ids.length + term.parts.length > 0 && !levelIn([term]);
   const standsAlone = terms.some(
-    (term, at) =>
-      languageOf(term) &&
-      !terms.slice(at + 1, at + 2).some((next) => next.gap === ' ' && isOther(next) && next.ids.length > 0),
+    (term, at) => languageOf(term) && !(terms[at + 1]?.gap === ' ' && isOther(terms[at + 1])),
   );
-  const namesUse = terms.some((term) =>
-    [...OF_LANGUAGE, 'talk', 'write', 'read', 'communicator'].some((id) => mentions(term, id)),
-  );
-  return (
-    standsAlone &&
-    (namesUse || !terms.some((term) => isOther(term) && term.ids.length + term.parts.length > 0))
-  );
+  const namesUse = terms.some((term) => USES.some((id) => mentions(term, id)));
+  return standsAlone && (namesUse || !terms.some(isOther));
 }
 
 function levelHeld(language: Meaning, fact: Fact): number {

@@ -7,14 +7,14 @@ export interface Tally {
   fit: 'strong' | 'fair' | 'weak';
 }
 
-const STRONG_FROM = 0.7;
-const FAIR_FROM = 0.4;
+const STRONG_FROM = 2 / 3;
+const FAIR_FROM = 1 / 3;
 
-/** The plain count, as in "7 of 10". For the fit alone, a requirement that is partly met counts half. */
+/** The plain count, as in "7 of 10". */
 export function tally(matches: readonly RequirementMatch[]): Tally {
   const count = (status: MatchStatus): number => matches.filter((match) => match.status === status).length;
   const total = matches.length - count('personal');
-  const share = (count('met') + count('partial') / 2) / total;
+  const share = count('met') / total;
   return {
     met: count('met'),
     total,

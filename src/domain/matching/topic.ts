@@ -1,11 +1,12 @@
+import { range } from 'es-toolkit';
 import { isConjunction, opensClause, splitAround, splitBefore } from '../text/clauses';
-import { isContent, isSpecific, type Term } from '../text/terms';
+import { isContent, isSpecific, mentions, type Term } from '../text/terms';
 import { anyOf, wordSet } from '../text/wordSet';
 
 /** Terms that belong together and must be found together: "preventive maintenance". */
 export type Subject = Term[];
 
-export interface SubjectList {
+interface SubjectList {
   subjects: Subject[];
   needs: 'all' | 'any';
 }
@@ -21,12 +22,43 @@ const EXAMPLES = anyOf(
 const INCLUDING = wordSet('including incl herunder inkl bla');
 const OR = wordSet('or eller');
 const PREPOSITIONS = wordSet('of in on for to af i på til');
+const MAKERS = wordSet(
+  'microsoft ms adobe google apple autodesk apache atlassian ibm oracle siemens visma kmd',
+);
+const CLIENTS = wordSet('citizen patient resident');
+const LEVEL = wordSet('level niveau trin');
+const HIGHEST_LEVEL = 8;
+/** Adverbs and participles that the vocabulary lacks are prose, and name no trade. */
+const PROSE = /(ly|ble|ous|ful|vis|igt|ed|ende|erede|eret|ste)$/;
 
 export function isAlternative(term: Term): boolean {
   return OR.has(term.lower) || term.gap.includes('/');
 }
 
-function linkIn(member: Term[] = []): number {
+export function isProperName(term: Term): boolean {
+  return term.isName && (term.ids.length === 0 || term.kind === 'tool');
+}
+
+/** A name is asked for whole, with its grade or number: "ITIL Expert", "ISO 9001", "Level 3" or a higher one. */
+function asAsked(term: Term, before: Term | undefined): Term {
+  if (term.kind === 'figure' && term.gap === ' ' && before && (before.isName || LEVEL.has(before.lower))) {
+    const higher = LEVEL.has(before.lower)
+      ? range(HIGHEST_LEVEL + 1).filter((level) => level > Number(term.text))
+      : [];
+    return { ...term, kind: 'subject', isName: true, keys: [...term.keys, ...higher.map(String)] };
+  }
+  if (
+    term.kind === 'framing' &&
+    term.isName &&
+    before &&
+    isProperName(before) &&
+    !mentions(term, 'experience')
+  )
+    return { ...term, kind: 'subject', ids: [], keys: term.keys.slice(-1) };
+  return isProperName(term) && term.kind === 'subject' ? { ...term, parts: [] } : term;
+}
+
+function linkIn(member: Term[]): number {
   return member.findIndex(
     (term, at) =>
       PREPOSITIONS.has(term.lower) &&
@@ -43,38 +75,61 @@ function withSharedEnds(members: Term[][]): Term[][] {
   return members.map((member) => (linkIn(member) < 0 ? [...opening, ...member, ...ending] : member));
 }
 
+/** The maker in "Adobe Lightroom", and the people in "patients with dementia". */
+function goesWithoutSaying(term: Term, next: Term | undefined): boolean {
+  if (MAKERS.has(term.lower)) return next?.gap === ' ' && isProperName(next);
+  return CLIENTS.has(term.ids[0] ?? '') && (next?.lower === 'with' || next?.lower === 'med');
+}
+
+function subjectOf(member: Term[], isField: boolean): Subject {
+  const terms = member.filter(
+    (term, at) =>
+      isContent(term) &&
+      !goesWithoutSaying(term, member[at + 1]) &&
+      term.kind !== 'trait' &&
+      !(isField && term.kind === 'credential' && term.ids.length > 0),
+  );
+  const plain = terms.filter(
+    (term) => term.isName || term.ids.length + term.parts.length > 0 || !PROSE.test(term.lower),
+  );
+  return plain.some(isSpecific) || isField ? plain : terms;
+}
+
 function readList(terms: Term[], isChoice: boolean, isField: boolean): SubjectList {
-  const counts = (term: Term): boolean =>
-    isContent(term) &&
-    term.kind !== 'trait' &&
-    !(isField && term.kind === 'credential' && term.ids.length > 0);
-  const cut = splitBefore(
+  const members = splitBefore(
     terms,
     (term) => opensClause(term) || isConjunction(term) || isAlternative(term) || INCLUDING.has(term.lower),
-  );
-  const members = cut.filter((member) => member.filter(counts).some(isSpecific));
-  const needs =
-    isChoice ||
-    (terms.some(isAlternative) && !members.slice(1).some(([first]) => first && isConjunction(first)))
-      ? 'any'
-      : 'all';
+  ).filter((member) => subjectOf(member, isField).some(isSpecific));
+  const isJoinedByAnd = members.slice(1).some(([first]) => first && isConjunction(first));
+  const needs = isChoice || (terms.some(isAlternative) && !isJoinedByAnd) ? 'any' : 'all';
   return {
     needs,
-    subjects: (needs === 'any' ? withSharedEnds(members) : members).map((member) => member.filter(counts)),
+    subjects: (needs === 'any' ? withSharedEnds(members) : members).map((member) =>
+      subjectOf(member, isField),
+    ),
   };
 }
 
+/** The terms outside and inside the first brackets, or before and after a colon. */
+function splitAtAside(terms: Term[]): [Term[], Term[]] {
+  const from = terms.findIndex((term) => /[(:]/.test(term.gap));
+  if (from < 0) return [terms, []];
+  const closing = terms.findIndex((term, at) => at > from && term.gap.includes(')'));
+  const to = closing < 0 ? terms.length : closing;
+  return [[...terms.slice(0, from), ...terms.slice(to)], terms.slice(from, to)];
+}
+
 /** What a demand is about. For a credential that is its field, without the words for the paper itself. */
-export function readTopic(terms: Term[], isField: boolean): Topic {
-  const bracket = terms.findIndex((term) => /[(:]/.test(term.gap));
+export function readTopic(written: Term[], isField: boolean): Topic {
+  const terms = written.map((term, at) => asAsked(term, written[at - 1]));
   const examples = splitAround(terms, EXAMPLES);
-  const head = examples?.before ?? (bracket < 0 ? terms : terms.slice(0, bracket));
-  const tail = examples?.after ?? (bracket < 0 ? [] : terms.slice(bracket));
-  // Names in brackets say which one is meant: "PLCs (Siemens)".
-  const isNarrowed = !examples && !isField && tail.some((term) => term.isName);
+  const [head, aside] = examples ? [examples.before, examples.after] : splitAtAside(terms);
+  // A name in brackets says which one is meant: "PLCs (Siemens)".
+  const isNarrowed = !examples && !isField && aside.some(isProperName) && !head.some(isProperName);
+  const isRemark = !examples && !isField && !aside.some(isProperName) && head.some(isSpecific);
   const lists = [
     readList(isNarrowed ? [] : head, false, isField),
-    readList(tail, !!examples || !tail.some(isConjunction), isField),
+    readList(isRemark ? [] : aside, !!examples || !aside.some(isConjunction), isField),
   ];
   return { lists: lists.filter(({ subjects }) => subjects.length > 0) };
 }

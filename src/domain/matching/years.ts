@@ -8,8 +8,8 @@ import { judgeExperience } from './experience';
 import type { Topic } from './topic';
 import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
 
-/** Two thirds of the years asked for is partly met. */
-const NEARLY = 2 / 3;
+/** This share of the years asked for is partly met. */
+const NEARLY = 0.8;
 const A_MONTH = 1 / 12;
 
 /** A year without a month counts from its middle. */

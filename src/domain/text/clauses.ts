@@ -1,5 +1,5 @@
 import type { Term } from './terms';
-import { isCapitalised } from './words';
+
 import { wordSet } from './wordSet';
 
 const CONTRASTS = wordSet('but although though whereas however selvom skønt dog');
@@ -15,13 +15,9 @@ export function splitBefore(terms: Term[], opens: (term: Term, index: number) =>
   return runs;
 }
 
-export function opensSentence({ gap, text }: Term): boolean {
-  return gap !== ' ' && (gap.includes('\n') || (/[.!?]\s/.test(gap) && isCapitalised(text)));
-}
-
 export function opensClause(term: Term): boolean {
   const isContrast = CONTRASTS.has(term.lower) || (term.lower === 'men' && term.kind === 'function');
-  return isContrast || (term.gap !== ' ' && (PAUSE.test(term.gap) || opensSentence(term)));
+  return isContrast || term.opensSentence || (term.gap !== ' ' && PAUSE.test(term.gap));
 }
 
 export function isConjunction(term: Term): boolean {
@@ -38,7 +34,7 @@ export function spoken(terms: Term[]): string {
   return ` ${terms.map((term) => term.lower).join(' ')} `;
 }
 
-export interface Split {
+interface Split {
   before: Term[];
   found: Term[];
   after: Term[];

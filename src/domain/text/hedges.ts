@@ -1,29 +1,31 @@
-import { opensClause, splitAround, splitBefore, spoken } from './clauses';
+import { isConjunction, opensClause, splitAround, splitBefore, spoken } from './clauses';
 import { isSpecific, type Term } from './terms';
 import { anyOf } from './wordSet';
 
 /** `denied` is what someone lacks, has lost or only hopes for. `pending` is under way. */
 export type Hedge = 'denied' | 'pending';
 
-export const NEGATION = anyOf(`not(?! only| just| least), cannot, never, neither, yet to, lack(s|ing)?,
+export const NEGATION =
+  anyOf(`not(?! only| just| least), cannot, never, neither, yet to, except, apart from, other than, bortset fra, undtagen, på nær, lack(s|ing)?,
   ikke(?! kun| blot| bare| mindst), aldrig, hverken, no(?! \\d| more| less| fewer), none, ingen, intet,
   (?<!og )mangler,
   (without|uden)(?=( \\S+){0,2} \\S*(experience|responsib|licen|certifi|qualif|degree|erfaring|ansvar|bevis|uddannelse|kort))`);
-const LAPSED = anyOf(`expired, lapsed, revoked, out of date, dropped out, left (before|without), unfinished,
+const LAPSED =
+  anyOf(`expired, ran out(?! of), lapsed, revoked, out of date, dropped out, left (before|without), unfinished,
   incomplete, failed (the|my), udløbet, udløb, frakendt, afbrudt, afbrød, droppede ud, sprang fra, dumpede, uafsluttet,
   stoppede (før|inden)`);
 const HOPED =
   anyOf(`(plan|plans|planning|hope|hoping|want|intend|aim|aiming|keen|eager|would like|would love) to,
-  (?<!how )to learn, considering, thinking (of|about), interested in, curious about, only (read|seen|watched|heard),
+  (?<!how )to learn, considering, thinking (of|about), interested in, curious about, only (read|seen|watched|heard), by name, in theory, af navn, i teorien,
   read about, (planlægger|regner med) at, planer om, håber, overvejer, vil gerne, ønsker at, drømmer om,
   kunne godt tænke, interesseret i, nysgerrig på, kun (læst|set|hørt), læst om`);
 const UNDER_WAY =
   anyOf(`studying, (working|work) towards?, in progress, under way, underway, enrolled, signed up,
-  booked (for|on|onto), applied for, awaiting, waiting (for|list), pending, expected(?! to [^fgc]), expect to, due (in|to start),
+  booked (for|on|onto), applied for, awaiting, waiting (for|list), pending, expected(?! to [^fgc]), expect to, due (in|to (start|be|take|sit)), next (month|year|spring|summer|autumn), næste (måned|år), til (foråret|sommer|efteråret),
   (currently|am|i'm|still|now|started) (learning|taking|completing|doing), training (to be|as|for), (?<=^ )learning,
   (?<!(sætte|satte|sat|kom|komme|kommet) )i gang med, igangværende, under uddannelse, studerer, læser (til|på|hd|nu|en),
   er ved at, ved at (lære|tage|læse|uddanne), tilmeldt, (søgt|ansøgt) om, afventer, venter på, venteliste, forvente[rst],
-  skal (på|til|starte|tage|op)`);
+  skal (på|til|starte|tage|op), går op til, will (take|sit|start|begin|finish|graduate), about to`);
 const MARKERS: [RegExp, Hedge][] = [
   [LAPSED, 'denied'],
   [UNDER_WAY, 'pending'],
@@ -37,6 +39,9 @@ const ABOUT_OTHERS = anyOf('(who|that|which|so|if|when|why|der|som|så|hvis|når
 const STATUS =
   anyOf(`yet, it, any, one, myself, finish\\S*, complet\\S*, renew\\S*, pass\\S*, graduat\\S*, valid, sat, taken, started,
   endnu, det, den, selv, færdig\\S*, afslut\\S*, gennemført\\S*, forny\\S*, best[åo]\\S*, gyldig\\S*`);
+/** "Removed expired stock" says nothing about the writer's papers. */
+const ATTRIBUTE = /^(expired|lapsed|incomplete|unfinished)$/;
+const REMARK_REACH = 3;
 const STATUS_WORD =
   /^(finish|renew|pass|graduat|exam|test|final|færdig|afslut|forny|best[åo]|eksam|.*prøven?$)/;
 
@@ -45,7 +50,7 @@ function namesSomething(terms: Term[]): boolean {
 }
 
 function subjectOfRemark(earlier: Term[][]): Term[] {
-  const nearest = earlier.slice(-3).reverse();
+  const nearest = [...earlier].reverse();
   return (
     nearest.find((clause) => clause.some((term) => term.kind === 'credential')) ??
     nearest.find(namesSomething) ??
@@ -53,30 +58,35 @@ function subjectOfRemark(earlier: Term[][]): Term[] {
   );
 }
 
+/** The marker's clause from the marker on, or all of it and what it remarks on where nothing follows. */
+function scopeOf(marker: RegExp, clause: Term[], earlier: Term[][]): Term[] {
+  const { before = [], found = [], after = [] } = splitAround(clause, marker) ?? {};
+  const isAboutOthers =
+    marker === LAPSED
+      ? before.length > 0 &&
+        found.length === 1 &&
+        ATTRIBUTE.test(found[0]?.lower ?? '') &&
+        namesSomething(after.slice(0, 1))
+      : ABOUT_OTHERS.test(spoken(before.slice(-4)));
+  if (isAboutOthers) return [];
+  if (namesSomething(after)) return [...found, ...after];
+  const joint = before.findLastIndex(isConjunction);
+  if (joint >= 0 && !namesSomething(before.slice(joint)) && !STATUS.test(spoken(after)))
+    return clause.slice(joint);
+  const refersBack =
+    !namesSomething(before) && (marker === LAPSED || marker === UNDER_WAY || STATUS.test(spoken(clause)));
+  return refersBack ? [...subjectOfRemark(earlier), ...clause] : clause;
+}
+
 /** The terms that a text mentions without claiming them, as in "no SAP yet" or "studying for the exam". */
 export function hedgesIn(terms: Term[]): Map<Term, Hedge> {
   const hedges = new Map<Term, Hedge>();
-  const clauses = splitBefore(terms, opensClause);
-  clauses.forEach((clause, index) => {
+  splitBefore(terms, opensClause).forEach((clause, index, clauses) => {
     const words = spoken(clause);
-    const [marker, hedge] = MARKERS.find(([pattern]) => pattern.test(words)) ?? [];
-    const split = marker && splitAround(clause, marker);
-    if (!split || !hedge || (ABOUT_OTHERS.test(spoken(split.before.slice(-4))) && marker !== LAPSED)) return;
-    let scope = [...split.found, ...split.after];
-    if (
-      marker === LAPSED &&
-      /^(expired|lapsed|incomplete|unfinished)$/.test(split.found[0]?.lower ?? '') &&
-      namesSomething(split.after.slice(0, 1))
-    )
-      return;
-    if (!namesSomething(split.after)) {
-      const refersBack =
-        !namesSomething(split.before) && (marker === LAPSED || marker === UNDER_WAY || STATUS.test(words));
-      scope = refersBack
-        ? [...subjectOfRemark(clauses.slice(Math.max(index - 3, 0), index)), ...clause]
-        : clause;
+    for (const [marker, hedge] of MARKERS.filter(([pattern]) => pattern.test(words))) {
+      const scope = scopeOf(marker, clause, clauses.slice(Math.max(index - REMARK_REACH, 0), index));
+      scope.forEach((term) => hedges.set(term, hedges.get(term) ?? hedge));
     }
-    scope.forEach((term) => hedges.set(term, hedges.get(term) ?? hedge));
   });
   return hedges;
 }

@@ -91,7 +91,7 @@ function analyse(word: string, language: Language): Meaning {
   const known = lookUp(word, language) ?? (isBorrowed ? lookUp(word, other) : undefined);
   if (known) {
     const isOpaque = !canSplit || !['subject', 'occupation', 'credential'].includes(known.kind);
-    return isOpaque ? known : { ...known, parts: splitCompound(word, language, false) };
+    return isOpaque ? known : { ...known, parts: splitCompound(known.form, language, false) };
   }
   const parts = canSplit ? splitCompound(word, language, language === 'da') : [];
   return { ...unknown(word, language), kind: kindOfCompound(parts), parts };

@@ -3,14 +3,14 @@ import { detectLanguage } from './language';
 import { isWordOf } from './meaning';
 import { remember } from './remember';
 import { readTerms, type Term } from './terms';
-import { wordingOf, type Wording } from './wording';
+import { wordingOf } from './wording';
 import { readWords } from './words';
 
 export interface Passage {
   text: string;
   language: Language;
   terms: Term[];
-  wording: Wording;
+  wording: ReadonlySet<string>;
 }
 
 /** Room for the longest ad and a long profile, which are read again for each line that is checked. */

@@ -1,11 +1,7 @@
 import { monthNumber } from '../dates/months';
-import { isCapitalised } from './words';
+import { isCapitalised, leadsOn } from './words';
 import { wordSet } from './wordSet';
 
-/** Abbreviations that lead on to more, so that a capital after them starts no sentence. */
-const LEADING_ABBREVIATIONS = wordSet(`bl.a f.eks fx eks ca evt inkl ekskl jf pga ifm ift iht mht vedr dvs hhv
-  pr nr tlf kl att afd adm aut exam stud cand mag merc scient jur polit polyt psych soc pæd aud oecon
-  hr fru frk skt sct gl ndr sdr kgl e.g i.e eg ie approx incl excl vs mr mrs ms dr prof st tel ref dept`);
 /** Abbreviations that may end a sentence, but not in front of a figure. */
 const BEFORE_FIGURE = wordSet('min max maks kr no mio mia');
 
@@ -25,8 +21,7 @@ function endsSentence(before: string, word: string, next: string): boolean {
 
   const written = word.replace(OPENERS, '').slice(0, -1);
   const bare = written.toLowerCase();
-  const isAcronym = written.length > 1 && written === written.toUpperCase();
-  if (!isAcronym && LEADING_ABBREVIATIONS.has(bare)) return false;
+  if (leadsOn(written)) return false;
   if (INITIALS.test(word) || (ONE_INITIAL.test(word) && isCapitalised(before))) return false;
   if (figureFollows) return !BEFORE_FIGURE.has(bare) && monthNumber(bare) === null;
   return !(/^\d{1,2}$/.test(bare) && monthNumber(following.replace(/[,.;:)]$/, '')) !== null);

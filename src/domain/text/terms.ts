@@ -1,6 +1,7 @@
 import type { Language } from '../../types/common';
 import { monthNumber } from '../dates/months';
 import { dictionary, withBroader } from './concepts';
+import { FUNCTION_WORDS } from './functionWords';
 import { baseForms } from './inflection';
 import { conceptKey, meaningOf, meaningOfConcepts, type Meaning } from './meaning';
 import { numberWordValue } from './numberWords';
@@ -13,30 +14,10 @@ export interface Term extends Word, Meaning {
   isName: boolean;
 }
 
-const FUNCTION_WORDS = {
-  da: wordSet(`og i at det en den til er som på de med han af for ikke der var mig sig men et har om vi min
-    havde ham hun nu over da fra du ud sin dem os op man hans hvor eller hvad skal selv her alle vil blev
-    kunne ind når være dog noget ville jo deres efter ned skulle denne end dette mit også under have dig
-    hende mine alt meget sit sine vores mod disse hvis din dit dine nogle nogen hos blive bliver blevet
-    været jer jeres kan må bør samt både så ved via per pr inden indenfor mellem gennem igennem omkring
-    hver hvert hvilket hvordan hvorfor fordi mens siden før uden derfor desuden derudover herunder heriblandt
-    bla fx feks eksempelvis såsom mv mm osv etc ca cirka inkl ifm ift vedr såvel enten hele helt kun
-    mere endnu stadig allerede altid ofte aldrig ingen intet hverken blandt rigtig godt nok sammen frem
-    samme første sidste seneste næsten knap netop samtidig dermed hvori heraf hermed tværs ude imod vel`),
-  en: wordSet(`a an the and or but nor of to in on at by for from with without into onto over under about
-    around across through throughout between among within during after before since until while when where
-    which who whom whose what why how that this these those it its i i'm i've i'd i'll me my myself we us
-    our you your yours yourself they them their he she his her is am are was were be been being have has had
-    having do does did done doing will would can could cannot should shall may might must not no never none
-    as so than then also too very both either neither each every all any some such more most less much only
-    just even still yet already always often up down out off per via if because there here including include
-    includes included incl eg ie etc like alongside along together towards ahead back now same first second
-    last next nearly almost approximately approx roughly really well whether once upon against`),
-};
-
-const SENTENCE_START = /[.!?:]\s|[\n•|]/;
 const NAME_SHAPE = /^.+[A-ZÆØÅ]|^[A-Za-z]+\d|[#+]$/;
 const INSIDE_PHRASE = /^(?:[ /-]|- |['’] )$/;
+const ARTICLES = wordSet('a an the en et');
+const PEOPLE = wordSet('people others folk personer');
 const ACRONYM = /^[A-ZÆØÅ]{2,}s?$/;
 /** Names that only their capitals tell from everyday words. */
 const CASED_NAMES = new Map([
@@ -87,7 +68,8 @@ function phraseAt(
         const parts = hasParts
           ? words.slice(at, at + length).map((word) => meaningOfWord(word, language))
           : [];
-        return { meaning: meaningOfConcepts(form, concepts, parts.filter(isContent)), length };
+        const content = parts.filter(isContent);
+        return { meaning: meaningOfConcepts(form, concepts, content.length > 1 ? content : []), length };
       }
     }
   }
@@ -104,11 +86,14 @@ function markLeadership(terms: Term[]): void {
     const ahead = terms.slice(index + 1, index + 7);
     const stop = ahead.findIndex(
       (next, at) =>
-        /[,.;:]/.test(next.gap) ||
-        (next.kind === 'function' && at > 0 && !/^(an?|the|e[nt])$/.test(next.lower)),
+        /[,.;:]/.test(next.gap) || (next.kind === 'function' && at > 0 && !ARTICLES.has(next.lower)),
     );
     const object = (stop < 0 ? ahead : ahead.slice(0, stop)).filter(isContent).pop();
-    if (!object || !(object.kind === 'occupation' || implies(headOf(object), 'staff'))) return;
+    if (
+      !object ||
+      !(object.kind === 'occupation' || PEOPLE.has(object.lower) || implies(headOf(object), 'staff'))
+    )
+      return;
     terms[index] = { ...term, kind: 'subject', ids: ['lead'], keys: [conceptKey('lead')] };
   });
 }
@@ -120,12 +105,13 @@ export function readTerms(text: string, language: Language): Term[] {
   for (let at = 0, word = words[0]; word; word = words[at]) {
     const phrase = phraseAt(words, at, language);
     const { form, kind, ids, keys, parts } = phrase?.meaning ?? meaningOfWord(word, language);
-    const opensSentence = at === 0 || SENTENCE_START.test(word.gap);
-    const looksLikeName = NAME_SHAPE.test(word.text) || (!opensSentence && isCapitalised(word.text));
+    const { start, gap, opensSentence } = word;
+    const looksLikeName =
+      NAME_SHAPE.test(word.text) || (!opensSentence && !gap.includes(':') && isCapitalised(word.text));
     const isName =
       kind === 'tool' || (looksLikeName && !isShouted && kind !== 'function' && kind !== 'figure');
     at += phrase?.length ?? 1;
-    const { start, gap } = word;
+
     const end = words[at - 1]?.end ?? word.end;
     const lower = phrase ? form : word.lower;
     terms.push({
@@ -134,6 +120,7 @@ export function readTerms(text: string, language: Language): Term[] {
       start,
       end,
       gap,
+      opensSentence,
       form,
       kind,
       ids,
@@ -161,15 +148,14 @@ export function headOf(meaning: Meaning): Meaning {
   return meaning.ids.length > 0 ? meaning : (meaning.parts[meaning.parts.length - 1] ?? meaning);
 }
 
-/** Whether the word, or a part of it, is the concept. */
-export function mentions(meaning: Meaning, id: string): boolean {
-  return meaning.ids.includes(id) || meaning.parts.some((part) => part.ids.includes(id));
+/** Whether the word is the concept. A compound outside the vocabulary counts by its parts. */
+export function mentions({ ids, parts }: Meaning, id: string): boolean {
+  return ids.length > 0 ? ids.includes(id) : parts.some((part) => part.ids.includes(id));
 }
 
-/** Whether the word, or a part of it, is the concept or a narrower one. */
-export function implies(meaning: Meaning, id: string): boolean {
-  return (
-    meaning.ids.some((own) => withBroader(own).includes(id)) ||
-    meaning.parts.some((part) => implies(part, id))
-  );
+/** Like `mentions`, for the concept or a narrower one. */
+export function implies({ ids, parts }: Meaning, id: string): boolean {
+  return ids.length > 0
+    ? ids.some((own) => withBroader(own).includes(id))
+    : parts.some((part) => implies(part, id));
 }

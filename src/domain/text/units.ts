@@ -19,7 +19,7 @@ const UNIT_NAMES: [dimension: string, size: number, names: string][] = [
   ['time', 14 * DAY, 'fortnight'],
   ['time', YEAR / 12, 'mo mth mths month months md mdr måned måneder måneders måneds måneden'],
   ['time', YEAR / 4, 'quarter quarters kvartal kvartaler kvartalet'],
-  ['time', YEAR, 'yr yrs year years annum år års året årig årige årigt'],
+  ['time', YEAR, 'yr yrs year years annum år års året skoleår kalenderår regnskabsår årig årige årigt'],
   ['time', 10 * YEAR, 'decade decades årti årtier årtis årtiers'],
   ['kroner', 1, 'kr dkk krone kroner kroners'],
   ['kroner', 1e3, 'tkr tdkk'],

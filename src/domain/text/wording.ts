@@ -3,12 +3,17 @@ import { conceptKey, type Meaning } from './meaning';
 import { isContent, isSpecific, type Term } from './terms';
 
 /** What a text says, as keys for quick look-up. */
-export type Wording = ReadonlySet<string>;
+export type Wording = Pick<ReadonlySet<string>, 'has'>;
+
+/** A compound is there even where its general part is not: "betalingsløsning" in "payments". */
+export const MOSTLY = 0.8;
 
 /** A general part, as the "system" of "lønsystem", counts this much beside a specific one. */
 const GENERAL_WEIGHT = 0.2;
-/** Having seen a budget is not "budgetansvar". */
-const RESPONSIBILITY_WEIGHT = 0.5;
+/** The first part is what sets a compound apart, so "køletransport" is less than half found in "transport". */
+const LAST_PART_WEIGHT = 0.5;
+/** General words that still count at the end of a compound: knowing a product is not "product development". */
+const ACTIVITIES = ['make', 'manage', 'responsible', 'improve', 'introduce', 'help'];
 /** Having taught is this far towards being a teacher. */
 const SAME_ACTIVITY = 0.5;
 const SHORTEST_PIECE = 5;
@@ -17,18 +22,21 @@ const LONGEST_ACRONYM = 5;
 
 export function weightOf(meaning: Meaning): number {
   if (isSpecific(meaning)) return 1;
-  if (meaning.ids.includes('responsible')) return RESPONSIBILITY_WEIGHT;
+
   return isContent(meaning) ? GENERAL_WEIGHT : 0;
+}
+
+export function isActivity({ ids }: Meaning): boolean {
+  return ACTIVITIES.includes(ids[0] ?? '');
 }
 
 function isUnlistedAcronym(term: Term): boolean {
   return term.ids.length === 0 && /^[A-ZÆØÅ]{2,5}(?![A-Za-zæøå]{2})/.test(term.text);
 }
 
-function initialsOf(term: Term): string {
-  return term.parts.length > 1
-    ? term.parts.map((part) => part.form.charAt(0)).join('')
-    : term.lower.charAt(0);
+function initialsOf({ lower, parts }: Term): string {
+  const words = parts.length > 1 ? parts.map((part) => part.form) : lower.split(' ');
+  return words.reduce((initials, word) => initials + word.charAt(0), '');
 }
 
 /**
@@ -41,7 +49,7 @@ export function withSpellings(terms: Term[], side: 'asked' | 'given'): Term[] {
   const extra = terms.map((term) => (isUnlistedAcronym(term) ? [short + term.form] : []));
   terms.forEach((first, from) => {
     let initials = '';
-    for (let to = from, term = terms[to]; term && isContent(term); term = terms[++to]) {
+    for (let to = from, term = terms[to]; term && term.kind !== 'function'; term = terms[++to]) {
       if (to > from && term.gap !== ' ' && term.gap !== '-') break;
       const keys = to === from + 1 && (term.gap === '-' || term.isName) ? [first.lower + term.lower] : [];
       initials += isUnlistedAcronym(term) ? ' ' : initialsOf(term);
@@ -56,7 +64,10 @@ export function withSpellings(terms: Term[], side: 'asked' | 'given'): Term[] {
 function addMeaning(wording: Set<string>, meaning: Meaning): void {
   meaning.keys.forEach((key) => wording.add(key));
   meaning.ids.forEach((own) => withBroader(own).forEach((id) => wording.add(conceptKey(id))));
-  meaning.parts.forEach((part) => addMeaning(wording, part));
+  // A listed word is not a kind of its last part: a "tandlæge" is no "læge", and an account manager leads nobody.
+  (meaning.ids.length > 0 ? meaning.parts.slice(0, -1) : meaning.parts).forEach((part) =>
+    addMeaning(wording, part),
+  );
   if (meaning.ids.length > 0 || meaning.parts.length > 0 || meaning.form.length > LONGEST_WORD) return;
   // A long unknown word may be a compound of unknown words, so its ends are kept as pieces.
   for (let cut = SHORTEST_PIECE; cut <= meaning.form.length - SHORTEST_PIECE; cut++) {
@@ -64,13 +75,13 @@ function addMeaning(wording: Set<string>, meaning: Meaning): void {
   }
 }
 
-export function wordingOf(terms: Term[]): Wording {
+export function wordingOf(terms: Term[]): ReadonlySet<string> {
   const wording = new Set<string>();
   withSpellings(terms, 'given').forEach((term) => term.kind !== 'function' && addMeaning(wording, term));
   return wording;
 }
 
-export function unionOf(texts: { wording: Wording }[]): Wording {
+export function unionOf(texts: { wording: ReadonlySet<string> }[]): ReadonlySet<string> {
   if (texts.length === 1 && texts[0]) return texts[0].wording;
   const union = new Set<string>();
   texts.forEach(({ wording }) => wording.forEach((key) => union.add(key)));
@@ -91,16 +102,22 @@ function isMadeOfItsWords({ keys }: Meaning, wording: Wording): boolean {
   });
 }
 
+export function supportOfParts(parts: Meaning[], wording: Wording): number {
+  let held = 0;
+  let total = 0;
+  parts.forEach((part, at) => {
+    const counts =
+      at < parts.length - 1 ? 1 : isSpecific(part) || isActivity(part) ? LAST_PART_WEIGHT : weightOf(part);
+    total += counts;
+    held += counts * support(part, wording);
+  });
+  return total > 0 ? held / total : 0;
+}
+
 /** How much of a word's meaning a text holds, from 0 to 1. A compound counts by its parts. */
 export function support(meaning: Meaning, wording: Wording): number {
   if (meaning.keys.some((key) => wording.has(key))) return 1;
-  let held = 0;
-  let total = 0;
-  meaning.parts.forEach((part) => {
-    total += weightOf(part);
-    held += weightOf(part) * support(part, wording);
-  });
-  const byParts = total > 0 ? held / total : 0;
+  const byParts = supportOfParts(meaning.parts, wording);
   if (meaning.ids.length === 0) {
     const isPiece = meaning.keys.some((key) => wording.has(`~${key}`));
     return isPiece || isMadeOfItsWords(meaning, wording) ? 1 : byParts;

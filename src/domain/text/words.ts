@@ -1,3 +1,5 @@
+import { wordSet } from './wordSet';
+
 export interface Word {
   text: string;
   /** Lower case, without inner dots or an ending after an apostrophe: "PLC'er" is "plc", "Ph.D" is "phd". */
@@ -6,6 +8,7 @@ export interface Word {
   end: number;
   /** The spaces and punctuation in front of it. */
   gap: string;
+  opensSentence: boolean;
 }
 
 const LETTER = 'A-Za-zÀ-ÖØ-öø-ɏ\\u0300-\\u052F\\u1E00-\\u1EFF';
@@ -18,6 +21,22 @@ const WORD = new RegExp(
   'g',
 );
 const PLAIN = /^[a-zæøå]*$/;
+
+/** Abbreviations that lead on to more, so that a capital after them starts no sentence. */
+const LEADING_ABBREVIATIONS = wordSet(`bl.a f.eks fx eks ca evt inkl ekskl jf pga ifm ift iht mht vedr dvs hhv
+  pr nr tlf kl att afd adm aut exam stud cand mag merc scient jur polit polyt psych soc pæd aud oecon
+  hr fru frk skt sct gl ndr sdr kgl e.g i.e eg ie approx incl excl vs mr mrs ms dr prof st tel ref dept`);
+const FULL_STOP = /[.!?]\S?\s/;
+
+/** Whether a word is an abbreviation whose dot ends no sentence. */
+export function leadsOn(word: string): boolean {
+  return word !== word.toUpperCase() && LEADING_ABBREVIATIONS.has(word.toLowerCase());
+}
+
+function opensSentence(text: string, gap: string, before: Word | undefined): boolean {
+  if (!before || gap.includes('\n')) return true;
+  return gap !== ' ' && FULL_STOP.test(gap) && isCapitalised(text) && !leadsOn(before.text);
+}
 
 function normalise(text: string): string {
   const lower = text.toLowerCase();
@@ -35,7 +54,14 @@ export function readWords(text: string): Word[] {
   for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
     const gap = text.slice(end, found.index);
     end = WORD.lastIndex;
-    words.push({ text: found[0], lower: normalise(found[0]), start: found.index, end, gap });
+    words.push({
+      text: found[0],
+      lower: normalise(found[0]),
+      start: found.index,
+      end,
+      gap,
+      opensSentence: opensSentence(found[0], gap, words[words.length - 1]),
+    });
   }
   return words;
 }

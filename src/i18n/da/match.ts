@@ -5,7 +5,10 @@ export const match: typeof english = {
   editRequirements: 'Rediger krav',
   metLabel: 'Opfyldte krav',
   count: '{{met}} af {{total}}',
-  nothingToCount: 'Opslaget beder kun om personlige egenskaber',
+  nothingToCount: 'Opslaget beder ikke om noget, som en profil kan vise.',
+  evidenceTitle: 'Det siger din profil',
+  showMore: 'Vis {{more}} mere',
+  showFewer: 'Vis færre',
   tag: '{{met}} af {{total}} krav',
   fit: {
     strong: {

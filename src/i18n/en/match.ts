@@ -3,7 +3,10 @@ export const match = {
   editRequirements: 'Edit requirements',
   metLabel: 'Requirements met',
   count: '{{met}} of {{total}}',
-  nothingToCount: 'The ad asks only for personal qualities',
+  nothingToCount: 'The ad asks for nothing that a profile can show.',
+  evidenceTitle: 'What your profile says',
+  showMore: 'Show {{more}} more',
+  showFewer: 'Show fewer',
   tag: '{{met}} of {{total}} met',
   fit: {
     strong: {

@@ -3,7 +3,7 @@ information technology, ict, computer, computing, pc = it, edb, computer, pc, in
 computer science, informatics, cs = datalogi, informatik > information technology, science
 digital, digitalisation, digitise = digital, digitalisere
 software = software > information technology
-programming, code, coding, script, software engineering = programmere, kode, kodning > software
+programming, code, coding, software engineering = programmere, kode, kodning > software, make
 app, apps = app, applikation > software
 web, website, online, internet, homepage = web, hjemmeside, website, online, internet
 page = side
@@ -67,6 +67,7 @@ cms, content management system
 wms, warehouse management system = lagerstyringssystem, lagersystem
 cad, computer aided design
 health record, ehr, emr, patient record, medical record, electronic health record, electronic patient record = epj, journal, patientjournal, elektronisk patientjournal, omsorgssystem, journalsystem > document
+script, macro = script, makro
 `;
 
 /** Widespread products and methods: their other spellings, and what knowing them shows. */

@@ -73,7 +73,7 @@ law, legal, legislation, regulation, regulatory, statutory, act, rule = jura, ju
 compliance, comply, compliant, governance = compliance, overholde, efterleve
 gdpr, data protection, privacy = persondata, databeskyttelse, persondataforordning
 contract, agreement = kontrakt, aftale
-policy, guideline, standard, protocol, sop = politik, retningslinje, standard, instruks, protokol, forskrift
+policy, guideline, standard, protocol, sop, standard operating procedure = politik, retningslinje, standard, instruks, protokol, forskrift
 political, politics, political science = politisk, statskundskab
 public, public sector, government, civil service = offentlig, stat, statslig, ministerium, styrelse
 municipality, municipal, council, local authority, local government = kommune, kommunal, forvaltning > public
@@ -88,7 +88,7 @@ benefit, allowance = dagpenge, kontanthjælp, sygedagpenge, refusion
 library = bibliotek
 translate, interpret = oversætte, oversatte, tolke
 language = sprog, sproglig
-fluent, fluency, bilingual = flydende, tosproget, ubesværet, perfekt, fejlfrit
+fluent, fluency, bilingual, effortless = flydende, tosproget, ubesværet, perfekt, fejlfrit, forhandlingsniveau, forhandlingssikker
 native, mother tongue, first language = modersmål, indfødt > fluent
 `;
 
@@ -149,7 +149,7 @@ customer service, customer support, customer care, customer facing, serve custom
 call centre, call center, contact centre = callcenter, kundecenter > customer service, phone
 complaint = klage, reklamation
 satisfaction, satisfied, nps, csat = tilfredshed, tilfreds
-quote, quotation, proposal, bid = tilbud, tilbudsgivning
+quote, quotation, proposal, bid, offer = tilbud, tilbudsgivning
 tender = udbud, licitation
 order, reorder = ordre, bestille, bestilling
 purchasing, purchase, procurement, procure, buy, bought, sourcing = indkøb, købe, køb, købe ind, indkøbe
@@ -188,10 +188,11 @@ survey, questionnaire, poll = spørgeskema, spørgeskemaundersøgelse, survey, r
 conversion = konvertering
 follower, subscriber, audience, reader = følgere, abonnent, publikum, læsere
 traffic = trafik
-design = design, designe, formgive
+design = design, designe, formgive > make
 graphic, visual, layout, illustration = grafisk, grafik, visuel, layout, illustration
 photo, photography, photograph, image, picture = foto, fotografere, billede
 video, film = video, film
 audio, podcast, radio = lyd, podcast, radio
 print, brochure, leaflet, catalogue = tryk, tryksag, brochure, katalog, folder
+account management, key account = kundepleje, kundeansvar > customer
 `;
