@@ -50,5 +50,5 @@ export function HelpScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   question: { paddingHorizontal: GUTTER, paddingVertical: 14 },
-  answer: { padding: GUTTER, paddingTop: 0 },
+  answer: { padding: GUTTER, paddingTop: 4 },
 });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useUserSession } from '../../context/SessionContext';
@@ -7,6 +7,22 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Button } from '../shared/Button';
 import { IconAction } from '../shared/IconAction';
 import { Strip } from './Strip';
+
+const REVIEW_PATH = '/settings/unsent';
+
+function RefusedStrip({ number }: { number: number }): ReactElement | null {
+  const { t } = useTranslation('settings');
+  if (usePathname() === REVIEW_PATH) return null;
+  return (
+    <Strip
+      icon="alert-circle-outline"
+      tone="error"
+      message={t(number === 1 ? 'sync.oneRefused' : 'sync.manyRefused', { number })}
+    >
+      <Button mode="text" destructive label={t('sync.review')} onPress={() => router.push(REVIEW_PATH)} />
+    </Strip>
+  );
+}
 
 function Strips(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -25,22 +41,7 @@ function Strips(): ReactElement {
           message={waiting > 0 ? `${connection} · ${edits}` : connection}
         />
       )}
-      {refused.length > 0 && (
-        <Strip
-          icon="alert-circle-outline"
-          tone="error"
-          message={t(refused.length === 1 ? 'sync.oneRefused' : 'sync.manyRefused', {
-            number: refused.length,
-          })}
-        >
-          <Button
-            mode="text"
-            destructive
-            label={t('sync.review')}
-            onPress={() => router.navigate('/settings/unsent')}
-          />
-        </Strip>
-      )}
+      {refused.length > 0 && <RefusedStrip number={refused.length} />}
       {unstored && <Strip icon="harddisk-remove" tone="error" message={t('sync.unstored')} />}
       {storageFull && !unstored && (
         <Strip icon="harddisk" tone="warning" message={t('sync.storageFull')}>

@@ -39,7 +39,7 @@ export const account: typeof english = {
     },
     kept: {
       title: 'Det udelader vi',
-      text: 'Dine kontaktoplysninger, dit foto og alt, der ligner et CPR-nummer.',
+      text: 'Profilens kontaktoplysninger og foto samt alt, der ligner et CPR-nummer.',
     },
     choice: {
       title: 'Du bestemmer',

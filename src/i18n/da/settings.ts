@@ -126,7 +126,7 @@ export const settings: typeof english = {
     },
     device: {
       title: 'På denne enhed',
-      text: 'Lapel gemmer en kopi, så appen virker offline. Den fjernes, når du logger ud. Filer, du har delt eller hentet, bliver liggende, hvor du lagde dem.',
+      text: 'Lapel gemmer en kopi, så appen virker offline. Den fjernes, når du logger ud. Udløber dit login af sig selv, bliver usendte ændringer liggende, til nogen logger ind. Filer, du har delt eller hentet, bliver liggende, hvor du lagde dem.',
     },
     model: {
       title: 'Til AI-modellen, med dit samtykke',
@@ -134,7 +134,7 @@ export const settings: typeof english = {
     },
     imports: {
       title: 'Når du importerer',
-      text: 'Vores server henter de joblinks, du importerer. Et CV i PDF eller Word læses på vores server og gemmes ikke. Teksten sendes kun til modellen, hvis du beder AI om at læse den, og først når e-mailadresser, telefonnumre og CPR-numre er fjernet.',
+      text: 'Vores server henter de joblinks, du importerer. Et CV i PDF eller Word læses på vores server og gemmes ikke. Teksten sendes kun til modellen, hvis du beder AI om at læse den, og først når e-mailadresser, telefonnumre og CPR-numre er fjernet. Dit navn og din postadresse følger med.',
     },
     signIn: {
       title: 'Når du logger ind',

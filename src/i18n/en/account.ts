@@ -37,7 +37,7 @@ export const account = {
     },
     kept: {
       title: 'What is left out',
-      text: 'Your contact details, your photo and anything that looks like a CPR number.',
+      text: 'The contact details and photo in your profile, and anything that looks like a CPR number.',
     },
     choice: {
       title: 'You decide',

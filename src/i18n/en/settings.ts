@@ -124,7 +124,7 @@ export const settings = {
     },
     device: {
       title: 'On this device',
-      text: 'Lapel keeps a copy so that it works offline. Signing out removes it. Files that you have shared or downloaded stay where you put them.',
+      text: 'Lapel keeps a copy so that it works offline. Signing out removes it. If your sign-in ends by itself, unsent changes stay until someone signs in. Files that you have shared or downloaded stay where you put them.',
     },
     model: {
       title: 'To the AI model, with your consent',
@@ -132,7 +132,7 @@ export const settings = {
     },
     imports: {
       title: 'When you import',
-      text: 'Our server fetches the job links you import. A CV in PDF or Word is read on our server and is not kept. Its text goes to the model only if you ask AI to read it, with email addresses, phone numbers and CPR numbers taken out first.',
+      text: 'Our server fetches the job links you import. A CV in PDF or Word is read on our server and is not kept. Its text goes to the model only if you ask AI to read it, with email addresses, phone numbers and CPR numbers taken out first. Your name and postal address go with the rest.',
     },
     signIn: {
       title: 'When you sign in',

@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import { initializeFirestore, setLogLevel, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { AppConfig } from '../../config/appConfig';
 import { signInPersistence } from './signInPersistence';
@@ -12,6 +12,8 @@ export interface FirebaseClient {
 }
 
 export function createFirebaseClient(config: AppConfig): FirebaseClient {
+  // Firestore logs a failed write whole, with the user's text in it.
+  setLogLevel('silent');
   const app = initializeApp(config.firebase);
   return {
     auth: initializeAuth(app, { persistence: signInPersistence }),

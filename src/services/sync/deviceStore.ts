@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex, once } from 'es-toolkit';
 import { isLaterEdit } from './conflicts';
 import { BODIES, pathOf, updatedAtOf } from './model';
 import type { Address, Edit, FeedName, KeyValueStorage, Version } from './model';
@@ -29,6 +29,7 @@ export class DeviceStore {
   private readonly incomplete = new Set<FeedName>();
   /** The latest edit of each record that storage does not hold yet. */
   private readonly unstored = new Map<string, Edit>();
+  private readonly reportFull = once(() => this.status.setState({ storageFull: true }));
   private closed = false;
 
   constructor(
@@ -146,7 +147,7 @@ export class DeviceStore {
     try {
       if (!this.closed) await work();
     } catch {
-      this.status.setState({ storageFull: true });
+      this.reportFull();
       onFailure?.();
     } finally {
       this.turn.release();
@@ -158,7 +159,7 @@ export class DeviceStore {
     try {
       await this.storage.setItem(key, text);
     } catch (error) {
-      this.status.setState({ storageFull: true });
+      this.reportFull();
       const keys = [...this.bodies.values()].find((set) => set.size > 0);
       const [oldest] = keys ?? [];
       if (!keys || !oldest) throw error;
