@@ -10,6 +10,7 @@ export interface CvPart<Part extends Traced> {
   /** -1 for a new part, until something is typed. */
   index: number;
   count: number;
+  isNew: boolean;
   isChanged: boolean;
   /** Rises when the text is replaced other than by typing. Fields that have it as their key start afresh. */
   revision: number;
@@ -34,6 +35,7 @@ export function useCvPart<Part extends Traced>(
   const parts = list.read(cv);
   const index = parts.findIndex(({ id }) => id === opened.id);
   const part = parts[index] ?? opened;
+  const [isNew] = useState(index < 0);
 
   function replace(fields: Partial<Part>, source?: Source): void {
     const change = changePart(list, part, fields);
@@ -49,6 +51,7 @@ export function useCvPart<Part extends Traced>(
     part,
     index,
     count: parts.length,
+    isNew,
     isChanged: differsFrom(opened, part),
     revision,
     type: (fields) => apply(changePart(list, part, retyped(untyped, fields))),

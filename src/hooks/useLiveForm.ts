@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, type Control, type FieldValues, type Resolver } from 'react-hook-form';
 
 interface Options<Values extends FieldValues, Output> {
@@ -12,8 +12,8 @@ interface Options<Values extends FieldValues, Output> {
 
 interface LiveForm<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
-  /** Whether all that is typed could be saved. Shows the errors where not. */
-  isSaved: () => Promise<boolean>;
+  /** Resolves to whether all that is typed is saved, and shows the errors where not. */
+  finish: () => Promise<boolean>;
 }
 
 /** A form that is saved at each keystroke. */
@@ -23,14 +23,18 @@ export function useLiveForm<Values extends FieldValues, Output = Values>({
   resolver,
   onType,
 }: Options<Values, Output>): LiveForm<Values, Output> {
-  const { control, subscribe, reset, trigger } = useForm<Values, unknown, Output>({
+  const { control, subscribe, reset, trigger, getValues } = useForm<Values, unknown, Output>({
     values,
     resolver,
     mode: 'onTouched',
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepTouched: true },
   });
 
-  const report = useEffectEvent(onType);
+  const hasTyped = useRef(false);
+  const report = useEffectEvent((typed: Values) => {
+    hasTyped.current = true;
+    onType(typed);
+  });
   useEffect(
     () =>
       subscribe({
@@ -42,10 +46,19 @@ export function useLiveForm<Values extends FieldValues, Output = Values>({
     [subscribe],
   );
 
-  const startAfresh = useEffectEvent(() => reset(values, { keepDirtyValues: false, keepErrors: false }));
+  const startAfresh = useEffectEvent(() => {
+    hasTyped.current = false;
+    reset(values, { keepDirtyValues: false, keepErrors: false });
+  });
   useEffect(() => {
     if (revision > 0) startAfresh();
   }, [revision]);
 
-  return { control, isSaved: () => trigger(undefined, { shouldFocus: true }) };
+  function finish(): Promise<boolean> {
+    // Another device's version may have replaced the typed fields since the last keystroke.
+    if (hasTyped.current) onType(getValues());
+    return trigger(undefined, { shouldFocus: true });
+  }
+
+  return { control, finish };
 }

@@ -1,49 +1,54 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { mergeText } from '../domain/editing/mergeText';
 
-/** Keystrokes this close together are one spell of typing. */
+/** A spell of typing ends after this long without a keystroke, or when the field is left. */
 const SPELL_MS = 10_000;
 
 interface Spell {
-  base: string;
   text: string;
-  lastKeyAt: number;
+  /** The stored text before the first keystroke, and before the latest. */
+  base: string;
+  previous: string;
+}
+
+interface TypedText {
+  value: string;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
 }
 
 /**
- * The text of a field that saves each keystroke. It follows the stored text, but a version that arrives from
- * another device in the middle of typing is merged with it. Text over `limit` stays in the field, unsaved.
+ * For a field that saves each keystroke. It follows the stored text, but a version that arrives from another
+ * device in the middle of typing is merged with it. Text over `limit` stays in the field, unsaved.
  */
 export function useTypedText(
   stored: string,
   save: (text: string) => void,
   limit: number = Infinity,
-): [text: string, type: (text: string) => void] {
-  const [text, setText] = useState(stored);
-  const spell = useRef<Spell | null>(null);
-
-  function currentSpell(): Spell | null {
-    const last = spell.current;
-    return last && (Date.now() - last.lastKeyAt < SPELL_MS || last.text.length > limit) ? last : null;
+): TypedText {
+  const [spell, setSpell] = useState<Spell | null>(null);
+  if (spell && stored !== spell.text && stored !== spell.previous) {
+    setSpell({ text: mergeText(spell.base, spell.text, stored), base: stored, previous: stored });
   }
+  const value = spell?.text ?? stored;
+  const fits = value.length <= limit;
 
-  function enter(next: Spell): void {
-    spell.current = next;
-    setText(next.text);
-    if (next.text.length <= limit) save(next.text);
-  }
+  const saveMerged = useEffectEvent(save);
+  useEffect(() => {
+    if (!spell || !fits) return undefined;
+    if (spell.text !== stored) saveMerged(spell.text);
+    const timer = setTimeout(() => setSpell(null), SPELL_MS);
+    return () => clearTimeout(timer);
+  }, [spell, stored, fits]);
 
-  const receive = useEffectEvent((arrived: string) => {
-    const typing = currentSpell();
-    if (!typing) setText(arrived);
-    else if (arrived !== typing.text) {
-      enter({ ...typing, base: arrived, text: mergeText(typing.base, typing.text, arrived) });
-    }
-  });
-  useEffect(() => receive(stored), [stored]);
-
-  return [
-    text,
-    (typed) => enter({ base: currentSpell()?.base ?? stored, text: typed, lastKeyAt: Date.now() }),
-  ];
+  return {
+    value,
+    onChangeText: (text) => {
+      setSpell({ text, base: spell?.base ?? stored, previous: stored });
+      if (text.length <= limit) save(text);
+    },
+    onBlur: () => {
+      if (fits) setSpell(null);
+    },
+  };
 }

@@ -7,7 +7,7 @@ import { Sheet } from '../shared/Sheet';
 interface Props {
   title: string;
   /** The sheet stays open while one of them holds something that could not be saved. */
-  forms: { isSaved: () => Promise<boolean> }[];
+  forms: { finish: () => Promise<boolean> }[];
   onClose: () => void;
   children: ReactNode;
 }
@@ -17,7 +17,7 @@ export function DetailsSheet({ title, forms, onClose, children }: Props): ReactE
   const { t } = useTranslation(['editor', 'common']);
 
   async function close(): Promise<void> {
-    const saved = await Promise.all(forms.map(({ isSaved }) => isSaved()));
+    const saved = await Promise.all(forms.map(({ finish }) => finish()));
     if (saved.every(Boolean)) onClose();
   }
 

@@ -8,7 +8,6 @@ import type { JobPosting } from '../../types/job';
 import { PageIndicator } from '../preview/PageIndicator';
 import { PreviewModal } from '../preview/PreviewModal';
 import { Button } from '../shared/Button';
-import { IconAction } from '../shared/IconAction';
 import { Screen } from '../shared/Screen';
 import { ExportedNotice } from './ExportedNotice';
 import { JobHeading } from './JobHeading';
@@ -37,6 +36,9 @@ export function DraftFrame({ draft, job, children, evidence, status, unsaved }: 
   const [order, setOrder] = useState<Order | null>(null);
   const [previewing, setPreviewing] = useState(false);
   const [exports, setExports] = useState(0);
+  // The notice stays after an edit, or the text would jump from under the first keystroke.
+  const [exported, setExported] = useState(false);
+  if (draft.state === 'exported' && !exported) setExported(true);
   // A sheet would cover Consent and Credits, which it leads to.
   const focused = useIsFocused();
 
@@ -50,16 +52,13 @@ export function DraftFrame({ draft, job, children, evidence, status, unsaved }: 
     setExports(exports + 1);
   }
 
-  const exported = draft.state === 'exported';
   const letterOffer = draft.type === 'cv' && (
     <MatchingLetter jobId={job.id} language={draft.language} onOrder={setOrder} />
   );
   return (
     <Screen
       title={t(`common:documentTypes.${draft.type}`)}
-      actions={
-        <IconAction icon="autorenew" label={t('regenerate.action')} onPress={() => setOrder('regenerate')} />
-      }
+      actions={<Button mode="text" label={t('regenerate.action')} onPress={() => setOrder('regenerate')} />}
       scrollToTopOn={exports}
       footer={
         <>

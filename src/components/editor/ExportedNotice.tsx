@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { withStatus } from '../../domain/board/status';
 import type { Draft } from '../../hooks/useDraft';
 import { useUserData } from '../../hooks/useUserData';
@@ -12,6 +13,7 @@ import { Notice } from '../shared/Notice';
 export function ExportedNotice({ draft, job }: { draft: Draft; job: JobPosting }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const data = useUserData();
+  const isCurrent = draft.state === 'exported';
   const unsent = job.status === 'saved' || job.status === 'applying';
 
   function markApplied(): void {
@@ -25,12 +27,18 @@ export function ExportedNotice({ draft, job }: { draft: Draft; job: JobPosting }
 
   return (
     <Notice
-      tone="success"
-      title={t('exported.title')}
+      tone={isCurrent ? 'success' : 'neutral'}
+      title={t(isCurrent ? 'exported.title' : 'exported.changed')}
       message={unsent ? t('exported.askApplied') : draft.fileName}
     >
-      <OpenDocumentButton document={draft} />
-      {unsent && <Button icon="send-check-outline" label={t('exported.markApplied')} onPress={markApplied} />}
+      <View style={styles.actions}>
+        <OpenDocumentButton document={draft} />
+        {unsent && (
+          <Button icon="send-check-outline" label={t('exported.markApplied')} onPress={markApplied} />
+        )}
+      </View>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flex: 1, maxWidth: 320, gap: 8 } });

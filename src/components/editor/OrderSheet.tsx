@@ -30,10 +30,11 @@ export function OrderSheet({ order, draft, job, onClose }: Props): ReactElement 
   return (
     <Sheet
       title={t(`${order}.title`)}
-      onClose={onClose}
+      // An order on its way cannot be called off.
+      onClose={() => !generation.starting && onClose()}
       footer={
         <>
-          <Button label={t('common:cancel')} onPress={onClose} />
+          <Button label={t('common:cancel')} disabled={generation.starting} onPress={onClose} />
           <GenerateButton
             generation={generation}
             label={order === 'regenerate' ? t('regenerate.action') : t('wizard:generate')}

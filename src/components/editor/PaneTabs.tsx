@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
@@ -25,7 +25,10 @@ export const PaneTabs = memo(function PaneTabs({ type, value, onChange }: Props)
           key={pane}
           role="tab"
           aria-selected={pane === value}
-          onPress={() => onChange(pane)}
+          onPress={() => {
+            Keyboard.dismiss();
+            onChange(pane);
+          }}
           style={[styles.tab, pane === value && { borderColor: colors.primary }]}
         >
           <Text

@@ -8,6 +8,5 @@ interface Props extends FieldProps {
 }
 
 export function TypedField({ stored, onSave, ...field }: Props): ReactElement {
-  const [text, type] = useTypedText(stored, onSave);
-  return <Field {...field} value={text} onChangeText={type} />;
+  return <Field {...field} {...useTypedText(stored, onSave)} />;
 }

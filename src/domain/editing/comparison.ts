@@ -1,18 +1,16 @@
+import { partition } from 'es-toolkit';
 import type { CvContent, CvEntry, CvItem, Line, Source, Traced } from '../../types/content';
 import { CV_SECTION_ORDER, type CvSection } from '../pages/sections';
-import { citedIds, citedSources } from './evidence';
+import { citedIds, citedSources, standingOf } from './evidence';
 
 /** A section, or one entry of it, as the profile had it and as the CV has it. */
 export interface Comparison {
   id: string;
   title: string | null;
-  before: { source: Source; used: boolean }[];
-  after: Line[];
-}
-
-function compare(id: string, title: string | null, sources: Source[], after: Line[]): Comparison {
-  const used = citedIds(after);
-  return { id, title, after, before: sources.map((source) => ({ source, used: used.has(source.id) })) };
+  rewordings: { before: Source[]; after: Line }[];
+  /** In the profile's own words. */
+  kept: Line[];
+  unused: Source[];
 }
 
 function asLine({ id, sourceIds, origin }: Traced, texts: (string | null)[], separator: string): Line {
@@ -27,47 +25,39 @@ function itemLine(item: CvItem): Line {
   return asLine(item, [item.label, item.detail], ': ');
 }
 
+function linesOf(cv: CvContent, section: Exclude<CvSection, 'experience'>): Line[] {
+  if (section === 'summary') return [...(cv.headline ? [cv.headline] : []), ...cv.summary];
+  if (section === 'motivation') return cv.motivation;
+  if (section === 'education') return cv.education.flatMap((entry) => [entryLine(entry), ...entry.lines]);
+  return cv[section].map(itemLine);
+}
+
 export function compareSection(cv: CvContent, section: CvSection): Comparison[] {
-  const own = cv.sources.filter((source) => source.section === section);
-  switch (section) {
-    case 'summary':
-      return [compare(section, null, own, [...(cv.headline ? [cv.headline] : []), ...cv.summary])];
-    case 'motivation': {
-      // The profile has no motivation, so what it was made from stands before it.
-      const madeFrom = citedSources({ sourceIds: [...citedIds(cv.motivation)] }, cv.sources);
-      return [compare(section, null, madeFrom, cv.motivation)];
-    }
-    case 'experience':
-      return cv.experience
-        .map((entry) => {
-          const statements = own.filter(({ entryId, kind }) => entryId === entry.id && kind === 'statement');
-          return compare(entry.id, entryLine(entry).text, statements, entry.lines);
-        })
-        .filter(({ before, after }) => before.length + after.length > 0);
-    case 'education':
-      return [
-        compare(
-          section,
-          null,
-          own,
-          cv.education.flatMap((entry) => [entryLine(entry), ...entry.lines]),
-        ),
-      ];
-    default:
-      return [compare(section, null, own, cv[section].map(itemLine))];
+  function compare(id: string, title: string | null, available: Source[], lines: Line[]): Comparison {
+    const [kept, reworded] = partition(lines, (line) => standingOf(line) === 'copied');
+    const used = citedIds(lines);
+    return {
+      id,
+      title,
+      rewordings: reworded.map((after) => ({ before: citedSources(after, cv.sources), after })),
+      kept,
+      unused: available.filter((source) => !used.has(source.id)),
+    };
   }
+
+  const own = cv.sources.filter((source) => source.section === section);
+  if (section !== 'experience') return [compare(section, null, own, linesOf(cv, section))];
+  return cv.experience.map((entry) => {
+    const heading = entryLine(entry);
+    const statements = own.filter(({ entryId, kind }) => entryId === entry.id && kind === 'statement');
+    const lines = entry.origin === 'copied' ? entry.lines : [heading, ...entry.lines];
+    return compare(entry.id, heading.text, statements, lines);
+  });
 }
 
-function isPlainCopy({ before, after }: Comparison): boolean {
-  return (
-    before.length === after.length &&
-    after.every(
-      ({ origin, sourceIds }, index) => origin === 'copied' && sourceIds[0] === before[index]?.source.id,
-    )
-  );
-}
-
-/** The sections that were reworded, reordered or shortened. */
+/** The sections in which something was reworded or not used. */
 export function changedSections(cv: CvContent): CvSection[] {
-  return CV_SECTION_ORDER.filter((section) => !compareSection(cv, section).every(isPlainCopy));
+  return CV_SECTION_ORDER.filter((section) =>
+    compareSection(cv, section).some(({ rewordings, unused }) => rewordings.length + unused.length > 0),
+  );
 }

@@ -5,6 +5,8 @@ interface Change {
   lines: string[];
 }
 
+const BLANK_LINES = /\n+/g;
+
 function changeBetween(base: string[], edited: string[]): Change {
   const most = Math.min(base.length, edited.length);
   let head = 0;
@@ -20,6 +22,8 @@ function changeBetween(base: string[], edited: string[]): Change {
  */
 export function mergeText(base: string, typed: string, arrived: string): string {
   if (typed === base) return arrived;
+  // A change to blank lines alone cannot be placed for certain.
+  if (arrived.replace(BLANK_LINES, '\n') === base.replace(BLANK_LINES, '\n')) return typed;
   const lines = base.split('\n');
   const mine = changeBetween(lines, typed.split('\n'));
   const theirs = changeBetween(lines, arrived.split('\n'));

@@ -29,10 +29,13 @@ export function ownLine(
   setting: Setting,
   sources: readonly Source[],
 ): Pick<Line, 'text' | 'sourceIds' | 'origin'> | null {
+  const cited = citedSources(line, sources);
+  // A line about the employer has no counterpart in the profile.
+  if (cited.some(({ section }) => section === 'ad')) return null;
   const own =
     setting === 'headline'
       ? sources.filter(({ kind, section }) => kind === 'heading' && section === 'summary')
-      : citedSources(line, sources).filter(isOwnProse);
+      : cited.filter(isOwnProse);
   const text = asLineText(own, setting);
   if (text === '' || text === line.text) return null;
   return { text, sourceIds: own.map(({ id }) => id), origin: 'copied' };

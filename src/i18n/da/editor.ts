@@ -88,8 +88,8 @@ export const editor: typeof english = {
     after: 'Efter',
     adWording: 'Ord fra opslaget',
     isMarked: 'er markeret sådan.',
-    unused: 'Ikke brugt',
-    nothing: 'Her står intet',
+    unused: 'Ikke brugt her',
+    kept: 'Som du skrev det',
     unchanged: 'CV’et siger præcis det samme som din profil.',
   },
   cv: {
@@ -131,6 +131,7 @@ export const editor: typeof english = {
   },
   exported: {
     title: 'Eksporteret som PDF',
+    changed: 'Rettet siden eksporten',
     askApplied: 'Markér jobbet som søgt, når du har sendt din ansøgning.',
     markApplied: 'Markér som søgt',
     marked: 'Markeret som søgt',

@@ -83,8 +83,8 @@ export const editor = {
     after: 'After',
     adWording: 'Wording from the ad',
     isMarked: 'is marked like this.',
-    unused: 'Not used',
-    nothing: 'Nothing here',
+    unused: 'Not used here',
+    kept: 'As you wrote it',
     unchanged: 'This CV says just what your profile says.',
   },
   cv: {
@@ -126,6 +126,7 @@ export const editor = {
   },
   exported: {
     title: 'Exported as PDF',
+    changed: 'Edited since the export',
     askApplied: 'Once you have sent your application, mark the job as applied.',
     markApplied: 'Mark as applied',
     marked: 'Marked as applied',

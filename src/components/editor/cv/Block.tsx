@@ -6,15 +6,20 @@ import { Section } from '../../shared/Section';
 import { OmissionNote } from '../evidence/OmissionNote';
 import { useCvEditing } from './cvEditing';
 
-/** A section under the heading that it is printed with, followed by what the checks left out of it. */
+export function Omissions(place: { section: CvSection; entryId?: string }): ReactElement[] {
+  const { omissions, sources } = useCvEditing().material;
+  return omissionsAt(place, omissions).map((omission, index) => (
+    <OmissionNote key={index} omission={omission} sources={sources} />
+  ));
+}
+
+/** A section under its printed heading, then what the checks left out of it. A job shows its own omissions. */
 export function Block({ section, children }: { section: CvSection; children: ReactNode }): ReactElement {
-  const { language, omissions, sources } = useCvEditing().material;
+  const { language } = useCvEditing().material;
   return (
     <Section title={WORDING[language].headings[section]}>
       {children}
-      {omissionsAt({ section }, omissions).map((omission, index) => (
-        <OmissionNote key={index} omission={omission} sources={sources} />
-      ))}
+      {section !== 'experience' && <Omissions section={section} />}
     </Section>
   );
 }

@@ -6,7 +6,7 @@ import { leftOutParts } from '../../../domain/editing/leftOut';
 import { entryList, type EntrySection } from '../../../domain/editing/lists';
 import { profileEntries } from '../../../domain/editing/profileParts';
 import type { CvEntry } from '../../../types/content';
-import { Block } from './Block';
+import { Block, Omissions } from './Block';
 import { BlockPanel } from './BlockPanel';
 import { useCvEditing, type OpenEntry } from './cvEditing';
 import { Lines } from './Lines';
@@ -27,16 +27,19 @@ const Entry = memo(function Entry({ section, entry }: OpenEntry): ReactElement {
   const { material, open } = useCvEditing();
   const detail = [entry.organisation, formatPeriod(entry, material.language)].filter(Boolean).join(' · ');
   return (
-    <BlockPanel>
-      <PartRow
-        part={entry}
-        look="heading"
-        text={entry.title}
-        detail={detail}
-        onPress={() => open({ section, entry })}
-      />
-      <Lines place={{ section, entryId: entry.id }} lines={entry.lines} />
-    </BlockPanel>
+    <>
+      <BlockPanel>
+        <PartRow
+          part={entry}
+          look="heading"
+          text={entry.title}
+          detail={detail}
+          onPress={() => open({ section, entry })}
+        />
+        <Lines place={{ section, entryId: entry.id }} lines={entry.lines} />
+      </BlockPanel>
+      {section === 'experience' && <Omissions section={section} entryId={entry.id} />}
+    </>
   );
 });
 

@@ -24,7 +24,7 @@ export function EntrySheet({ cv, section, entry }: OpenEntry & { cv: CvContent }
   const { apply, material } = useCvEditing();
   const editing = useCvPart(cv, entryList(section), entry, apply);
   const { part } = editing;
-  const { control, isSaved } = useLiveForm({
+  const { control, finish } = useLiveForm({
     values: entryValues(part, useLanguage()),
     revision: editing.revision,
     resolver: zodResolver(entryForm),
@@ -41,7 +41,7 @@ export function EntrySheet({ cv, section, entry }: OpenEntry & { cv: CvContent }
       editing={editing}
       isBlank={`${part.title}${part.organisation}`.trim() === '' && part.lines.length === 0}
       onOwnWords={own ? () => editing.replace(own.fields, own.source) : undefined}
-      mayClose={isSaved}
+      mayClose={finish}
     >
       <FormField
         control={control}

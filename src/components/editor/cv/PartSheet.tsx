@@ -15,7 +15,6 @@ interface Props<Part extends Traced> {
   editing: CvPart<Part>;
   /** A part that is left blank is removed. */
   isBlank: boolean;
-  /** Missing where the profile has no other words for it. */
   onOwnWords?: () => void;
   /** Whether all that is typed could be saved. The sheet stays open until it could. */
   mayClose?: () => Promise<boolean>;
@@ -36,14 +35,14 @@ export function PartSheet<Part extends Traced>({
   const { part, index, count } = editing;
   const isInCv = index >= 0;
 
-  function remove(undo: () => void): void {
+  function remove(undo: (() => void) | null): void {
     open(null);
     editing.remove();
-    toast(t('cv.removed'), { label: t('common:undo'), onPress: undo });
+    if (undo) toast(t('cv.removed'), { label: t('common:undo'), onPress: undo });
   }
 
   async function close(): Promise<void> {
-    if (isBlank && isInCv) remove(editing.restore);
+    if (isBlank && isInCv) remove(editing.isNew ? null : editing.restore);
     else if (isBlank || !mayClose || (await mayClose())) open(null);
   }
 
@@ -84,10 +83,9 @@ export function PartSheet<Part extends Traced>({
       }
     >
       {children}
-      {(part.origin !== 'user' || part.sourceIds.length > 0) && (
-        <Evidence origin={part.origin} sourceIds={part.sourceIds} sources={material.sources} />
+      {(!editing.isNew || onOwnWords) && (
+        <Evidence part={part} sources={material.sources} onOwnWords={onOwnWords} />
       )}
-      {onOwnWords && <Button icon="format-quote-close" label={t('useOwnWords')} onPress={onOwnWords} />}
     </Sheet>
   );
 }

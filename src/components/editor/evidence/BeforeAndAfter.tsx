@@ -10,7 +10,7 @@ import type { CvContent } from '../../../types/content';
 import { Chip } from '../../shared/Chip';
 import { Hint } from '../../shared/Hint';
 import { AdWordingKey } from './AdWording';
-import { ComparisonCard } from './ComparisonCard';
+import { ComparisonCards } from './ComparisonCards';
 
 interface Props {
   cv: CvContent;
@@ -39,7 +39,7 @@ export function BeforeAndAfter({ cv, language, adText }: Props): ReactElement {
       </View>
       <AdWordingKey />
       {compareSection(cv, shown).map((comparison) => (
-        <ComparisonCard key={comparison.id} comparison={comparison} adText={adText} />
+        <ComparisonCards key={comparison.id} comparison={comparison} adText={adText} />
       ))}
     </View>
   );

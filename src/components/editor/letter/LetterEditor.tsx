@@ -28,13 +28,13 @@ export function LetterEditor({ draft, job }: { draft: Draft<LetterContent>; job:
   const language = useLanguage();
   const letter = draft.content;
   const apply = useDraft(draft);
-  const [body, typeBody] = useTypedText(
+  const body = useTypedText(
     letter.body,
     (text) => apply((latest) => ({ ...latest, body: text })),
     LIMITS.letterBody,
   );
   const [editingHead, setEditingHead] = useState(false);
-  const tooLong = body.length > LIMITS.letterBody;
+  const tooLong = body.value.length > LIMITS.letterBody;
   useLeaveGuard(tooLong);
 
   const status = tooLong ? (
@@ -68,7 +68,7 @@ export function LetterEditor({ draft, job }: { draft: Draft<LetterContent>; job:
             stored={letter.headline}
             onSave={(headline) => apply((latest) => ({ ...latest, headline }))}
           />
-          <Field label={t('letter.body')} lines={14} value={body} onChangeText={typeBody} />
+          <Field label={t('letter.body')} lines={14} scrollEnabled={false} {...body} />
           <DocumentCoverage job={job} content={letter} />
           <Panel flush>
             <Row

@@ -8,7 +8,6 @@ import type { ApplyEdit } from '../../../hooks/useDraft';
 import { toast } from '../../../store/feedback';
 import { layout } from '../../../styles/metrics';
 import type { LetterContent, Line } from '../../../types/content';
-import { Button } from '../../shared/Button';
 import { Panel } from '../../shared/Panel';
 import { AdWording, AdWordingKey } from '../evidence/AdWording';
 import { CheckSummary } from '../evidence/CheckSummary';
@@ -39,17 +38,14 @@ export function LetterSources({ letter, adText, apply }: Props): ReactElement {
       {lines.map((line, index) => {
         const own = letter.body.includes(line.text) && ownLine(line, 'letter', sources);
         return (
-          <Panel key={index}>
+          <Panel key={index} style={layout.tightStack}>
             <AdWording text={line.text} adText={adText} />
-            <Evidence origin={line.origin} sourceIds={line.sourceIds} sources={sources} />
-            {own && (
-              <Button
-                mode="text"
-                icon="format-quote-close"
-                label={t('useOwnWords')}
-                onPress={() => swap(line, { ...line, ...own, id: `${line.id}-own` })}
-              />
-            )}
+            <Evidence
+              brief
+              part={line}
+              sources={sources}
+              onOwnWords={own ? () => swap(line, { ...own, id: `${line.id}-own` }) : undefined}
+            />
           </Panel>
         );
       })}
