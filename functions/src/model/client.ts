@@ -14,7 +14,7 @@ export interface Question<Reply> {
   data: object;
   /** Objects, arrays, strings, enums and nullables only. */
   reply: z.ZodType<Reply>;
-  /** A first try that takes longer counts as stalled, and the question is asked again. */
+  /** After so long with no answer the question is asked again, and the first answer wins. */
   patienceMs?: number;
 }
 
@@ -62,23 +62,37 @@ export function createModel({ url, key, name }: ModelSettings): Model {
     return readReply(completion, question.reply);
   }
 
-  async function ask<Reply>(question: Question<Reply>, signal: AbortSignal): Promise<Reply> {
+  /** Tries again after a busy or broken server, and once after an unusable reply. */
+  async function persist<Reply>(question: Question<Reply>, signal: AbortSignal): Promise<Reply> {
     const waits = [...RETRY_WAITS_MS];
-    let { patienceMs } = question;
     let note = '';
     for (;;) {
-      const stall = patienceMs === undefined ? undefined : AbortSignal.timeout(patienceMs);
       try {
-        return await send(question, note, AbortSignal.any(stall ? [signal, stall] : [signal]));
+        return await send(question, note, signal);
       } catch (error) {
-        if (signal.aborted) throw new Refusal('timeout');
         if (error instanceof Refusal) {
           const nextNote = SECOND_TRY_NOTES[error.reason];
           if (note || !nextNote) throw error;
           note = nextNote;
-        } else if (stall?.aborted) patienceMs = undefined;
-        else await waitToRetry(error, waits.shift(), signal);
+        } else await waitToRetry(error, waits.shift(), signal);
       }
+    }
+  }
+
+  async function ask<Reply>(question: Question<Reply>, signal: AbortSignal): Promise<Reply> {
+    const answered = new AbortController();
+    const open = AbortSignal.any([signal, answered.signal]);
+    const tries = [persist(question, open)];
+    // A slow model cannot be told from a stalled one, so the first try runs on beside the second.
+    if (question.patienceMs !== undefined) {
+      tries.push(delay(question.patienceMs, { signal: open }).then(() => persist(question, open)));
+    }
+    try {
+      return await Promise.race(tries);
+    } catch (error) {
+      throw signal.aborted ? new Refusal('timeout') : error;
+    } finally {
+      answered.abort();
     }
   }
 
@@ -91,9 +105,10 @@ async function waitToRetry(error: unknown, waitMs: number | undefined, signal: A
   const cause = `The model's server ${status ? `answered ${status}` : 'gave no answer'}`;
   if (status && WRONG_SETTINGS_STATUSES.includes(status)) throw new Refusal('not_configured', cause);
 
-  const unavailable = new Refusal('model_unavailable', cause);
   const mayPass = !status || status >= 500 || BUSY_STATUSES.includes(status);
   const askedMs = Number(headers?.get('retry-after')) * 1_000 || 0;
-  if (!mayPass || waitMs === undefined || askedMs > LONGEST_WAIT_MS) throw unavailable;
-  await delay(Math.max(waitMs, askedMs), { signal }).catch(() => Promise.reject(unavailable));
+  if (!mayPass || waitMs === undefined || askedMs > LONGEST_WAIT_MS) {
+    throw new Refusal('model_unavailable', cause);
+  }
+  await delay(Math.max(waitMs, askedMs), { signal });
 }

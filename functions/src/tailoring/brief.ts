@@ -38,7 +38,7 @@ export interface Setting {
 }
 
 /** Leaves time for a second try and its checks inside the generation's deadline. */
-const PATIENCE_MS = 35_000;
+const PATIENCE_MS = 25_000;
 
 /** Recruiters look for results with figures, so these count as much as a word from the ad. */
 const MEASURED_BONUS = 1;

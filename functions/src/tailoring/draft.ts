@@ -1,7 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Omission } from '../../../src/types/content';
-import { tidy, type Fact } from './material/facts';
+import { joinParts } from './material/evidence';
+import { ownParts, tidy, type Fact } from './material/facts';
 
 /** Where a line is to stand, and what is asked of it there. */
 export interface Place extends Pick<Omission, 'section' | 'entryId'> {
@@ -46,4 +47,20 @@ export function showDraft({ citedIds, text }: Draft): string {
 /** The facts that a line cites and may cite. */
 export function sourcesOf({ place, citedIds }: Draft): Fact[] {
   return place.citable.filter((fact) => citedIds.includes(fact.id));
+}
+
+function bare(text: string): string {
+  return text.toLowerCase().replace(/\.$/, '');
+}
+
+/** The line is one of its sources in the profile, word for word. */
+export function isVerbatim(draft: Draft): boolean {
+  return sourcesOf(draft).some(
+    (fact) =>
+      fact.section !== 'ad' && [fact.text, joinParts(ownParts(fact))].map(bare).includes(bare(draft.text)),
+  );
+}
+
+export function addressesEmployer({ section }: Place): boolean {
+  return section === 'letter' || section === 'motivation';
 }

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { inReadingOrder } from '../../../src/domain/profile/fullProfile';
 import { hasMaterial } from '../../../src/domain/profile/material';
 import { contentSchema, type DocumentContent } from '../../../src/types/content';
@@ -28,7 +27,6 @@ export async function writeDocument(
 
   const calls = new AbortController();
   const endCalls = (): void => calls.abort();
-  setMaxListeners(Infinity, calls.signal);
   signal.addEventListener('abort', endCalls);
   try {
     const { follow, report } = trackProgress((progress) => calls.signal.aborted || onProgress?.(progress));

@@ -1,5 +1,6 @@
 import { escapeRegExp } from 'es-toolkit';
 import type { Contact } from '../../types/profile';
+import { monthNumber } from '../dates/months';
 import { redact, REDACTED } from './redact';
 
 const WEB_ADDRESS =
@@ -8,7 +9,7 @@ const WEB_ADDRESS =
 const DANISH_STREET = String.raw`\p{Lu}[\p{L}.]{1,30}(?:vej|gade|allé|alle|stræde|vænget|parken| (?:Vej|Gade|Allé|Alle|Boulevard|Plads|Torv))`;
 const FLOOR = String.raw`(?:,? (?:\d{1,2}|st)\.(?: ?(?:tv|th|mf|sal)\b)?)?`;
 const POSTAL_TOWN = String.raw`(?:\.?,? \d{4} \p{Lu}\p{L}{1,30})?`;
-const ENGLISH_STREET = String.raw`(?:\p{Lu}\p{L}{1,30} ){1,3}(?:Street|Road|Avenue|Lane|Terrace|Crescent)`;
+const ENGLISH_STREET = String.raw`(?:\p{Lu}\p{L}{1,30} ){1,3}(?:Street|Road|Avenue|Lane|Terrace|Crescent)(?! \p{Ll}{3,20}s\b)`;
 const STREET_ADDRESS = wholeWords(
   [
     String.raw`${DANISH_STREET} \d{1,3}[A-Z]?${FLOOR}${POSTAL_TOWN}`,
@@ -17,6 +18,8 @@ const STREET_ADDRESS = wholeWords(
   'gu',
 );
 const LIVES_IN = '(?:bor|bosat|bosiddende|live|lives|living|based) (?:i|på|in|at|on) ';
+/** For a Jan or a May, "Jan 2022" is still a date. */
+const NO_YEAR_FOLLOWS = String.raw`(?! (?:19|20)\d\d\b)`;
 const LOCAL_NUMBER_DIGITS = 8;
 const SHORTEST_NUMBER_DIGITS = 6;
 
@@ -71,7 +74,7 @@ export function anonymiser(contact: Contact, publicNames: string[]): (text: stri
     .flatMap((part) => [part, part.charAt(0) + part.slice(1).toLowerCase()])
     .filter((part) => !isPublic.has(part));
   const loneName = wholeWords(
-    nameParts.map((part) => `${part}s?`),
+    nameParts.map((part) => `${part}s?${monthNumber(part) ? NO_YEAR_FOLLOWS : ''}`),
     'gu',
   );
 

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { Brief } from '../brief';
-import { readDraft, showDraft, sourcesOf, type Draft, type Place } from '../draft';
+import { readDraft, showDraft, type Draft, type Place } from '../draft';
 import { evidenceOf, type Evidence } from '../material/evidence';
 import { withHeadings } from '../material/facts';
 import { rewritePrompt } from '../prompts/rewrite';

@@ -1,10 +1,10 @@
 import { checkLine } from '../../../../src/domain/claims/checkLine';
 import type { Finding } from '../../../../src/domain/claims/finding';
 import type { Brief } from '../brief';
-import { sourcesOf, type Draft, type Place } from '../draft';
+import { addressesEmployer, isVerbatim, sourcesOf, type Draft, type Place } from '../draft';
 import { bestWithin } from '../material/budget';
-import { joinParts, splitParts } from '../material/evidence';
-import { ownParts, withHeadings, type Fact } from '../material/facts';
+import { splitParts } from '../material/evidence';
+import { employerOf, ownParts, withHeadings, type Fact } from '../material/facts';
 import { namesCompany, spokenName } from './company';
 import { countWords, placeholdersIn, stockPhrasesIn } from './wording';
 
@@ -23,27 +23,11 @@ const MOST_WORDS: Record<Place['form'], number> = { headline: 30, sentence: 70, 
 /** More than any one call shows the model, and so all that it can have borrowed from. */
 const CONTEXT_CHARACTERS = 8_000;
 
-function bare(text: string): string {
-  return text.toLowerCase().replace(/\.$/, '');
-}
-
-/** The line is one of its sources in the profile, word for word. */
-export function isVerbatim(draft: Draft): boolean {
-  return sourcesOf(draft).some(
-    (fact) =>
-      fact.section !== 'ad' && [fact.text, joinParts(ownParts(fact))].map(bare).includes(bare(draft.text)),
-  );
-}
-
 function citationFaults(draft: Draft): string[] {
   const known = sourcesOf(draft).map((fact) => fact.id);
   const unknown = draft.citedIds.filter((id) => !known.includes(id));
   if (unknown.length > 0) return [`It may not cite ${unknown.join(', ')}.`];
   return known.length === 0 && !addressesEmployer(draft.place) ? ['It cites no fact.'] : [];
-}
-
-export function addressesEmployer({ section }: Place): boolean {
-  return section === 'letter' || section === 'motivation';
 }
 
 function openingFaults(draft: Draft, { job, isPrivate }: Brief): string[] {
@@ -81,13 +65,11 @@ function labelFaults(draft: Draft): string[] {
 /** Citing both jobs gets "At A, I did what I did at B" past the check of each claim, so it is looked for here. */
 function misplacedFaults(draft: Draft, { facts, job }: Brief): string[] {
   const cited = sourcesOf(draft).filter((fact) => fact.section === 'experience' && fact.kind === 'statement');
-  const isNamed = ({ section, kind, parts: [, employer = ''] }: Fact): boolean =>
-    section === 'experience' && kind === 'heading' && namesCompany(draft.text, employer);
-  if (cited.length === 0 || withHeadings(cited, facts).some(isNamed)) return [];
+  const named = (jobs: Fact[]): string[] =>
+    jobs.map(employerOf).filter((employer) => namesCompany(draft.text, employer));
+  if (cited.length === 0 || named(withHeadings(cited, facts)).length > 0) return [];
   const explained = [job.company, ...cited.map((fact) => fact.text)].join('\n');
-  return facts
-    .filter(isNamed)
-    .map(({ parts: [, employer = ''] }) => employer)
+  return named(facts)
     .filter((employer) => !namesCompany(explained, employer))
     .map((employer) => `The cited work was not done at "${employer}".`);
 }

@@ -1,10 +1,10 @@
 import { uniqBy } from 'es-toolkit';
 import { Refusal } from '../../../../src/types/refusal';
 import type { Brief } from '../brief';
-import { showDraft, sourcesOf, type Draft, type Verdict } from '../draft';
+import { isVerbatim, showDraft, sourcesOf, type Draft, type Verdict } from '../draft';
 import type { Advance } from '../progress';
 import { rewrite } from './rewrite';
-import { isVerbatim, ruleFaults } from './ruleFaults';
+import { ruleFaults } from './ruleFaults';
 import { secondReading } from './secondReading';
 
 const MOST_FAILED_SHARE = 1 / 3;

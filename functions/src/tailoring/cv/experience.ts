@@ -1,4 +1,4 @@
-import { mapValues, maxBy, orderBy, sum } from 'es-toolkit';
+import { mapValues, maxBy, orderBy, sortBy, sum } from 'es-toolkit';
 import { z } from 'zod';
 import type { Brief } from '../brief';
 import { vet } from '../checks/vet';
@@ -25,13 +25,14 @@ interface JobPlan {
 const BULLETS_BY_RANK = [6, 5, 4, 3, 2, 2];
 const MOST_JOBS_WITH_BULLETS = 30;
 const FACTS_THAT_RANK_A_JOB = 3;
+const FADE_PER_JOB = 0.85;
 const FACT_CHARACTERS = { least: 1_000, perBullet: 400 };
 /** A reply takes as long as it is long, so the jobs are shared out between calls that run at once. */
-const BULLETS_PER_CALL = 7;
+const BULLETS_PER_CALL = 8;
 const AD: AdBudget = { requirement: 600, work: 350, employer: 0 };
 
-/** The latest job leads, since it is read first. The others follow by how well they answer the ad. */
-function planJobs({ facts, relevance }: Brief): JobPlan[] {
+/** The latest job leads, since it is read first. The others follow by fit with the ad, fading with age. */
+export function planJobs({ facts, relevance }: Brief): JobPlan[] {
   const jobs = facts
     .filter((fact) => fact.section === 'experience' && fact.kind === 'heading')
     .map((heading, index) => {
@@ -42,7 +43,7 @@ function planJobs({ facts, relevance }: Brief): JobPlan[] {
       return {
         heading,
         statements,
-        weight: index === 0 ? Infinity : sum(scores.slice(0, FACTS_THAT_RANK_A_JOB)),
+        weight: index === 0 ? Infinity : sum(scores.slice(0, FACTS_THAT_RANK_A_JOB)) * FADE_PER_JOB ** index,
       };
     })
     .filter(({ statements }) => statements.length > 0);
@@ -87,8 +88,8 @@ async function writeJobs(jobs: JobPlan[], brief: Brief): Promise<Verdict[]> {
   return vet(drafts, brief, advance);
 }
 
-/** Bullets for the jobs, the job that matters most first. */
-export async function writeExperience(brief: Brief): Promise<Verdict[]> {
-  const calls = batches(planJobs(brief), BULLETS_PER_CALL, (job) => job.bullets);
+export async function writeExperience(plans: JobPlan[], brief: Brief): Promise<Verdict[]> {
+  const newestFirst = sortBy(plans, [({ heading }) => brief.facts.indexOf(heading)]);
+  const calls = batches(newestFirst, BULLETS_PER_CALL, (job) => job.bullets);
   return (await Promise.all(calls.map((jobs) => writeJobs(jobs, brief)))).flat();
 }

@@ -20,14 +20,16 @@ const LEAST_ITEMS: Record<ItemSection, number> = {
 function expendable(cv: CvContent, jobsByWeight: string[]): string[] {
   const bullets = cv.experience.flatMap(({ id, lines }) => {
     const rank = jobsByWeight.indexOf(id);
-    return lines.map((line, depth) => ({ id: line.id, depth, rank })).slice(LEAST_BULLETS_BY_RANK[rank] ?? 0);
+    return lines
+      .map((line, index) => ({ id: line.id, depth: (index + 1) * (rank + 1) }))
+      .slice(LEAST_BULLETS_BY_RANK[rank] ?? 0);
   });
   const items = ITEM_SECTION_KEYS.flatMap((section) =>
     cv[section]
       .slice(LEAST_ITEMS[section])
-      .map(({ id }, index) => ({ id, depth: index + 1, rank: Infinity })),
+      .map(({ id }, index) => ({ id, depth: LEAST_ITEMS[section] + index + 1 })),
   );
-  return sortBy([...bullets, ...items], ['depth', 'rank'])
+  return sortBy([...bullets, ...items], ['depth'])
     .map(({ id }) => id)
     .reverse();
 }

@@ -12,7 +12,7 @@ export interface AdPart extends Fact {
 }
 
 const PRACTICAL =
-  /ansøgningsfrist|\b(send|vedhæft\w*|upload\w*|submit|attach) (os |us )?(din|dit|your)\b|samtaler\w* (forventes|afholdes|finder)|løn-? og ansættelse|gældende overenskomst|yderligere (information|oplysning)|velkommen til at kontakte|uanset (alder|køn)|straffeattest|børneattest|application deadline|closing date|to apply\b|apply (now|here|online)|equal opportunit|(regardless of|without regard to) (age|race|gender)|privacy (policy|notice)|further information|reasonable accommodation/i;
+  /https?:\/\/|ansøgningsfrist|\b(send|vedhæft\w*|upload\w*|submit|attach) (os |us )?(din|dit|your)\b|samtaler\w* (forventes|afholdes|finder)|løn-? og ansættelse|gældende overenskomst|yderligere (information|oplysning)|velkommen til at kontakte|uanset (alder|køn)|straffeattest|børneattest|application deadline|closing date|to apply\b|apply (now|here|online)|equal opportunit|(regardless of|without regard to) (age|race|gender)|privacy (policy|notice)|further information|reasonable accommodation/i;
 const PERKS = /\b(tilbyder|offer)\b.{0,200}(pension|forsikring|insurance|holiday|days of|frokost)/i;
 const ABOUT_US = /^(vores|our|hos os)\b|\b(vi|we)\b/i;
 /** Headings such as "About us" give nothing to write from. */

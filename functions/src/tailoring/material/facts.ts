@@ -131,3 +131,8 @@ export function withHeadings(facts: Fact[], all: Fact[]): Fact[] {
 export function ownParts({ kind, parts }: Fact): string[] {
   return kind === 'heading' ? parts.slice(0, 1) : parts;
 }
+
+/** Empty for all but a job's heading. */
+export function employerOf({ section, kind, parts }: Fact): string {
+  return (section === 'experience' && kind === 'heading' && parts[1]) || '';
+}

@@ -6,8 +6,8 @@ export function motivationPrompt({ language, positioning }: Choices): string {
 
 Write a CV's motivation: two or three sentences, 35-55 words, in the first person. The first names the company and
 one specific thing in the ad that makes this job worth wanting, and cites it. The rest tie that to the applicant's
-work and say what they want to do there. Look forward: other sections list the results. Invent no history with the
-company and no lifelong dream.
+work and say what they want to do there. Look forward, and give none of the applicant's figures: other sections have
+them. Invent no history with the company and no lifelong dream.
 
 ${MANNERS[language]}
 

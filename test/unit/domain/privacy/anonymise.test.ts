@@ -36,6 +36,13 @@ describe('anonymiser', () => {
     );
   });
 
+  it('keeps what only looks like a name or an address', () => {
+    const text = 'Jan 2022: ran 12 High Street stores';
+    expect(anonymiser({ ...METTE, fullName: 'Jan Holm' }, [])(`${text}, says Jan`)).toBe(
+      `${text}, says [removed]`,
+    );
+  });
+
   it('changes nothing for a profile without contact details', () => {
     const blank = anonymiser({ fullName: '', email: '', phone: '', location: '' }, []);
     const text = 'Byggede CI/CD i Node.js/ASP.NET for 12 kunder.';

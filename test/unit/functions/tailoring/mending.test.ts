@@ -84,6 +84,22 @@ describe('a stopped line', () => {
     ]);
   });
 
+  it('takes along a sentence that would otherwise read as being about another job', async () => {
+    const sentences = [
+      '[h2] I am a bookkeeper at Fynsk Emballage.',
+      '[h3] I spent 19 years at Munkebo Maskinfabrik.',
+      '[f15] I introduced electronic approval of invoices.',
+      '[f26] My English is fluent.',
+    ];
+    const reply = { headline: '[h1] Bookkeeper', sentences };
+    const { content } = await generate(example('da-to-en-same-field'), [{ task: 'summary', reply }]);
+    expect(content.summary.map(({ text }) => text)).toEqual([
+      'I am a bookkeeper at Fynsk Emballage.',
+      'My English is fluent.',
+    ]);
+    expect(content.omissions.map(({ sourceIds }) => sourceIds)).toEqual([['h3'], ['f15']]);
+  });
+
   it('may not put one job’s work at another employer by citing both', async () => {
     const moved = '[h2 f17] At Airedale Housing Trust I wrote knowledge base articles.';
     const reply = { headline: '[h1] Systems Administrator', sentences: [moved] };
