@@ -1,7 +1,8 @@
 /** Stands where something was taken out, so that a reader does not join the words on either side. */
 export const REDACTED = '[removed]';
 
-const BIRTH_DATE = String.raw`(?:0[1-9]|[12]\d|3[01])[./ -]?(?:0[1-9]|1[0-2])[./ -]?\d\d`;
+/** With the same separator twice, or "2011-09-2015" would be the 20th of November. */
+const BIRTH_DATE = /(?:0[1-9]|[12]\d|3[01])([./ -]?)(?:0[1-9]|1[0-2])\1\d\d/.source;
 const DASH = String.raw`\s?[-‐‑–—]\s?`;
 const CPR_SHAPES = [
   String.raw`\d{6}${DASH}\d{4}`,
