@@ -23,7 +23,7 @@ export interface Model {
   ask<Reply>(question: Question<Reply>, signal: AbortSignal): Promise<Reply>;
 }
 
-export interface ModelSettings {
+interface ModelSettings {
   url: string;
   key: string;
   name: string;

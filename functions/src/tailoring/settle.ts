@@ -5,7 +5,7 @@ import { placeholdersIn, stockPhrasesIn } from './checks/wording';
 import { addressesEmployer, sourcesOf, type Place, type Verdict } from './draft';
 import { employerOf, withHeadings, type Fact } from './material/facts';
 
-export interface PlacedLine {
+interface PlacedLine {
   place: Place;
   line: Line;
 }
@@ -50,41 +50,34 @@ function leansOnGap(verdict: Verdict, gap: Verdict[], { facts }: Brief): boolean
 export function settle(verdicts: Verdict[], brief: Brief): { lines: PlacedLine[]; omissions: Omission[] } {
   const lines: PlacedLine[] = [];
   const omissions: Omission[] = [];
-  const use = ({ section, form }: Place, id: string): string => `${section} ${form} ${id}`;
-  const used = new Set(
-    verdicts
-      .filter(({ outcome }) => outcome !== 'failed')
-      .flatMap(({ place, citedIds }) => citedIds.map((id) => use(place, id))),
-  );
-
-  // The lines just left out, with no kept line since.
+  // The lines just left out, with no line kept since.
   let gap: Verdict[] = [];
 
+  function standIn(verdict: Verdict): Omit<Line, 'id'> | undefined {
+    const { place } = verdict;
+    const isAlike = (other: { place: Place }): boolean =>
+      other.place.section === place.section && other.place.form === place.form;
+    const said = [
+      ...verdicts
+        .filter((other) => other !== verdict && other.outcome !== 'failed' && isAlike(other))
+        .flatMap((other) => other.citedIds),
+      ...lines.filter(isAlike).flatMap(({ line }) => line.sourceIds),
+    ];
+    const candidates = place.form === 'headline' ? place.citable : sourcesOf(verdict);
+    const own = candidates.find((fact) => canStandIn(fact, place, brief) && !said.includes(fact.id));
+    return own && { text: ownWords(own, place), sourceIds: [own.id], origin: 'own_words' };
+  }
+
   verdicts.forEach((verdict, index) => {
-    const { place, outcome } = verdict;
-    const id = `line-${index + 1}`;
-    const sources = sourcesOf(verdict);
-    const sourceIds = sources.map((fact) => fact.id);
-    if (outcome !== 'failed' && !leansOnGap(verdict, gap, brief)) {
-      gap = [];
-      const text = place.form === 'sentence' ? asSentence(verdict.text) : verdict.text;
-      lines.push({ place, line: { id, text, sourceIds, origin: outcome } });
-      return;
-    }
-    const own = (place.form === 'headline' ? place.citable : sources).find(
-      (fact) => canStandIn(fact, place, brief) && !used.has(use(place, fact.id)),
-    );
-    if (own) {
-      gap = [];
-      used.add(use(place, own.id));
-      lines.push({
-        place,
-        line: { id, text: ownWords(own, place), sourceIds: [own.id], origin: 'own_words' },
-      });
-    } else {
-      gap.push(verdict);
-      omissions.push({ section: place.section, entryId: place.entryId, sourceIds });
-    }
+    const { place, outcome, text } = verdict;
+    const sourceIds = sourcesOf(verdict).map((fact) => fact.id);
+    const line =
+      outcome === 'failed' || leansOnGap(verdict, gap, brief)
+        ? standIn(verdict)
+        : { text: place.form === 'sentence' ? asSentence(text) : text, sourceIds, origin: outcome };
+    if (line) lines.push({ place, line: { id: `line-${index + 1}`, ...line } });
+    else omissions.push({ section: place.section, entryId: place.entryId, sourceIds });
+    gap = line ? [] : [...gap, verdict];
   });
   return { lines, omissions };
 }

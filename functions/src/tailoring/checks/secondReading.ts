@@ -5,7 +5,7 @@ import { evidenceOf, type Evidence, type TextsById } from '../material/evidence'
 import { withHeadings } from '../material/facts';
 import { readingPrompt } from '../prompts/reading';
 
-export interface ReadingData extends Evidence {
+interface ReadingData extends Evidence {
   lines: TextsById;
 }
 

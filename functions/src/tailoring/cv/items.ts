@@ -7,7 +7,7 @@ import { evidenceOf, type Evidence } from '../material/evidence';
 import { ITEM_SECTION_KEYS, type Fact } from '../material/facts';
 import { ORDER_PROMPT } from '../prompts/order';
 
-export interface OrderData extends Evidence {
+interface OrderData extends Evidence {
   wanted: string[];
 }
 

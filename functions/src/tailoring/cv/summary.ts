@@ -7,7 +7,7 @@ import { evidenceOf, type Evidence } from '../material/evidence';
 import { overview } from '../material/overview';
 import { summaryPrompt } from '../prompts/summary';
 
-export interface SummaryData extends Evidence {
+interface SummaryData extends Evidence {
   /** What the ad asks for. It has no ids, so no line about the applicant can rest on it. */
   wanted: string[];
 }

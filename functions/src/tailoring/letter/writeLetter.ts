@@ -12,7 +12,7 @@ import { markOpening } from '../opening';
 import { letterPrompt } from '../prompts/letter';
 import { assembleLetter } from './assemble';
 
-export interface LetterData extends Evidence {
+interface LetterData extends Evidence {
   /** The writing sample. It has no id, so nothing can cite it and the checks stop what is taken from it. */
   voice?: string;
 }

@@ -11,9 +11,17 @@ export interface AdPart extends Fact {
   namesCompany: boolean;
 }
 
-const PRACTICAL =
-  /https?:\/\/|ansøgningsfrist|\b(send|vedhæft\w*|upload\w*|submit|attach) (os |us )?(din|dit|your)\b|samtaler\w* (forventes|afholdes|finder)|løn-? og ansættelse|gældende overenskomst|yderligere (information|oplysning)|velkommen til at kontakte|uanset (alder|køn)|straffeattest|børneattest|application deadline|closing date|to apply\b|apply (now|here|online)|equal opportunit|(regardless of|without regard to) (age|race|gender)|privacy (policy|notice)|further information|reasonable accommodation/i;
-const PERKS = /\b(tilbyder|offer)\b.{0,200}(pension|forsikring|insurance|holiday|days of|frokost)/i;
+/** How to apply and on what terms: nothing to write from. */
+const PRACTICAL = [
+  /https?:\/\//,
+  /ansøgningsfrist|application deadline|closing date|samtaler\w* (forventes|afholdes|finder)/i,
+  /\b(send|vedhæft\w*|upload\w*|submit|attach) (os |us )?(din|dit|your)\b|how to apply|apply (now|here|online)/i,
+  /yderligere (information|oplysning)|velkommen til at kontakte|further information/i,
+  /løn-? og ansættelse|gældende overenskomst|straffeattest|børneattest/i,
+  /\b(tilbyder|offer)\b.{0,200}(pension|forsikring|insurance|holiday|days of|frokost)/i,
+  /uanset (alder|køn)|equal opportunit|(regardless of|without regard to) (age|race|gender)/i,
+  /privacy (policy|notice)|reasonable accommodation/i,
+];
 const ABOUT_US = /^(vores|our|hos os)\b|\b(vi|we)\b/i;
 /** Headings such as "About us" give nothing to write from. */
 const HEADING = /^\S+( \S+){0,8}:\**$|^\*.*\*$|^(om|about|the|what|who|hvad|hvem|dine?|your)( \S+){1,3}$/i;
@@ -32,7 +40,7 @@ export function splitAd(job: Pick<JobPosting, 'company' | 'rawText' | 'requireme
 
   function topicOf(text: string): AdPart['topic'] {
     if (requirements.some((requirement) => overlap(text, requirement))) return 'requirement';
-    if ([PRACTICAL, PERKS, HEADING].some((pattern) => pattern.test(text)) || redact(text) !== text)
+    if ([...PRACTICAL, HEADING].some((pattern) => pattern.test(text)) || redact(text) !== text)
       return 'practical';
     return ABOUT_US.test(text) || namesCompany(text, job.company) ? 'employer' : 'work';
   }

@@ -100,6 +100,16 @@ describe('a stopped line', () => {
     expect(content.omissions.map(({ sourceIds }) => sourceIds)).toEqual([['h3'], ['f15']]);
   });
 
+  it('has own words stand in for a sentence that leaned on it', async () => {
+    const sentences = [
+      '[h4] I spent 19 years at Northgrid Services.',
+      '[f17] There I wrote knowledge base articles.',
+    ];
+    const reply = { headline: '[h1] Systems Administrator', sentences };
+    const { content } = await generate(example('en-same-level'), [{ task: 'summary', reply }]);
+    expect(content.summary).toMatchObject([{ sourceIds: ['f17'], origin: 'own_words' }]);
+  });
+
   it('may not put one job’s work at another employer by citing both', async () => {
     const moved = '[h2 f17] At Airedale Housing Trust I wrote knowledge base articles.';
     const reply = { headline: '[h1] Systems Administrator', sentences: [moved] };
