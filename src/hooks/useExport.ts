@@ -4,6 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { outlineOf, type Manuscript } from '../domain/pages/documentOutline';
 import { documentFileName } from '../domain/pages/fileName';
 import { plainText } from '../domain/pages/plainText';
+import { reportError } from '../services/crashReports';
 import { shareFile } from '../services/files/shareFile';
 import { exportPdf } from '../services/pdf/documentPdf';
 import type { PrintJob } from '../services/pdf/pdfPrinter';
@@ -39,6 +40,7 @@ export function useExport(
       const file = await exportPdf(documentId, order.job, services, data);
       if (file) await shareFile(file);
     },
+    onError: (error) => reportError(error),
     networkMode: 'always',
     gcTime: 0,
   });

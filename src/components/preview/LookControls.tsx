@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
 import { useUserData } from '../../hooks/useUserData';
-import { GUTTER, layout } from '../../styles/metrics';
+import { layout } from '../../styles/metrics';
 import { THEMES } from '../../types/choices';
 import type { TailoredDocument } from '../../types/document';
 import { Chip } from '../shared/Chip';
@@ -42,5 +42,5 @@ export function LookControls({ document }: { document: TailoredDocument }): Reac
 
 const styles = StyleSheet.create({
   controls: { padding: 0 },
-  themes: { gap: 6, paddingLeft: GUTTER, paddingVertical: 8 },
+  themes: { justifyContent: 'center', gap: 6, padding: 8 },
 });

@@ -55,7 +55,10 @@ function blockHtml(block: Block, { bulletHang, inks }: Design): string {
   const type = `font-size:${pt(size)};line-height:${pt(leading)};letter-spacing:${tracking}em`;
   const style = `${place(block)};${type};text-align:${block.centred ? 'center' : 'left'}`;
   const hang = `width:${pt(bulletHang)};margin-left:${pt(-bulletHang)};color:${inks.link.colour}`;
-  const mark = block.role === 'bullet' ? `<span class="mark" style="${hang}">${BULLET} </span>` : '';
+  const mark =
+    block.role === 'bullet' && !block.carriedOver
+      ? `<span class="mark" style="${hang}">${BULLET} </span>`
+      : '';
   const lines = block.lines.map((line) => line.map(runHtml).join('')).join('\n');
   return `<${tag} class="${face}" style="${style}">${mark}${lines}</${tag}>`;
 }

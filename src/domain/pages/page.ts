@@ -39,6 +39,8 @@ export interface Block extends Box {
   role: Role;
   style: TextStyle;
   centred: boolean;
+  /** It began on the page before. */
+  carriedOver?: boolean;
   lines: Run[][];
 }
 

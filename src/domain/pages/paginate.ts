@@ -56,7 +56,18 @@ export function paginate(
     for (const { galley, runs, before } of group) {
       if (blocks.size > 0) y += before;
       const { role, style, centred, x, width } = galley;
-      const block = blocks.get(galley) ?? { role, style, centred, x, y, width, height: 0, lines: [] };
+      const carriedOver = runs !== galley.lines[0];
+      const block = blocks.get(galley) ?? {
+        role,
+        style,
+        centred,
+        carriedOver,
+        x,
+        y,
+        width,
+        height: 0,
+        lines: [],
+      };
       block.lines.push(runs);
       block.height += style.leading;
       blocks.set(galley, block);

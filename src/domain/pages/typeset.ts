@@ -28,10 +28,13 @@ export function bestFlow(outline: Outline): Flow {
   return tightest;
 }
 
-function pageNumber({ theme, language }: Outline, frame: Box, page: number, pages: number): Block {
+/** A page without the letterhead also says whose it is. */
+function pageNumber({ theme, language, author }: Outline, frame: Box, page: number, pages: number): Block {
   const { styles, inks, header } = DESIGNS[theme];
   const style = styles.pageNumber;
-  const lines = breakLines([[{ text: WORDING[language].pageNumber(page, pages) }]], style, inks, frame.width);
+  const number = [{ text: WORDING[language].pageNumber(page, pages) }];
+  const phrases = page > 1 && author ? [[{ text: author }], number] : [number];
+  const lines = breakLines(phrases, style, inks, frame.width).slice(-1);
   const y = frame.y + frame.height + style.before;
   const width = widthOf(lines.flat());
   const x = frame.x + (frame.width - width) / (header.centred ? 2 : 1);

@@ -7,7 +7,7 @@ import type { OutgoingFile } from './outgoingFile';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function sharedFolder(): Directory {
-  return new Directory(Paths.cache, 'shared');
+  return new Directory(Paths.cache, 'shared/');
 }
 
 /** Other apps show a file under the name that it has on disk. */

@@ -22,6 +22,11 @@ describe.each(Object.keys(metrics.advances) as Face[])('%s', async (face) => {
     expect(font.availableFeatures).toEqual(['kern']);
   });
 
+  it('gives each character a glyph of its own, since a PDF reads back by glyph', () => {
+    const glyphs = font.characterSet.map((codePoint) => font.glyphForCodePoint(codePoint).id);
+    expect(font.characterSet.filter((_, index) => glyphs.indexOf(glyphs[index]!) < index)).toEqual([]);
+  });
+
   it('has the widths that lines are broken by', () => {
     for (const letter of LETTERS) {
       expect(widthInEms(letter, face)).toBeCloseTo(font.layout(letter).advanceWidth / font.unitsPerEm, 2);

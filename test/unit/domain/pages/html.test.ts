@@ -20,8 +20,7 @@ import { pdfInfo, pdfJsPages, pdfLinks, PHOTO, popplerPages, wordBoxes } from '.
 const printer = chromiumPrinter();
 afterAll(() => printer.close());
 
-const PAGE_NUMBER = /(Page \d+ of|Side \d+ af) \d+/g;
-const PAGE_NUMBER_WORDS = 4;
+const PAGE_NUMBER = /^.*(Page \d+ of|Side \d+ af) \d+$/gm;
 const NAMES = 'Łucja Żółć, Işıl Çağrı İnce, Ștefan Țăran, Nguyễn Thị Hường';
 
 /** Headings may be set in capitals, and a separator is dropped at a line's end. */
@@ -37,8 +36,9 @@ function wordsInMargins(pdf: Uint8Array, { theme, content }: Manuscript) {
   const { top, bottom, side } = DESIGNS[theme].margins;
   // A word's box is its font's full height, which can be a little more than the line's.
   const slack = 4;
+  // Where there are several pages, the last line of each is its number.
   const words = wordBoxes(pdf).flatMap((page, _, pages) =>
-    pages.length > 1 ? page.slice(0, -PAGE_NUMBER_WORDS) : page,
+    pages.length > 1 ? page.filter(({ top }) => top < page.at(-1)!.top - slack) : page,
   );
   return words.filter(
     (word) =>
@@ -108,6 +108,23 @@ describe.each(THEMES)('printed in %s', (theme) => {
     expect(popplerPages(pdf)[0]!.replace(/\s/g, '')).toContain(body.replace(' ', ''));
     expect(wordsInMargins(pdf, manuscript)).toEqual([]);
   });
+});
+
+it('numbers the pages, and names the applicant on those without a letterhead', async () => {
+  const pdf = await printManuscript({ content: sampleCv('da'), language: 'da', theme: 'classic' }, printer);
+  expect(popplerPages(pdf).map((page) => page.trim().split('\n').at(-1))).toEqual([
+    'Side 1 af 2',
+    'Signe Bækgaard Sørensen · Side 2 af 2',
+  ]);
+});
+
+it('gives a bullet that runs over two pages one mark', async () => {
+  const content = cvOfJobs('en', 1);
+  const job = content.experience[0]!;
+  job.lines = [{ ...job.lines[0]!, text: 'A very long line. '.repeat(250) }];
+  const { html } = await printJobOf({ content, language: 'en', theme: 'modern' }, readFont);
+  expect(load(html)('p:contains("A very long line")')).toHaveLength(2);
+  expect(html.match(/•/g)).toHaveLength(1);
 });
 
 it('links the phone number, the email address and web addresses', async () => {
