@@ -138,7 +138,7 @@ export const settings: typeof english = {
     },
     signIn: {
       title: 'Når du logger ind',
-      text: 'Vores mailudbyder får din adresse for at kunne levere linket. For at forhindre misbrug tæller vi i kort tid forespørgsler under et fingeraftryk af din e-mailadresse og din netværksadresse. Logger du ind med Google, får vi dit navn, din adresse og dit billede fra Google.',
+      text: 'Vores mailudbyder får din adresse for at kunne levere linket. For at forhindre misbrug tæller vi forespørgsler i cirka et døgn under et fingeraftryk af din e-mailadresse og din netværksadresse. Logger du ind med Google, får vi dit navn, din adresse og dit billede fra Google.',
     },
     purchases: {
       title: 'Når du køber kreditter',
@@ -150,7 +150,7 @@ export const settings: typeof english = {
     },
     deleting: {
       title: 'Når du sletter',
-      text: 'Sletter du din konto, fjernes dine data og dit login. Vi beholder kun en markering af, at kontoens id er slettet, og et fingeraftryk af hvert køb, så det ikke kan bruges to gange. Du kan hente dine data under Indstillinger først.',
+      text: 'Sletter du din konto, fjernes dine data og dit login. Vi beholder kun en markering af, at kontoens id er slettet, og et fingeraftryk af hvert køb med id og antal kreditter, så det ikke kan bruges to gange. Du kan hente dine data under Indstillinger først.',
     },
   },
 };

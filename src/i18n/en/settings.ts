@@ -136,7 +136,7 @@ export const settings = {
     },
     signIn: {
       title: 'When you sign in',
-      text: 'Our mail provider gets your address in order to deliver the link. To stop misuse, we briefly count requests under a fingerprint of your email address and your network address. With Google sign-in, Google gives us your name, address and picture.',
+      text: 'Our mail provider gets your address in order to deliver the link. To stop misuse, we count requests for about a day under a fingerprint of your email address and your network address. With Google sign-in, Google gives us your name, address and picture.',
     },
     purchases: {
       title: 'When you buy credits',
@@ -148,7 +148,7 @@ export const settings = {
     },
     deleting: {
       title: 'When you delete',
-      text: 'Deleting your account removes your records and your sign-in. We keep only a marker that the account id was deleted, and a fingerprint of each purchase so that it cannot be used twice. You can download your data in Settings first.',
+      text: 'Deleting your account removes your records and your sign-in. We keep only a marker that the account id was deleted, and a fingerprint of each purchase, with that id and its credits, so that it cannot be used twice. You can download your data in Settings first.',
     },
   },
 };

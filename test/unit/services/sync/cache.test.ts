@@ -142,7 +142,7 @@ describe('a full store', () => {
   test('a record that could not be stored is read again at the next start', async () => {
     phone.disk.capacity = 0;
     server.put('jobs', 'new', job('new'));
-    for (const _ of range(3)) await restart(true);
+    for (let starts = 0; starts < 3; starts++) await restart(true);
     expect(phone.data.get('jobs', 'new')).toEqual(job('new'));
   });
 });

@@ -76,6 +76,12 @@ test('a document that the deleting device never saw goes with its job', async ()
   expect([...phone.data.list('documents'), ...tablet.data.list('documents')]).toEqual([]);
 });
 
+test("a job's marker is enough for another device to remove its documents", async () => {
+  server.commit({ collection: 'jobs', id: 'a', version: null });
+  await settle();
+  expect(server.get('documents', 'letter')).toBeUndefined();
+});
+
 describe('a refused edit', () => {
   const address = { collection: 'jobs', id: 'a' } as const;
 
