@@ -75,7 +75,7 @@ export function UnplacedText({ texts, draft, onAdd }: Props): ReactElement {
               />
             </View>
             {open === text && (
-              <View style={[layout.stack, styles.text]}>
+              <View style={[layout.stack, styles.places]}>
                 <Text variant="labelLarge">{t('unplaced.addAs')}</Text>
                 <View style={layout.wrapRow}>
                   {placesFor(text, draft).map((place) => (
@@ -98,4 +98,5 @@ export function UnplacedText({ texts, draft, onAdd }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { paddingLeft: GUTTER, paddingRight: 2 },
   text: { paddingVertical: 12 },
+  places: { paddingRight: GUTTER, paddingBottom: GUTTER },
 });

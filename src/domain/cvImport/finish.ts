@@ -3,9 +3,10 @@ import type { CvReading } from '../../types/callables/readCv';
 import type { Period } from '../../types/common';
 import { isEmailAddress } from '../../types/formRules';
 import { LIMITS } from '../../types/limits';
+import type { ItemFields } from '../../types/profile';
 import { isInOrder } from '../dates/period';
 import { withoutCpr } from './cpr';
-import { hasContent } from './text/words';
+import { fold, hasContent } from './text/words';
 
 const WEB_ADDRESS = /^https?:\/\/[^\s/:]+\.\S+$/i;
 
@@ -67,15 +68,18 @@ export function finishReading({ draft, unplaced }: CvReading): CvReading {
     url: whole(url ?? '', LIMITS.url, WEB_ADDRESS.test(url ?? '')) || null,
   }));
 
-  function named<Entry extends object>(entries: Entry[], nameOf: (entry: Entry) => string): Entry[] {
-    for (const entry of entries.filter((candidate) => !nameOf(candidate))) {
+  const nameOf = ({ kind, label }: ItemFields): string => `${kind} ${fold(label)}`;
+  const detailed = new Set(items.filter((item) => item.detail || item.url).map(nameOf));
+
+  function named<Entry extends object>(entries: Entry[], titleOf: (entry: Entry) => string): Entry[] {
+    for (const entry of entries.filter((candidate) => !titleOf(candidate))) {
       overflow.push(
         Object.entries(entry)
           .flatMap(([key, value]) => (key !== 'kind' && value) || [])
           .join(' · '),
       );
     }
-    return uniqBy(entries.filter(nameOf), (entry) => JSON.stringify(entry).toLowerCase());
+    return uniqBy(entries.filter(titleOf), (entry) => JSON.stringify(entry).toLowerCase());
   }
 
   return {
@@ -83,7 +87,9 @@ export function finishReading({ draft, unplaced }: CvReading): CvReading {
       profile,
       experience: named(experience, (job) => job.role || job.employer),
       education: named(education, (entry) => entry.institution || entry.degree),
-      items: named(items, (item) => item.label),
+      items: named(items, (item) => item.label).filter(
+        (item) => item.detail || item.url || !detailed.has(nameOf(item)),
+      ),
     },
     unplaced: uniq([...unplaced, ...overflow].map((text) => withoutCpr(text).trim()).filter(hasContent)),
   };

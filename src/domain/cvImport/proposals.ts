@@ -1,4 +1,5 @@
 import type { Period } from '../../types/common';
+import { LIMITS } from '../../types/limits';
 import {
   profileFieldsSchema,
   type EducationEntry,
@@ -45,9 +46,11 @@ function says(field: string, stored: Value, found: Value): boolean {
   return [found || []].flat().every((text) => have.some((known) => covers(known, comparable(text))));
 }
 
-/** What the found entry would change in the stored one. It blanks nothing, and lists only grow. */
+/** What the found entry would change in the stored one. It blanks and renames nothing, and lists only grow. */
 export function changesTo<Fields extends Entry>(stored: Fields, found: Fields): Partial<Fields> {
-  const changed = Object.entries(found).filter(([field, value]) => !says(field, stored[field], value));
+  const changed = Object.entries(found).filter(
+    ([field, value]) => field !== 'label' && !says(field, stored[field], value),
+  );
   return Object.fromEntries(
     changed.map(([field, value]) => {
       const known = stored[field];
@@ -104,7 +107,9 @@ function propose<Part, Fields extends Entry, Stored extends Fields>(
   const free = new Set(records.filter((record) => !known.includes(record)));
   return found.map((value, key) => {
     if (known[key]) return { part, key, value, standing: 'known', stored: known[key] };
-    const stored = twins[key]?.find((record) => free.delete(record));
+    const fits = (record: Fields): boolean =>
+      (changesTo(record, value).achievements?.length ?? 0) <= LIMITS.achievements;
+    const stored = twins[key]?.find((record) => fits(record) && free.delete(record));
     if (stored) {
       // An end date changes something even where there was none: the entry was ongoing.
       const isBlank = (field: string): boolean =>
@@ -117,7 +122,7 @@ function propose<Part, Fields extends Entry, Stored extends Fields>(
         stored,
       };
     }
-    const similar = [...free].find((record) => likeness(record, value) === 'similar');
+    const similar = [...free].find((record) => likeness(record, value) !== 'other');
     return { part, key, value, standing: similar ? 'similar' : 'new', stored: similar };
   });
 }

@@ -1,4 +1,4 @@
-import { maxBy, partition, sortBy, uniq } from 'es-toolkit';
+import { countBy, maxBy, partition, sortBy } from 'es-toolkit';
 import { EMAIL } from '../../../../src/domain/cvImport/text/addresses';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
 import { findPeriod, isDuration } from '../../../../src/domain/cvImport/text/periods';
@@ -23,17 +23,18 @@ interface Split {
 
 const MIN_COLUMN_ROWS = 3;
 const MAX_GUTTERS = 60;
+/** A sidebar's headings may be smaller than the main ones, down to this share. */
+const MIN_HEADING_SIZE = 0.78;
+/** A side with a greater share of dates is a margin. One that has its own headings may list education. */
+const MAX_DATES = { headed: 0.45, unheaded: 0.3 };
 /** A column that is narrower than this share of its neighbour is a sidebar. */
 const SIDEBAR_WIDTH = 0.8;
 
 function mark(spans: readonly Span[]): Marked[] {
   const named = spans.filter((span) => !span.bullet && !span.text.endsWith(':') && headingKind(span.text));
-  const lookOf = (span: Span): string => `${span.font} ${span.size}`;
   const history = named.filter((span) => ['experience', 'education'].includes(headingKind(span.text) ?? ''));
   const model = maxBy(history, ({ size }) => size);
-  const headings = new Set(
-    named.filter((span) => !model || lookOf(span) === lookOf(model) || span.size > model.size * 0.78),
-  );
+  const headings = new Set(named.filter((span) => !model || span.size > model.size * MIN_HEADING_SIZE));
   return spans.map((span) => {
     const period = span.text.length < 60 ? findPeriod(span.text) : null;
     const date = isDuration(span.text) || (!!period && (period.before + period.after).length < 8);
@@ -62,31 +63,37 @@ function areColumns(split: Split): boolean {
   const isBeside = (span: Marked): boolean =>
     many.some((other) => Math.abs(other.y - span.y) < span.size * 0.25);
   const isDrawnByRow = crossings(split) > Math.max(3, rows / 2);
-  if (split.hasHeadings) return dates <= 0.45 && !(isDrawnByRow && share(bodies[0] ?? [], isBeside) > 0.75);
+  if (split.hasHeadings)
+    return dates <= MAX_DATES.headed && !(isDrawnByRow && share(bodies[0] ?? [], isBeside) > 0.75);
   const holdsContact = few.some((span) => EMAIL.test(span.text)) && many.some((span) => span.heading);
-  return dates <= 0.3 && (!isDrawnByRow || (holdsContact && !few.some((span) => span.date)));
+  return dates <= MAX_DATES.unheaded && (!isDrawnByRow || (holdsContact && !few.some((span) => span.date)));
 }
 
-/** Leaves out the rows at either end that belong to full-width text above or below. */
+/** Leaves out the rows at either end that belong to full-width text, with no more than a date or a town on the right. */
 function trimmed(band: Marked[][], x: number, hasTextBelow: boolean): Marked[][] {
-  const opensBoth = band.findIndex((row) =>
-    [true, false].every((side) => row.some((span) => span.heading && span.left < x === side)),
-  );
-  const countRight = (rows: Marked[][]): number =>
-    rows.flat().filter((span) => span.left >= x && !span.date).length;
-  const rows =
-    opensBoth > 0 &&
-    countRight(band.slice(0, opensBoth)) <=
-      band
-        .slice(0, opensBoth)
-        .flat()
-        .filter((span) => span.left >= x && span.date).length
-      ? band.slice(opensBoth)
-      : band;
+  const hasHeading = (row: Marked[], onLeft: boolean): boolean =>
+    row.some((span) => span.heading && onLeft === span.left < x);
+  const isOneColumn = (rows: Marked[][]): boolean => {
+    const [dates, others] = partition(
+      rows.flat().filter((span) => span.left >= x),
+      (span) => span.date,
+    );
+    return others.length <= dates.length;
+  };
+  const start = band.findIndex((row) => hasHeading(row, true) && hasHeading(row, false));
+  const rows = start > 0 && isOneColumn(band.slice(0, start)) ? band.slice(start) : band;
   const end = rows.findIndex(
-    (row, index) => index > 0 && row[0]?.heading && row[0].left < x && countRight(rows.slice(index)) <= 1,
+    (row, index) => index > 0 && hasHeading(row, true) && isOneColumn(rows.slice(index)),
   );
   return hasTextBelow && end > 0 ? rows.slice(0, end) : rows;
+}
+
+/** Just left of where most lines begin. */
+function guttersOf(spans: Marked[]): number[] {
+  const counts = countBy(spans, (span) => Math.floor(span.left) - 0.5);
+  return sortBy(Object.entries(counts), [([, count]) => -count])
+    .slice(0, MAX_GUTTERS)
+    .map(([x]) => Number(x));
 }
 
 /** The runs of rows that no span crosses at `x`, each cut in two there. */
@@ -113,8 +120,7 @@ function widthOf(spans: readonly Span[]): number {
 function cut(spans: Marked[], place: Block['place'], depth: number): Block[] {
   if (spans.length === 0) return [];
   const rows = rowsOf(spans);
-  const gutters =
-    depth > 0 ? uniq(spans.map((span) => Math.floor(span.left / 2) * 2 - 1)).slice(0, MAX_GUTTERS) : [];
+  const gutters = depth > 0 ? guttersOf(spans) : [];
   const splits = gutters.flatMap((x) => splitsAt(rows, x)).filter(areColumns);
   const best = maxBy(
     splits,

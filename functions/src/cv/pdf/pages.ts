@@ -21,7 +21,9 @@ async function readPage(pdf: PdfDocument, number: number): Promise<Page> {
     const [, , skew = 0, scale = 0, x = 0, y = 0]: number[] = item.transform;
     const [left = 0, top = 0]: number[] = viewport.convertToViewportPoint(x, y);
     const size = Math.round(Math.hypot(skew, scale) * 2) / 2 || 1;
-    return [{ text: item.str, left, right: left + item.width, y: top, size, font: item.fontName, order }];
+    // A soft hyphen that was drawn is a hyphen.
+    const text = item.str.replaceAll('\u00AD', '-');
+    return [{ text, left, right: left + item.width, y: top, size, font: item.fontName, order }];
   });
   const annotations: { url?: string }[] = await page.getAnnotations();
   return { boxes, height: viewport.height, links: annotations.flatMap(({ url }) => url ?? []) };

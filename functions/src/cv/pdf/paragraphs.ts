@@ -1,78 +1,17 @@
-import { EMAIL } from '../../../../src/domain/cvImport/text/addresses';
+import { groupBy, maxBy, sumBy } from 'es-toolkit';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
-import { cellOf, lineOf, tidy, type Line } from '../../../../src/domain/cvImport/text/line';
-import { findPeriod, isBrokenPeriod, isPeriod } from '../../../../src/domain/cvImport/text/periods';
+import { cellOf, lineOf, tidy, type Cell, type Line } from '../../../../src/domain/cvImport/text/line';
+import { isBrokenPeriod } from '../../../../src/domain/cvImport/text/periods';
 import { joinWrapped } from '../../../../src/domain/cvImport/text/wrapping';
-import { rowsOf, type Span } from './spans';
+import { rowsOf, styleOf, type Span } from './spans';
+import { continuesAddress, continuesHeading, continuesText, type Paragraph } from './wraps';
 
-/** A span with the lines that it wraps onto. */
-interface Paragraph {
-  first: Span;
-  last: Span;
-  runs: string[];
-  /** How far right its last line could have run. */
-  edge: number;
-}
-
-// Distances between baselines, as shares of the font size.
+// Distances, as shares of the font size.
 const PLAIN_LEADING = 1.2;
 const MAX_LEADING = 1.85;
-const UNFINISHED =
-  /(?:[,&/\u00AD]|\p{L}[-‐]| (?:and|or|of|the|for|in|to|with|at|og|eller|af|i|til|med|på|hos))$/u;
-const ADDRESS = /@|:\/\/|www\.|\.com\//;
+const MAX_INDENT = 4;
 
-function isFull({ last, edge }: Paragraph, next: Span): boolean {
-  const firstWord = next.text.split(/[ -]/)[0] ?? '';
-  const wordWidth = ((next.right - next.left) * (firstWord.length + 1)) / next.text.length;
-  return last.right + wordWidth * 1.2 + next.size * 0.5 > edge;
-}
-
-/** An e-mail or web address that a narrow column broke in two. */
-function continuesAddress(above: Paragraph, next: Span): boolean {
-  const { text } = above.last;
-  if (
-    !ADDRESS.test(text.split(' ').at(-1) ?? '') ||
-    ADDRESS.test(next.text) ||
-    !/^[\p{Ll}\d.]\S*(?: \(|$)/u.test(next.text)
-  )
-    return false;
-  if (!text.includes('@')) return /[-/]$/.test(text) && isFull(above, next);
-  return !EMAIL.test(text) || /^\.?[a-z]{1,2}$/.test(next.text);
-}
-
-function continuesText(above: Paragraph, next: Span, leading: number): boolean {
-  const { first, last } = above;
-  if (next.bullet || Math.abs(next.size - last.size) > 0.6 || headingKind(last.text)) return false;
-  const startsSmall = /^[\p{Ll}(&]/u.test(next.text);
-  const period = findPeriod(next.text);
-  if (
-    isPeriod(last.text) ||
-    (period?.isRange && !period.before) ||
-    EMAIL.test(last.text) ||
-    EMAIL.test(next.text)
-  )
-    return false;
-  const hangs = Math.abs(next.left - first.textLeft) < next.size * 0.6;
-  const isUnfinished = UNFINISHED.test(last.text);
-  const sameFont = next.font === last.lastFont;
-  if (first.bullet && hangs && next.left > first.left + 1)
-    return sameFont ? startsSmall || isFull(above, next) : startsSmall || isUnfinished;
-  if (!sameFont && !startsSmall) return false;
-  if (isUnfinished) return hangs || isFull(above, next);
-  if (!isFull(above, next) || ADDRESS.test(next.text.split(' ')[0] ?? '')) return false;
-  if (startsSmall) return last.text.includes(' ');
-  const isTight = (next.y - last.y) / next.size < leading + 0.06;
-  const isLong = last.text.split(' ').length >= 5;
-  return (
-    hangs &&
-    isTight &&
-    isLong &&
-    !/[.!?:]$/.test(last.text) &&
-    !/^[^:]{1,30}: /.test(next.text) &&
-    !period?.isRange &&
-    !findPeriod(last.text)?.isRange
-  );
-}
+const LONGEST_PERIOD = 60;
 
 /** The right margin for a span: where the longest line that starts about there ends, short of anything beside it. */
 function edgeOf(span: Span, beside: Span | undefined, spans: readonly Span[]): number {
@@ -80,26 +19,35 @@ function edgeOf(span: Span, beside: Span | undefined, spans: readonly Span[]): n
   return beside ? Math.min(edge, beside.left - span.size) : edge;
 }
 
-/** The tightest spacing between two lines of running text, which is that of a paragraph's own lines. */
-function leadingOf(rows: Span[][]): number {
-  const spacings = rows.slice(1).flatMap(([span], index) => {
-    const above = rows[index]?.find((other) => span && other.size === span.size && other.right > span.left);
-    return span && above ? [(span.y - above.y) / span.size] : [];
-  });
-  return Math.min(MAX_LEADING, ...spacings.filter((spacing) => spacing >= 1));
+/** For each style, the tightest spacing between two lines, which is that of a paragraph's own lines. */
+function leadingsOf(rows: Span[][]): Map<string, number> {
+  const leadings = new Map<string, number>();
+  for (const [index, row] of rows.entries()) {
+    for (const span of row) {
+      const above = rows[index - 1]?.find((other) => other.size === span.size && other.right > span.left);
+      const spacing = above ? (span.y - above.y) / span.size : 0;
+      if (spacing >= 1)
+        leadings.set(styleOf(span), Math.min(spacing, leadings.get(styleOf(span)) ?? MAX_LEADING));
+    }
+  }
+  return leadings;
 }
 
-function wrapOnto(open: Paragraph[], span: Span, leading: number): boolean {
+function wrapOnto(open: Paragraph[], span: Span): boolean {
   const near = open.filter(({ last }) => span.y > last.y + 1 && span.y - last.y <= MAX_LEADING * span.size);
-  const dated = near.find(({ runs }) => isBrokenPeriod(tidy(runs.join(' ')), tidy(span.text)));
+  const whole = near.find(
+    (paragraph) =>
+      isBrokenPeriod(tidy(paragraph.runs.join(' ').slice(-LONGEST_PERIOD)), span.text) ||
+      continuesHeading(paragraph, span),
+  );
   const above =
-    dated ??
+    whole ??
     near.findLast(
       ({ last }) => last.left < span.right && last.right > span.left && span.left > last.left - span.size * 3,
     );
   if (!above) return false;
   const isAddress = continuesAddress(above, span);
-  if (!dated && !isAddress && !continuesText(above, span, leading)) return false;
+  if (!whole && !isAddress && !continuesText(above, span)) return false;
   const [head = '', ...rest] = span.runs;
   const tail = above.runs.pop() ?? '';
   above.runs.push(isAddress ? tail + head : joinWrapped(tail, head), ...rest);
@@ -107,21 +55,43 @@ function wrapOnto(open: Paragraph[], span: Span, leading: number): boolean {
   return true;
 }
 
+/** Browsers draw a list's bullets instead of writing them, so only the indent tells of them. */
+function indentedSpans(rows: Span[][]): Set<Span> {
+  const indented = new Set<Span>();
+  let flushRow: Span[] = [];
+  for (const row of rows) {
+    const [span] = row;
+    if (!span) continue;
+    const flush = flushRow.findLast(({ left, text }) => left <= span.left + 1 && !headingKind(text));
+    const indent = flush ? (span.left - flush.left) / span.size : 0;
+    if (indent > 0.5 && indent < MAX_INDENT) indented.add(span);
+    else flushRow = row;
+  }
+  return indented;
+}
+
 /** Turns one column into lines, with each wrapped paragraph joined onto the line where it begins. */
 export function linesOf(spans: readonly Span[]): Line[] {
   const rows = rowsOf(spans);
-  const leading = leadingOf(rows);
+  const leadings = leadingsOf(rows);
+  const [bodyStyle] =
+    maxBy(Object.entries(groupBy(spans, styleOf)), ([, set]) => sumBy(set, ({ text }) => text.length)) ?? [];
   const laidOut: { paragraphs: Paragraph[]; gap: number }[] = [];
   let open: Paragraph[] = [];
   let previousY: number | undefined;
   for (const row of rows) {
     const { y = 0, size = 1 } = row[0] ?? {};
     open = open.filter(({ last }) => y - last.y <= 2 * MAX_LEADING * last.size);
-    const paragraphs = row.flatMap((span, index) =>
-      wrapOnto(open, span, leading)
-        ? []
-        : [{ first: span, last: span, runs: [...span.runs], edge: edgeOf(span, row[index + 1], spans) }],
-    );
+    const paragraphs = row.flatMap((span, index): Paragraph[] => {
+      if (wrapOnto(open, span)) return [];
+      const look = {
+        leading: leadings.get(styleOf(span)) ?? PLAIN_LEADING,
+        standsOut: styleOf(span) !== bodyStyle,
+      };
+      return [
+        { first: span, last: span, runs: [...span.runs], edge: edgeOf(span, row[index + 1], spans), ...look },
+      ];
+    });
     laidOut.push({
       paragraphs,
       gap: previousY === undefined ? 0.5 : Math.max((y - previousY) / size / PLAIN_LEADING - 1, 0),
@@ -129,12 +99,8 @@ export function linesOf(spans: readonly Span[]): Line[] {
     open.push(...paragraphs);
     previousY = y;
   }
-  return laidOut.flatMap(({ paragraphs, gap }) =>
-    lineOf(
-      paragraphs.map(({ first, runs }) =>
-        cellOf(runs, { style: `${first.font} ${first.size}`, size: first.size }),
-      ),
-      gap,
-    ),
-  );
+  const indented = indentedSpans(laidOut.map(({ paragraphs }) => paragraphs.map(({ first }) => first)));
+  const toCell = ({ first, runs }: Paragraph): Cell =>
+    cellOf(runs, { style: styleOf(first), size: first.size, indented: indented.has(first) });
+  return laidOut.flatMap(({ paragraphs, gap }) => lineOf(paragraphs.map(toCell), gap));
 }

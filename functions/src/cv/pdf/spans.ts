@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { tidy, withoutBullet } from '../../../../src/domain/cvImport/text/line';
+import { mendLetters, wordBoxes } from './glyphs';
 
 /** A stretch of text on one baseline. Points, with y growing down the page. */
 export interface Box {
@@ -25,45 +26,34 @@ export interface Span extends Box {
 // Distances, as shares of the font size.
 const SAME_BASELINE = 0.4;
 const WORD_GAP = 0.13;
+const FIELD_GAP = 0.6;
 const CELL_GAP = 0.95;
+const SEPARATOR_GAP = 1.3;
 const BULLET_GAP = 3;
+/** Neighbours that are drawn further apart than this belong to different columns, however close they stand. */
+const MAX_ORDER_STEP = 8;
 
-const ACCENTS: Record<string, string> = {
-  '´': '\u0301',
-  '¨': '\u0308',
-  '˚': '\u030A',
-  '˜': '\u0303',
-  ˆ: '\u0302',
-  ˇ: '\u030C',
-};
+const SEPARATOR = /^[·•|–—-]/;
+
+export function styleOf({ font, size }: Box): string {
+  return `${font} ${size}`;
+}
 
 export function rowsOf<Item extends Box>(boxes: readonly Item[]): Item[][] {
   const rows: Item[][] = [];
   for (const box of sortBy(boxes, ['y'])) {
     const row = rows.at(-1);
     const first = row?.[0];
-    if (first && box.y - first.y <= SAME_BASELINE * Math.min(box.size, first.size)) row.push(box);
+    // A superscript is set by the size of its line, but a name in large type gathers no small lines beside it.
+    const [small = 0, large = 0] = [box.size, first?.size ?? 0].sort((a, b) => a - b);
+    if (first && box.y - first.y <= SAME_BASELINE * Math.min(large, small * 1.45)) row.push(box);
     else rows.push([box]);
   }
   return rows.map((row) => sortBy(row, ['left']));
 }
 
-/** Mends what typesetting does to words: "K O N TA K T", and TeX's accents, which stand before their letter. */
-function mended(text: string): string {
-  const pieces = text.trim().split(/ +/);
-  const isSpacedOut =
-    pieces.length >= 3 &&
-    pieces.every((piece) => piece.length <= 3) &&
-    pieces.filter((piece) => piece.length === 1).length >= pieces.length * 0.6 &&
-    !/[,|]/.test(text);
-  const joined = isSpacedOut ? text.replace(/(?<=\S) (?=\S)/g, '') : text;
-  return joined.replace(/([´¨˚˜ˆˇ]) ?([aeiouyncsz])/gi, (whole, accent: string, letter: string) =>
-    accent === '´' && letter === 's' ? whole : letter + ACCENTS[accent],
-  );
-}
-
 function isBulletMark(text: string): boolean {
-  return withoutBullet(`${tidy(text)} A`) === 'A';
+  return text.length <= 3 && withoutBullet(`${tidy(text)} A`) === 'A';
 }
 
 function open(box: Box): Span {
@@ -96,22 +86,28 @@ function append(span: Span, box: Box, gap: number): void {
   if (/\p{L}/u.test(box.text) || span.runs.length === 1) span.lastFont = box.font;
 }
 
+function runsOn(span: Span, previous: Box, box: Box, gap: number): boolean {
+  if (isBulletMark(span.text)) return gap <= BULLET_GAP;
+  if (gap <= WORD_GAP) return true;
+  const isNewFont = box.font !== span.lastFont;
+  if (isNewFont && Math.abs(box.order - previous.order) > MAX_ORDER_STEP) return false;
+  if (SEPARATOR.test(box.text)) return gap <= SEPARATOR_GAP;
+  return gap <= (isNewFont && !span.bullet && !SEPARATOR.test(previous.text) ? FIELD_GAP : CELL_GAP);
+}
+
 export function spansOf(boxes: readonly Box[]): Span[] {
   const spans: Span[] = [];
-  for (const row of rowsOf(boxes.filter(({ text }) => tidy(text) || text === '\u00AD'))) {
-    let span: Span | undefined;
-    let previous: Box | undefined;
-    for (const raw of row) {
+  for (const row of rowsOf(wordBoxes(boxes).filter(({ text }) => tidy(text) || text === '\0'))) {
+    for (const [index, box] of row.entries()) {
+      const [span, previous] = [spans.at(-1), row[index - 1]];
       // Some files make bold type or a shadow by drawing the text twice.
-      if (previous?.text === raw.text && raw.left - previous.left < raw.size * 0.1) continue;
-      previous = raw;
-      const box = { ...raw, text: mended(raw.text) };
-      const gap = span ? (box.left - span.right) / Math.min(box.size, span.size) : Infinity;
-      const isDrawnApart = !!span && gap > 0.6 && box.font !== span.lastFont && !span.bullet;
-      const reach = span && isBulletMark(span.text) ? BULLET_GAP : CELL_GAP;
-      if (span && gap <= reach && !isDrawnApart) append(span, box, gap);
-      else spans.push((span = open(box)));
+      if (previous?.text === box.text && box.left - previous.left < box.size * 0.1) continue;
+      const gap = span ? (box.left - span.right) / Math.min(box.size, span.size) : 0;
+      if (span && previous && runsOn(span, previous, box, gap)) append(span, box, gap);
+      else spans.push(open(box));
     }
   }
-  return spans;
+  return spans
+    .map((span) => ({ ...span, text: tidy(mendLetters(span.text)), runs: span.runs.map(mendLetters) }))
+    .filter(({ text }) => text);
 }

@@ -6,7 +6,7 @@ import type { ItemFields, ItemKind } from '../../../types/profile';
 import { Refusal } from '../../../types/refusal';
 import { finishReading } from '../finish';
 import { linkItem, withScheme } from '../text/addresses';
-import { leftOver } from '../text/history';
+import { leftOver } from '../text/found';
 import { findPeriod } from '../text/periods';
 
 const text = z

@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit';
 import type { ItemFields, ProfileFields } from '../../../types/profile';
 import { EMAIL, findPhone, findWebAddress, linkItem } from './addresses';
 import { readLabelledItems } from './items';
 import { textOf, type Line } from './line';
 import { DOCUMENT_TITLE, findName } from './name';
-import { couldBeTown, placeLikelihood } from './places';
+import { couldBeTown, isKnownPlace, placeLikelihood } from './places';
 import { TITLE } from './vocabulary';
 import { alternatives, anyWord, hasContent, trimMarks, wordsOf } from './words';
 
@@ -26,7 +27,7 @@ const HEADLINE_LABEL =
   /^(?:title|titel|stilling|desired employment[^:]*|occupational field|job applied for): /i;
 const STREET =
   /^\p{L}[\p{L}. ]{0,40}(?:vej|gade|all[eé]|boulevard|plads|vænget?|parken|stræde|torv|bakken|toften) \d|^\d+ [\p{L} ]{2,40} (?:street|st|road|rd|avenue|ave|lane|drive)\b/iu;
-const SEPARATOR = / ?[|•·∙⋅◦⋄] ?| [—–/-] /;
+const SEPARATOR = / ?[|•·] ?| [—–/-] /;
 const MAX_HEADLINE_WORDS = 14;
 
 /** A table sets a label and its value in two cells. */
@@ -41,9 +42,12 @@ function phrasesOf(texts: string[]): string[] {
     : texts;
 }
 
-/** Takes the e-mail address, phone number and links out of a text, and gives back the rest. */
+/** Takes the name, e-mail address, phone number and links out of a text, and gives back the rest. */
 function takeChannels(text: string, { profile, items }: ContactReading): string {
-  let rest = profile.email ? text.replace(profile.email, ' | ') : text;
+  let rest = compact([profile.email, profile.fullName]).reduce(
+    (left, known) => left.replace(known, ' | '),
+    text,
+  );
   for (let address = findWebAddress(rest); address; address = findWebAddress(rest)) {
     items.push(linkItem(address));
     rest = rest.replace(address, ' | ');
@@ -62,7 +66,7 @@ function isAddress(text: string): boolean {
     PLACE_LABEL.test(text) ||
     STREET.test(text) ||
     placeLikelihood(text) !== 'no' ||
-    (/\d/.test(text) && !text.includes(':') && placeLikelihood(`Town, ${lastPiece}`) !== 'no')
+    (/\d/.test(text) && !text.includes(':') && isKnownPlace(lastPiece))
   );
 }
 

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { withDottedNames } from './dottedEntries';
 import { groupRows, type RowGroup } from './entryGroups';
 import { nameEntry, type Lexicon } from './entryNames';
 import { rowsOf, type Row, type Segment } from './entryRows';
@@ -16,6 +17,10 @@ export interface Entry {
   details: Row[];
   /** The organisation has the first row to itself, so later titles may stand under it too. */
   leadsWithOrganisation: boolean;
+  /** The title as it reads if the organisation is named further up, as in "Manager, Logistics". */
+  titleAlone: string;
+  /** The organisation fills a field of its own, as in Lapel's documents, so its commas are part of it. */
+  isExact: boolean;
 }
 
 function segmentsOf({ heading }: RowGroup): Segment[] {
@@ -30,26 +35,53 @@ function usualOrder(groups: RowGroup[], lexicon: Lexicon): number {
   return votes < 0 ? -1 : 1;
 }
 
+/** A long title can read as prose, which cuts the organisation under it off from the heading. */
+function withStrayOrganisation(group: RowGroup, lexicon: Lexicon): RowGroup {
+  const stray = group.details
+    .slice(0, 2)
+    .find((row) => !row.period && row.segments.some(({ text }) => lexicon.organisation.test(text)));
+  if (!stray || nameEntry(segmentsOf(group), lexicon, 0).organisation) return group;
+  return { heading: [...group.heading, stray], details: group.details.filter((row) => row !== stray) };
+}
+
+/** A dash parts two fields more often than not, but what is left over after one belongs to the title. */
+function withDashedEnding(title: string, heading: Row[], extras: string[]): string {
+  const endings = extras.slice(0, 3).filter((text) => placeLikelihood(text) === 'no');
+  const spellings = endings.flatMap((ending) => [`${title} - ${ending}`, `${title} – ${ending}`]);
+  return (title && spellings.find((whole) => heading.some((row) => row.text.includes(whole)))) || title;
+}
+
 function entryOf(group: RowGroup, lexicon: Lexicon, order: number): Entry {
-  const { title, organisation, used, order: found } = nameEntry(segmentsOf(group), lexicon, order);
+  const naming = nameEntry(segmentsOf(group), lexicon, order);
+  const { organisation, used } = naming;
   const belongs = (segment: Segment): boolean =>
     used.includes(segment) || placeLikelihood(segment.text) !== 'no';
   const length = group.heading.findLastIndex((row) => row.period || row.segments.some(belongs)) + 1;
   const heading = group.heading.slice(0, length);
+  const extras = heading
+    .flatMap((row) => row.segments.filter((segment) => !used.includes(segment)))
+    .map(({ text }) => text);
+  const title = withDashedEnding(naming.title, heading, extras);
   return {
     title,
     organisation,
     period: heading.find((row) => row.period)?.period ?? null,
-    extras: heading
-      .flatMap((row) => row.segments.filter((segment) => !used.includes(segment)))
-      .map(({ text }) => text),
-    details: [...group.heading.slice(length), ...group.details],
-    leadsWithOrganisation: found < 0 && !heading[0]?.text.includes(title),
+    extras: extras.filter((text) => !title.endsWith(text)),
+    details: [...group.heading.slice(length), ...group.details].filter(({ text }) => text),
+    leadsWithOrganisation: naming.order < 0 && !heading[0]?.text.includes(title),
+    titleAlone:
+      used.length === 1 && title && !lexicon.organisation.test(organisation)
+        ? (organisation && used[0]?.text) || title
+        : '',
+    isExact: false,
   };
 }
 
 export function readEntries(lines: readonly Line[], lexicon: Lexicon): Entry[] {
-  const groups = groupRows(rowsOf(lines), lexicon);
+  const groups = groupRows(rowsOf(lines), lexicon).map((group) => withStrayOrganisation(group, lexicon));
   const order = usualOrder(groups, lexicon);
-  return groups.map((group) => entryOf(group, lexicon, order));
+  return withDottedNames(
+    groups.map((group) => entryOf(group, lexicon, order)),
+    groups,
+  );
 }

@@ -1,6 +1,8 @@
 import { maxBy, range } from 'es-toolkit';
 import { isHeading, type Row } from './entryRows';
 import type { Lexicon } from './entryNames';
+import { CLEAR_GAP } from './line';
+import { placeLikelihood } from './places';
 
 export interface RowGroup {
   heading: Row[];
@@ -9,8 +11,7 @@ export interface RowGroup {
 
 const MAX_ROWS_ABOVE_DATE = 3;
 const MAX_ROWS_BELOW_DATE = 3;
-/** A gap this much wider than its neighbours, in lines, parts two entries. */
-const CLEAR_GAP = 0.2;
+const RECENT_ROWS = 8;
 
 function mentions(row: Row | undefined, words: RegExp): boolean {
   return row?.segments.some((segment) => words.test(segment.text)) ?? false;
@@ -27,9 +28,15 @@ function anchorsOf(rows: readonly Row[], lexicon: Lexicon): number[] {
     const row = rows[index];
     if (!row?.period) return false;
     if (row === first || !row.period.before) return true;
-    if (row.period.before.includes(':')) return false;
+    if (row.period.before.includes(':'))
+      return row.style === first?.style && mentions(row, lexicon.organisation);
     const looksAlike = !!first?.period?.before && row.style === first.style;
-    return namesEntry(row, lexicon) || (looksAlike && (row.period.isRange || !first.period?.isRange));
+    const above = first === rows[0] ? undefined : rows[index - rows.findIndex((other) => other.period)];
+    const isHeadedAlike = !!above && isHeading(above) && !above.period && above.style === rows[0]?.style;
+    return (
+      namesEntry(row, lexicon) ||
+      (looksAlike && (row.period.isRange || !first.period?.isRange || isHeadedAlike))
+    );
   });
 }
 
@@ -53,11 +60,26 @@ function startOf(
   return maxBy(candidates, score) ?? anchor;
 }
 
+function hasBothNames(...rows: Row[]): boolean {
+  return rows.flatMap((row) => row.segments).filter(({ text }) => placeLikelihood(text) === 'no').length >= 2;
+}
+
+function isWholeEntry(row: Row | undefined): boolean {
+  return !!row?.period && row.text.startsWith(row.period.written) && hasBothNames(row);
+}
+
 function datedStarts(rows: readonly Row[], anchors: number[]): number[] {
   const [first] = anchors;
   if (first === undefined) return [];
   const opensSection = first <= MAX_ROWS_ABOVE_DATE && rows.slice(0, first).every(isHeading);
-  const start = opensSection ? 0 : startOf(rows, first, 0, { lead: 1, style: rows[0]?.style ?? '' });
+  // A row above an entry that is whole without it, in a style that the other entries lack, is a subheading.
+  const isSubheaded =
+    isWholeEntry(rows[first]) && rows.filter(({ style }) => style === rows[0]?.style).length < anchors.length;
+  const start = isSubheaded
+    ? first
+    : opensSection
+      ? 0
+      : startOf(rows, first, 0, { lead: 1, style: rows[0]?.style ?? '' });
   const model = { lead: first - start, style: rows[start]?.style ?? '' };
   return [
     start,
@@ -74,19 +96,25 @@ function opensUndated(
   lexicon: Lexicon,
 ): boolean {
   const [first] = rows;
-  if (!first || !isHeading(row) || row.style !== first.style || row.text.includes(':')) return false;
-  const others = [...group.heading.slice(1), ...group.details];
+  if (!first || !isHeading(row) || row.indented || row.style !== first.style || row.text.includes(':'))
+    return false;
+  const others = [...group.heading.slice(1), ...group.details.slice(-RECENT_ROWS)];
   const standsOut = others.length > 0 && others.every((other) => other.style !== row.style);
-  if (standsOut && group.details.length > 0) return namesEntry(row, lexicon) || namesEntry(next, lexicon);
+  const isUndated = group.heading.every((other) => !other.period);
+  if (row.style && row.text.includes(' · ') && hasBothNames(row) && hasBothNames(...group.heading))
+    return namesEntry(row, lexicon);
+  if (standsOut && (group.details.length > 0 || hasBothNames(...group.heading)))
+    return namesEntry(row, lexicon) || (!next?.period && namesEntry(next, lexicon));
   const isSetOff = row.gap > Math.max(0, ...others.map((other) => other.gap)) + CLEAR_GAP;
   const repeats = [lexicon.title, lexicon.organisation].filter(
     (words) => mentions(row, words) && group.heading.some((other) => mentions(other, words)),
   );
-  const isUndated = group.heading.every((other) => !other.period);
   if (isUndated && group.heading.flatMap((other) => other.text.split(', ')).length >= 2) {
     if (repeats.some((words) => mentions(group.heading[0], words))) return true;
   }
-  return isSetOff && (standsOut || repeats.length > 0);
+  return (
+    repeats.length > 1 || (isSetOff && ((standsOut && isUndated) || (repeats.length > 0 && !first.period)))
+  );
 }
 
 export function groupRows(rows: readonly Row[], lexicon: Lexicon): RowGroup[] {

@@ -1,17 +1,21 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 import type { Segment } from './entryRows';
-import { placeLikelihood } from './places';
+import { isKnownPlace, placeLikelihood } from './places';
 import { DEGREE, EMPLOYMENT_TYPE, LEGAL_FORM, ORGANISATION, SCHOOL, TITLE } from './vocabulary';
 import { wordsOf } from './words';
+
+type Field = NonNullable<Segment['labelled']>;
 
 /** The words that mark an entry's title and its organisation. */
 export interface Lexicon {
   title: RegExp;
   organisation: RegExp;
+  /** What a heading's only name is, where its words do not tell. */
+  loneName: Field;
 }
 
-export const JOB_WORDS: Lexicon = { title: TITLE, organisation: ORGANISATION };
-export const EDUCATION_WORDS: Lexicon = { title: DEGREE, organisation: SCHOOL };
+export const JOB_WORDS: Lexicon = { title: TITLE, organisation: ORGANISATION, loneName: 'title' };
+export const EDUCATION_WORDS: Lexicon = { title: DEGREE, organisation: SCHOOL, loneName: 'organisation' };
 
 /** One way to read a heading. */
 export interface Naming {
@@ -24,6 +28,7 @@ export interface Naming {
 }
 
 const MAX_SEGMENTS = 6;
+const EMPLOYED_AS = /^(?:ansat|arbejde[rt]|arbejdede|worked|working|employed) (?:som|as) (?:an? )?/i;
 const AT = /^(?:at|hos|ved|@) /i;
 /** Where one segment may hold both names, and how much each joint speaks for cutting there. */
 const JOINTS = [
@@ -31,26 +36,31 @@ const JOINTS = [
   { pattern: / (?:ved|på|fra|from) /gi, weight: -1.2, titleFirst: true },
   { pattern: / (?:i|for|with) /gi, weight: -2.4, titleFirst: true },
   { pattern: /[,:] /g, weight: -0.9, titleFirst: false },
-  { pattern: /\. | \/ | \((?=[^()]+\)$)/g, weight: -1.6, titleFirst: false },
+  { pattern: /\. (?![a-zæøå])| \/ | \((?=[^()]+\)$)/g, weight: -1.6, titleFirst: false },
+  { pattern: / (?=\p{Lu})/gu, weight: -3.2, titleFirst: true },
 ];
 
-/** What speaks against a text being a name at all. */
+/** What speaks against a text being a name at all, and how much. */
+const DOUBTS: [RegExp, number][] = [
+  [/\bgpa\b|https?:|www\.|\S@|^\P{L}*$/iu, 4],
+  [LEGAL_FORM, 4],
+  [/: /, 2.5],
+  [/^\d|\d\d/, 0.8],
+];
+const PLACE_DOUBT = { yes: 5, maybe: 0.7, no: 0 };
+
 function doubt(text: string): number {
-  const words = wordsOf(text);
-  const lowerCase = words.filter((word) => /^\p{Ll}{4}/u.test(word)).length;
-  const isNote =
-    /: |^gpa|https?:|www\.|\S@/i.test(text) || !/\p{L}/u.test(text) || EMPLOYMENT_TYPE.test(text);
-  const place = { yes: 5, maybe: 1, no: 0 }[placeLikelihood(text)];
+  const lowerCaseWords = wordsOf(text).filter((word) => /^\p{Ll}{4}/u.test(word)).length;
+  const marks = sumBy(DOUBTS, ([pattern, weight]) => (pattern.test(text) ? weight : 0));
   return (
-    place +
-    (isNote || LEGAL_FORM.test(text) ? 4 : 0) +
-    (/^\d|\d\d/.test(text) ? 0.8 : 0) +
-    Math.min(lowerCase * 0.3, 1.5)
+    PLACE_DOUBT[placeLikelihood(text)] +
+    marks +
+    (/\p{Lu}/u.test(text) ? Math.min(lowerCaseWords * 0.3, 1.5) : 0)
   );
 }
 
 function titleScore(text: string, lexicon: Lexicon): number {
-  const [first = '', ...rest] = text.split(', ');
+  const [first = '', ...rest] = text.split(/, |(?<=[ ,]\p{L}{5,20}|^\p{L}{5,20})\. /u);
   const known = lexicon.title.test(first) ? 3 : lexicon.title.test(text) ? 1.5 : 0;
   const foreign = lexicon.organisation.test(text) || AT.test(text) ? 2 : 0;
   return known - foreign - rest.length * 0.3 - doubt(text);
@@ -63,32 +73,35 @@ function organisationScore(text: string, lexicon: Lexicon): number {
   return known - (lexicon.title.test(first) ? 2 : 0) - doubt(text);
 }
 
-function* cuts(segment: Segment): Generator<Naming> {
+function* cuts(segment: Segment, lexicon: Lexicon): Generator<Naming> {
   const { text } = segment;
   for (const { pattern, weight, titleFirst } of JOINTS) {
     for (const joint of [...text.matchAll(pattern)].slice(0, MAX_SEGMENTS)) {
       const left = text.slice(0, joint.index);
       const right = text.slice(joint.index + joint[0].length, joint[0].includes('(') ? -1 : undefined);
-      if (/\([^)]*$/.test(left)) continue;
+      if (/\([^)]*$/.test(left) || (isKnownPlace(right) && !lexicon.title.test(right))) continue;
+      if (joint[0] === ' ' && !lexicon.title.test(wordsOf(left).at(-1) ?? '')) continue;
       yield { title: left, organisation: right, used: [segment], order: 1, score: weight };
       if (!titleFirst) yield { title: right, organisation: left, used: [segment], order: -1, score: weight };
     }
   }
 }
 
-function* readings(segments: Segment[]): Generator<Naming> {
-  const bonus = ({ labelled }: Segment, field: Segment['labelled']): number =>
+function* readings(segments: Segment[], lexicon: Lexicon): Generator<Naming> {
+  const bonus = ({ labelled }: Segment, field: Field): number =>
     labelled ? (labelled === field ? 6 : -6) : 0;
+  const alone = (segment: Segment, field: Field): number =>
+    bonus(segment, field) - (field === lexicon.loneName ? 1.7 : 1.8);
   for (const [index, one] of segments.entries()) {
-    yield { title: one.text, organisation: '', used: [one], order: 0, score: bonus(one, 'title') - 1.7 };
+    yield { title: one.text, organisation: '', used: [one], order: 0, score: alone(one, 'title') };
     yield {
       title: '',
       organisation: one.text,
       used: [one],
       order: 0,
-      score: bonus(one, 'organisation') - 1.8,
+      score: alone(one, 'organisation'),
     };
-    yield* cuts(one);
+    yield* cuts(one, lexicon);
     for (const [otherIndex, other] of segments.entries()) {
       if (other === one) continue;
       const score = bonus(one, 'title') + bonus(other, 'organisation');
@@ -108,17 +121,21 @@ function* readings(segments: Segment[]): Generator<Naming> {
  * `usualOrder`, from the section's other entries, settles a heading whose words give no hint.
  */
 export function nameEntry(all: Segment[], lexicon: Lexicon, usualOrder: number): Naming {
-  const segments = all.filter(({ text }) => placeLikelihood(text) !== 'yes').slice(0, MAX_SEGMENTS);
+  const mayName = ({ text, trailing }: Segment, index: number): boolean =>
+    placeLikelihood(text) !== 'yes' && !((trailing || index > 1) && EMPLOYMENT_TYPE.test(text));
+  const segments = all.filter(mayName).slice(0, MAX_SEGMENTS);
   const lateness = (segment: Segment): number =>
     segments.indexOf(segment) * 0.3 + (segment.trailing ? 0.35 : 0);
-  const scored = [...readings(segments)].map((naming) => ({
+  const scored = [...readings(segments, lexicon)].map((naming) => ({
     ...naming,
+    title: naming.title.replace(EMPLOYED_AS, ''),
     organisation: naming.organisation.replace(AT, ''),
     score:
       naming.score +
       (naming.title ? titleScore(naming.title, lexicon) : 0) +
       (naming.organisation ? organisationScore(naming.organisation, lexicon) : 0) -
       (naming.order * usualOrder < 0 ? 1 : 0) -
+      (naming.used.some((segment) => segment === segments[0]) ? 0 : 1.2) -
       naming.used.reduce((sum, segment) => sum + lateness(segment), 0),
   }));
   return maxBy(scored, ({ score }) => score) ?? { title: '', organisation: '', used: [], order: 0, score: 0 };

@@ -1,29 +1,20 @@
 import { compact, partition } from 'es-toolkit';
 import type { EducationFields, ExperienceFields } from '../../../types/profile';
+import { findWebAddress } from './addresses';
 import { readEntries, type Entry } from './entries';
 import { EDUCATION_WORDS, JOB_WORDS } from './entryNames';
+import { leftOver, type Found } from './found';
 import type { Cell, Line } from './line';
 import { placeLikelihood, splitOffPlace } from './places';
-import { SCHOOL, TITLE } from './vocabulary';
+import { DEGREE, SCHOOL, TITLE } from './vocabulary';
 import { wordsOf } from './words';
 
-export interface Found<Value> {
-  values: Value[];
-  unplaced: string[];
-}
-
-/** Leftovers are shown with the name of the entry that they stood under. */
-export function leftOver(owner: string, texts: readonly string[]): string[] {
-  const text = compact(texts).join(' · ');
-  return text ? [compact([owner, text]).join(': ')] : [];
-}
-
-/** Bullets are achievements. So are several plain paragraphs: many PDFs draw their bullets instead of writing them. */
+/** Bullets are achievements. Where there are none, indented paragraphs are, or else several plain ones. */
 export function splitDetails(
-  details: readonly Pick<Cell, 'text' | 'bullet'>[],
+  details: readonly Pick<Cell, 'text' | 'bullet' | 'indented'>[],
 ): Pick<ExperienceFields, 'description' | 'achievements'> {
-  const isPlainList = details.length > 1 && details.every(({ bullet }) => !bullet);
-  const [listed, prose] = partition(details, ({ bullet }) => bullet || isPlainList);
+  const mark = (['bullet', 'indented'] as const).find((name) => details.some((detail) => detail[name]));
+  const [listed, prose] = partition(details, (detail) => (mark ? detail[mark] : details.length > 1));
   return {
     description: prose.map(({ text }) => text).join('\n'),
     achievements: listed.map(({ text }) => text),
@@ -38,24 +29,35 @@ function allText(entry: Entry): string[] {
   return [entry.title, periodText(entry), ...entry.extras, ...entry.details.map(({ text }) => text)];
 }
 
+function covers({ period }: Entry, inner: Entry): boolean {
+  const start = inner.period?.startDate ?? '';
+  return !period || ((period.startDate ?? '') <= start && (!period.endDate || start < period.endDate));
+}
+
 export function readJobs(lines: readonly Line[]): Found<ExperienceFields> {
   const found: Found<ExperienceFields> = { values: [], unplaced: [] };
   const entries = readEntries(lines, JOB_WORDS);
-  let sharedEmployer = '';
+  let sharedEmployer: string = '';
   for (const [index, entry] of entries.entries()) {
-    const { title, organisation, period } = entry;
+    const { period } = entry;
+    const [title, organisation]: [string, string] =
+      sharedEmployer && entry.titleAlone ? [entry.titleAlone, ''] : [entry.title, entry.organisation];
     const next = entries[index + 1];
     const onlyName = title && organisation ? '' : title || organisation;
-    if (onlyName && !TITLE.test(title) && next?.title && !next.organisation) {
+    if (onlyName && !TITLE.test(title) && next?.titleAlone && (!next.organisation || covers(entry, next))) {
       // An employer that heads several roles.
       sharedEmployer = onlyName;
       found.unplaced.push(...leftOver(onlyName, allText(entry).slice(1)));
     } else if ((title && organisation) || (onlyName && (period || entry.details.length > 0))) {
       if (organisation) sharedEmployer = entry.leadsWithOrganisation ? organisation : '';
-      const { name, place } = splitOffPlace(organisation || sharedEmployer);
+      const employer = organisation || sharedEmployer;
+      const { name, rest } = entry.isExact ? { name: employer, rest: '' } : splitOffPlace(employer);
+      const [links, details] = partition(entry.details, ({ text }) => findWebAddress(text) === text);
       const dates = { startDate: period?.startDate ?? null, endDate: period?.endDate ?? null };
-      found.values.push({ role: title, employer: name, ...dates, ...splitDetails(entry.details) });
-      found.unplaced.push(...leftOver(name || title, [place, ...entry.extras]));
+      found.values.push({ role: title, employer: name, ...dates, ...splitDetails(details) });
+      found.unplaced.push(
+        ...leftOver(name || title, [rest, ...entry.extras, ...links.map(({ text }) => text)]),
+      );
     } else found.unplaced.push(...leftOver(organisation, allText(entry)));
   }
   return found;
@@ -63,22 +65,26 @@ export function readJobs(lines: readonly Line[]): Found<ExperienceFields> {
 
 function splitSchool(text: string): { name: string; rest: string } {
   const pieces = text.split(', ');
-  const end = pieces.findLastIndex((piece) => SCHOOL.test(piece)) + 1;
-  if (end > 0) return { name: pieces.slice(0, end).join(', '), rest: pieces.slice(end).join(', ') };
-  const { name, place } = splitOffPlace(text);
-  return { name, rest: place };
+  const name = pieces.find((piece) => /universit/i.test(piece)) ?? pieces.find((piece) => SCHOOL.test(piece));
+  return name ? { name, rest: pieces.filter((piece) => piece !== name).join(', ') } : splitOffPlace(text);
 }
 
 export function readEducation(lines: readonly Line[]): Found<EducationFields> {
   const found: Found<EducationFields> = { values: [], unplaced: [] };
-  for (const entry of readEntries(lines, EDUCATION_WORDS)) {
-    const { title, organisation, period } = entry;
-    const isNamed = EDUCATION_WORDS.title.test(title) || SCHOOL.test(organisation) || (title && organisation);
+  const entries = readEntries(lines, EDUCATION_WORDS);
+  let sharedSchool = '';
+  for (const entry of entries) {
+    const { organisation, period } = entry;
+    const listedDegree = entry.details.slice(0, 2).find(({ text }) => DEGREE.test(wordsOf(text)[0] ?? ''));
+    const title = entry.title || (listedDegree?.text ?? '');
+    const isNamed = DEGREE.test(title) || SCHOOL.test(organisation) || (title && organisation);
     if (!isNamed && !(period && (title || organisation))) {
       found.unplaced.push(...leftOver(organisation, allText(entry)));
       continue;
     }
-    const { name, rest } = splitSchool(organisation);
+    if (organisation) sharedSchool = entry.leadsWithOrganisation ? organisation : '';
+    const school = organisation || sharedSchool;
+    const { name, rest } = entry.isExact ? { name: school, rest: '' } : splitSchool(school);
     const extras = compact([rest, ...entry.extras]);
     // A bare "BSc" has its subject elsewhere in the heading.
     const isBare = wordsOf(title).length === 1 && /^(?:[bm]|ph)[\p{L}.]{1,7}$/iu.test(title);
@@ -92,7 +98,12 @@ export function readEducation(lines: readonly Line[]): Found<EducationFields> {
       endDate: period?.endDate ?? null,
     });
     const notes = [...extras.filter((text) => text !== subject), ...entry.details.map(({ text }) => text)];
-    found.unplaced.push(...leftOver(name || title, notes));
+    found.unplaced.push(
+      ...leftOver(
+        name || title,
+        notes.filter((text) => text !== title),
+      ),
+    );
   }
   return found;
 }

@@ -1,72 +1,43 @@
-import { compact } from 'es-toolkit';
 import { ITEM_KINDS, type ItemFields, type ItemKind } from '../../../types/profile';
 import { splitSentences } from '../../text/sentences';
-import { findWebAddress, linkItem, withScheme } from './addresses';
+import { findWebAddress, linkItem } from './addresses';
+import type { Found } from './found';
 import { headingKind } from './headings';
-import type { Found } from './history';
-import { textOf, type Cell, type Line } from './line';
-import { findPeriod, isPeriod } from './periods';
+import { addDetail, item, LABELLED, LAST_IN_LIST, LIST_SEPARATOR } from './itemParts';
+import { isAboutLanguage, isLanguageName, LANGUAGE_GRID, languagesIn } from './languages';
+import { textOf, type Line } from './line';
+import { readTitled } from './titledItems';
 import { LANGUAGE_NAME } from './vocabulary';
 import { alternatives, hasContent, trimMarks, wordsOf } from './words';
 
-const LABELLED = /^([^:]{1,60}): (.+)$/;
-const LIST_SEPARATOR = /(?:[,;] | ?[|•·∙⋅] ?)(?![^(]{0,200}\))/;
-const LAST_IN_LIST = / (?:and|og|samt) /i;
 const DETAIL = /^(.+?)(?: \(([^()]+)\)$|(?::| [–—-]) (.+)$)/;
 const LEVEL = new RegExp(
   `^(?:${alternatives(`expert advanced intermediate beginner basic proficient experienced novice daily ekspert superbruger øvet
   erfaren rutineret begynder grundlæggende daglig\\p{L}* \\d+\\+?_(?:years?|år)`)})(?!\\p{L})`,
   'iu',
 );
+const SPEAKS = /(?:^| )(?:jeg|vi|i (?:am|have|like|love|enjoy)) (?![^(]*\))/i;
 const MAX_LISTED_WORDS = 6;
-
-function item(kind: ItemKind, label: string, detail: string = '', url: string | null = null): ItemFields {
-  return { kind, label: trimMarks(label), detail: trimMarks(detail) || null, url };
-}
 
 function withDetail(kind: ItemKind, text: string): ItemFields {
   const [, label = text, bracketed, trailing] = DETAIL.exec(text) ?? [];
-  return item(kind, label, bracketed ?? trailing);
-}
-
-function addDetail(target: ItemFields, text: string): void {
-  const joint = /[.!?]$/.test(target.detail ?? '') ? ' ' : ', ';
-  target.detail = compact([target.detail, trimMarks(text)]).join(joint) || null;
+  return item(kind === 'skill' && isLanguageName(label) ? 'language' : kind, label, bracketed ?? trailing);
 }
 
 /** "Excel, SAP og Navision" is three things, while a sentence with commas is one. */
 function listed(kind: ItemKind, text: string): ItemFields[] {
   return splitSentences(text).flatMap((sentence) => {
     const parts = sentence.replace(/\.$/, '').split(LIST_SEPARATOR).filter(hasContent);
-    if (parts.some((part) => wordsOf(part.replace(/\(.*/, '')).length > MAX_LISTED_WORDS))
+    if (
+      SPEAKS.test(sentence) ||
+      parts.some((part) => wordsOf(part.replace(/\(.*/, '')).length > MAX_LISTED_WORDS)
+    )
       return [withDetail(kind, sentence)];
     const last =
       parts.length > 1 && sentence.includes(', ') && !/[|•·]/.test(sentence) ? parts.pop() : undefined;
     const ending = last?.includes('(') ? [last] : ` ${last ?? ''}`.split(LAST_IN_LIST);
     return [...parts, ...ending].filter(hasContent).map((part) => withDetail(kind, part.trim()));
   });
-}
-
-function languagesIn(text: string): ItemFields[] {
-  const [, label = '', value = text] = LABELLED.exec(text) ?? [];
-  const sharesLevel = !LANGUAGE_NAME.test(label);
-  const items: ItemFields[] = [];
-  let level = sharesLevel && !headingKind(label) ? label : '';
-  for (const part of (sharesLevel ? value : text).split(LIST_SEPARATOR)) {
-    const halves = part.split(LAST_IN_LIST);
-    for (const piece of halves.every((half) => LANGUAGE_NAME.test(half)) ? halves : [part]) {
-      const name = LANGUAGE_NAME.exec(piece)?.[0];
-      const rest = trimMarks(piece.replace(name ?? '', '').replace(/\.$/, '')).replace(
-        /^\(([^()]*)\)$/,
-        '$1',
-      );
-      const previous = items.at(-1);
-      if (name) items.push(item('language', name, rest.replace('  ', ' ') || level));
-      else if (previous) addDetail(previous, rest);
-      else level = rest;
-    }
-  }
-  return items;
 }
 
 /** Items that a label announces, as in "Sprog: dansk og engelsk". */
@@ -82,6 +53,8 @@ export function readLabelledItems(text: string): ItemFields[] {
 /** In a table, a first cell that is set differently or followed by a list is the label of the rest. */
 function phrasesOf({ cells }: Line): string[] {
   const [first, second] = cells;
+  const whole = textOf({ cells, gap: 0 });
+  if (LANGUAGE_GRID.test(whole) || isAboutLanguage(whole)) return [whole];
   if (!first || !second || cells.length > 2 || second.bullet) return cells.map(({ text }) => text);
   const isLabel =
     first.text.endsWith(':') ||
@@ -95,14 +68,28 @@ function phrasesOf({ cells }: Line): string[] {
 function readList(kind: ItemKind, phrase: string): Found<ItemFields> {
   const announced = readLabelledItems(phrase);
   if (announced.length > 0) return { values: announced, unplaced: [] };
-  if (LANGUAGE_NAME.exec(phrase)?.[0] === phrase.split(/[:,(]| [–-] /)[0]?.trim())
-    return { values: languagesIn(phrase), unplaced: [] };
+  if (isAboutLanguage(phrase)) return { values: languagesIn(phrase), unplaced: [] };
   const [, label, value = ''] = LABELLED.exec(phrase) ?? [];
   if (!label || LIST_SEPARATOR.test(label))
     return { values: headingKind(phrase) && phrase.endsWith(':') ? [] : listed(kind, phrase), unplaced: [] };
   const members = listed(kind, value);
   if (members.length < 2 || LEVEL.test(value)) return { values: [item(kind, label, value)], unplaced: [] };
   return { values: members, unplaced: [label] };
+}
+
+function readLists(kind: ItemKind, lines: readonly Line[]): Found<ItemFields> {
+  const found: Found<ItemFields> = { values: [], unplaced: [] };
+  for (const phrase of lines.flatMap(phrasesOf)) {
+    const above = found.values.at(-1);
+    if (above && !above.detail && LEVEL.exec(phrase)?.[0] === phrase) addDetail(above, phrase);
+    else if (LANGUAGE_GRID.test(phrase)) found.unplaced.push(phrase);
+    else {
+      const { values, unplaced } = readList(kind, phrase);
+      found.values.push(...values);
+      found.unplaced.push(...unplaced);
+    }
+  }
+  return found;
 }
 
 function readLanguages(lines: readonly Line[]): Found<ItemFields> {
@@ -132,50 +119,9 @@ function readLinks(lines: readonly Line[]): Found<ItemFields> {
   return found;
 }
 
-function titledItem(kind: ItemKind, line: Line, text: string): ItemFields {
-  const period = findPeriod(text);
-  const datedFirst = period && !period.before && period.after;
-  const [title = '', ...rest] = (datedFirst ? period.after : text).split(' | ');
-  const [opening = ''] = line.cells[0]?.runs ?? [];
-  const [, label = title, ...details] =
-    /^(.+?)(?: \(([^()]+)\)$|(?::| —) (.+)$|, (\d{4})$)/.exec(title) ?? [];
-  const found = title.startsWith(`${opening} `)
-    ? item(kind, opening, title.slice(opening.length))
-    : item(kind, label, details.join(''));
-  for (const part of [...rest, datedFirst ? text.slice(0, text.indexOf(title)) : '']) addDetail(found, part);
-  return found;
-}
-
-/** Certificates and projects: a title, and under it whatever is set differently or closer. */
-function readTitled(kind: ItemKind, lines: readonly Line[]): Found<ItemFields> {
-  const lookOf = (cell?: Cell): string => `${cell?.style} ${cell?.bullet}`;
-  const titleLook = lookOf(lines[0]?.cells[0]);
-  const isSpaced = lines.slice(1).some((line) => line.gap >= 1 && !line.cells[0]?.style);
-  const values: ItemFields[] = [];
-  for (const line of lines) {
-    const address = findWebAddress(textOf(line));
-    const text = trimMarks(textOf(line).replace(address ?? '', ''));
-    const opens =
-      lookOf(line.cells[0]) === titleLook &&
-      hasContent(text) &&
-      !isPeriod(text) &&
-      (!isSpaced || line.gap >= 1);
-    const above = opens ? undefined : values.at(-1);
-    const target = above ?? titledItem(kind, line, text || textOf(line));
-    if (above) addDetail(above, address && above.url ? textOf(line) : text);
-    else values.push(target);
-    if (address) target.url ??= withScheme(address);
-  }
-  return { values, unplaced: [] };
-}
-
 export function readItems(kind: ItemKind, lines: readonly Line[]): Found<ItemFields> {
   if (kind === 'language') return readLanguages(lines);
   if (kind === 'link') return readLinks(lines);
   if (kind === 'certificate' || kind === 'project') return readTitled(kind, lines);
-  const lists = lines.flatMap(phrasesOf).map((phrase) => readList(kind, phrase));
-  return {
-    values: lists.flatMap(({ values }) => values),
-    unplaced: lists.flatMap(({ unplaced }) => unplaced),
-  };
+  return readLists(kind, lines);
 }

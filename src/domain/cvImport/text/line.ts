@@ -8,6 +8,7 @@ export interface Cell {
   /** The text, cut where its typeface changes. */
   runs: string[];
   bullet: boolean;
+  indented: boolean;
   /** Equal for cells that begin in the same typeface and size. */
   style: string;
   /** In points, or 0 where the source has no sizes. */
@@ -23,12 +24,15 @@ export interface Line {
   opensBlock?: boolean;
 }
 
-const SYMBOL_BULLET = /^[•·∙⋅●○◦◉■□▪▫◆◇♦❖▸▹►▶➢➤➔→⇒»›✓✔☑★☆✦⁃‣∗⋄]+\s*/u;
+/** A gap this much wider than its neighbours, in lines, parts two entries. */
+export const CLEAR_GAP = 0.2;
+
+const SYMBOL_BULLET = /^[•·○◉□▫◇❖▸▹►▶➢➤➔→⇒»›✓✔☑★☆✦⁃‣∗]+\s*/u;
 const TYPED_BULLET = /^(?:[-–—*+>]|o(?= \p{Lu}))\s+|^[-–*](?=\p{L})/u;
 const NUMBERING = /^(?:\d{1,2}[.)]?|[IVX]{1,4}\.)$/;
 const WORD_SYMBOL_BULLETS = /[\uF0A7\uF0B7\uF0D8\uF0FC\uF076]/g;
 const INVISIBLE = /[\u00AD\u200B-\u200F\u2060\uFE0F\uFEFF]/g;
-const ICONS = /[\p{Co}\p{Cc}\uFFFD]|(?![©®™▪▫▶✔☑★♦])\p{Extended_Pictographic}/gu;
+const ICONS = /[\p{Co}\p{Cc}\uFFFD\u{1F300}-\u{1F6FF}]|(?![©®™▪▫▶✔☑★♦])\p{Extended_Pictographic}/gu;
 const LIGATURES = /[\uFB00-\uFB06]/g;
 
 /** Plain letters and single spaces. */
@@ -39,6 +43,7 @@ export function tidy(text: string): string {
     .replace(ICONS, ' ')
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
     .replace(/[‐‑‒−]/g, '-')
+    .replace(/[●▪■◆♦⋄◦∙⋅]/g, '•')
     .replace(/\s+/g, ' ')
     .normalize('NFC')
     .trim();
@@ -58,6 +63,7 @@ export function cellOf(rawRuns: readonly string[], look: Partial<Omit<Cell, 'tex
     text,
     runs: [first.slice(whole.length - text.length), ...rest].filter(Boolean),
     bullet: !!look.bullet || text !== whole,
+    indented: !!look.indented,
     style: look.style ?? '',
     size: look.size ?? 0,
   };

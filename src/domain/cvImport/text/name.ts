@@ -52,10 +52,7 @@ export function findName(lines: readonly Line[], email: string): FoundName {
   const standsOut = cells.some((cell) => cell.size < largest);
   const candidates = cells.flatMap((cell, index) => {
     const isLarge = standsOut && cell.size >= largest * 0.9;
-    const [previous, next] = [
-      cells[index - 1],
-      cells.slice(index + 1, index + 4).find(({ size }) => size >= largest * 0.8),
-    ];
+    const previous = cells[index - 1];
     const isLabelled = NAME_LABEL.test(cell.text) || previous?.text.replace(NAME_LABEL, '') === '';
     const standing = (isLabelled ? 10 : 0) + (isLarge ? 4 : 0) + Math.max(3 - index * 0.75, -1);
     const text = trimMarks(cell.text.replace(NAME_LABEL, '').replace(DOCUMENT_TITLE, ''));
@@ -66,12 +63,18 @@ export function findName(lines: readonly Line[], email: string): FoundName {
       name,
       remains: new Map([[cell, trimMarks(text.replace(name, ''))]]),
     }));
-    // A large name is often set on two lines.
-    if (isLarge && next && wordsOf(text).length + wordsOf(next.text).length <= 3) {
-      found.unshift({
-        name: `${text} ${next.text}`,
-        remains: new Map([cell, next].map((part) => [part, ''])),
-      });
+    // A large name is often set on several lines.
+    const parts = cells.slice(index, index + 5).filter(({ size }) => size >= largest * 0.8);
+    const whole = parts.map((part) => part.text).join(' ');
+    const mostWords = parts.every(({ style }) => style === cell.style) ? 4 : 3;
+    if (
+      isLarge &&
+      text === cell.text &&
+      wordsOf(whole).length <= mostWords &&
+      whole.search(DOCUMENT_TITLE) < 0 &&
+      !parts.some((part) => headingKind(part.text))
+    ) {
+      found.unshift({ name: whole, remains: new Map(parts.map((part) => [part, ''])) });
     }
     return found.map((candidate) => ({ ...candidate, score: standing + likeness(candidate.name, email) }));
   });

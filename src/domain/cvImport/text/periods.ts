@@ -1,9 +1,11 @@
 import type { PartialDate } from '../../../types/common';
 import { MONTH_PATTERN, monthNumber } from '../../dates/months';
+import { isInOrder } from '../../dates/period';
 import { alternatives, trimMarks } from './words';
 
 export interface FoundPeriod {
-  startDate: PartialDate;
+  /** Null where a template's "20XX" was never filled in. */
+  startDate: PartialDate | null;
   /** Null while ongoing. A lone date is both start and end. */
   endDate: PartialDate | null;
   isRange: boolean;
@@ -18,7 +20,7 @@ const DAY = '(?:3[01]|[12]\\d|0?[1-9])';
 const SEASON = `(?:${alternatives('spring summer fall autumn winter forår(?:et)? sommer(?:en)? efterår(?:et)? vinter(?:en)? primo medio ultimo q[1-4]')})`;
 const NAMED = `(?:${MONTH_PATTERN}\\.?|${SEASON})`;
 const POINT = `(?:${[
-  `${YEAR}[-/.](?:1[0-2]|0[1-9])(?:[-/.][0-3]\\d)?(?![\\d/]|\\.\\d)`,
+  `${YEAR}(?:[-/.]| / )(?:1[0-2]|0[1-9])(?:[-/.][0-3]\\d)?(?![\\d/]|\\.\\d)`,
   `${DAY}[-/.] ?${DAY}[-/. ] ?${YEAR}`,
   `${MONTH_NUMBER}(?: ?/ ?|\\. ?|-)${YEAR}`,
   `${NAMED} ${DAY}(?:st|nd|rd|th)?,? ${YEAR}`,
@@ -29,7 +31,7 @@ const POINT = `(?:${[
 ].join('|')})`;
 const SHORT_POINT = `(?:${MONTH_NUMBER}[/.]|${MONTH_PATTERN}\\.? |['’‘])\\d\\d`;
 const ONGOING =
-  alternatives(`present(?:_day)? current(?:ly)? now today ongoing date nuværende nutid nu i_?dag d\\.?_?d\\.?
+  alternatives(`present(?:_day)? current(?:ly)? now today ongoing (?:till_|to_)?date nuværende nutid nu i_?dag d\\.?_?d\\.?
   dags_dato igangværende i_gang fortsat pågår løbende stadig aktuel(?:t)?`);
 const EXPECTED = '(?:expected|anticipated|exp\\.|forventet|forventes)(?: (?:graduation|afsluttet|færdig))?:?';
 const UNTIL = '(?: ?[-–—―→~]{1,3} ?| (?:to|til|until|till|indtil|through) )';
@@ -40,14 +42,18 @@ const RANGE = new RegExp(
     `(?:(${POINT}|${SHORT_POINT}|\\d\\d)|${ONGOING})${CLOSE}(?: \\(${EXPECTED}\\))?`,
   'iu',
 );
+/** Some PDFs write their dash as a soft hyphen, which is lost on reading. */
+const DASHLESS_RANGE = new RegExp(`^(${POINT}) (?:(${POINT})|${ONGOING})$`, 'iu');
 const OPEN_RANGE = new RegExp(
   `${OPEN}(?:(?:since|siden|from|fra) (${POINT})${CLOSE}|(${POINT}) ?[-–—→](?: ?(?:\\.{3}|…)|(?= ?(?:$|[:|,)]))))`,
   'iu',
 );
 const LONE = new RegExp(
-  `${OPEN}(?:(?:${EXPECTED}|graduated:?|class of|afsluttet|dimitteret) )?(${POINT})${CLOSE}(?: \\(${EXPECTED}\\))?`,
+  `${OPEN}(?:(?:${EXPECTED}|grad(?:uat(?:ed|ion)(?: date)?:?|\\.)|class of|afsluttet|dimitteret) )?(${POINT})${CLOSE}(?: \\(${EXPECTED}\\))?`,
   'iu',
 );
+const BLANK = `(?:(?:${NAMED}|month|måned|mm)[ /,]{1,2})?(?:(?:19|20)xx|xxxx|yyyy|åååå|year|årstal)`;
+const BLANK_RANGE = new RegExp(`${OPEN}${BLANK} ?[-–—]{1,2} ?(?:${BLANK}|${ONGOING})${CLOSE}`, 'iu');
 const SPAN = '\\d{1,2}\\+? ?(?:years?|yrs?|months?|mos?|år|måned(?:er)?|mdr?)\\.?';
 const DURATION = new RegExp(
   `^[ ·•,(]{0,4}(?:${SPAN}(?:,? (?:and |og )?${SPAN})?|less than a year|under et år)(?:\\)|$|(?= ?[·•|]))`,
@@ -88,7 +94,7 @@ function around(text: string, match: RegExpExecArray): Pick<FoundPeriod, 'writte
 }
 
 function closedRange(text: string): FoundPeriod | null {
-  const match = RANGE.exec(text);
+  const match = RANGE.exec(text) ?? DASHLESS_RANGE.exec(text);
   const [, from = '', to] = match ?? [];
   const hasYear = /\d\d/.test(from);
   if (!match || (!hasYear && (to?.length ?? 0) <= 2)) return null;
@@ -99,13 +105,17 @@ function closedRange(text: string): FoundPeriod | null {
     startDate = dateOf(from, String(endYear - 1));
   // "2018-20" is two years, while "2018-03" and "2003-08-15" are one date.
   const isOneDate =
-    endYear <= Number(startDate.slice(0, 4)) || /^-\d/.test(text.slice(match.index + match[0].length));
+    startDate.length > 4 ||
+    endYear <= Number(startDate.slice(0, 4)) ||
+    /^-\d/.test(text.slice(match.index + match[0].length));
   if (to?.length === 2 && isOneDate) return null;
   return { startDate, endDate, isRange: true, ...around(text, match) };
 }
 
 /** The first period or date in a text, at the precision it was written with, and the words on either side. */
 export function findPeriod(text: string): FoundPeriod | null {
+  const blank = /xx|yy|åå|year|årstal/i.test(text) && BLANK_RANGE.exec(text);
+  if (blank) return { startDate: null, endDate: null, isRange: true, ...around(text, blank) };
   if (!/\d\d/.test(text)) return null;
   const open = OPEN_RANGE.exec(text);
   const closed = open?.[2] ? null : closedRange(text);
@@ -136,6 +146,6 @@ export function isDuration(text: string): boolean {
 /** Whether a line break cut one period in two, as in "Sep 2013 –" and "Jun 2016". */
 export function isBrokenPeriod(first: string, second: string): boolean {
   const whole = findPeriod(`${first} ${second}`);
-  if (!whole?.isRange || whole.after) return false;
+  if (!whole?.isRange || whole.after || !isInOrder(whole) || DASHLESS_RANGE.test(whole.written)) return false;
   return whole.before.length < trimMarks(first).length;
 }

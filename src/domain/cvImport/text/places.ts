@@ -20,14 +20,16 @@ const KNOWN_PLACE = new RegExp(
 );
 const STATE_CODE =
   /^(?:A[BKLRZ]|BC|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|NSW|O[HKNR]|PA|QC|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])(?: \d{5})?$/;
-const AREA = /\p{L} (?:area|region|county|og omegn)$|området$/iu;
+const AREA = /\p{L} (?:area|region|county|og omegn)$|^\p{L}+området$/iu;
+/** Also an employer, so it is a place only between a town and a country. */
+const DANISH_REGION = /, region \p{L}+,/iu;
 const POSTAL_TOWN = /^(?:dk-)?\d{4} \p{L}[\p{L}. ]{1,25}$/iu;
 
 function namesSomethingElse(text: string): boolean {
   return ORGANISATION.test(text) || TITLE.test(text) || DEPARTMENT.test(text);
 }
 
-function isKnownPlace(text: string): boolean {
+export function isKnownPlace(text: string): boolean {
   if (KNOWN_PLACE.test(text) || STATE_CODE.test(text)) return true;
   return AREA.test(text) || (POSTAL_TOWN.test(text) && !namesSomethingElse(text));
 }
@@ -39,23 +41,27 @@ export function couldBeTown(text: string): boolean {
 
 /** `maybe` where only the end is known: "Hvalsø, Danmark" and "Lego, Danmark" look alike. */
 export function placeLikelihood(text: string): 'yes' | 'maybe' | 'no' {
-  const pieces = text.split(/, ?| ?\/ ?/);
+  const pieces = text.replace(DANISH_REGION, ',').split(/, ?| ?\/ ?/);
   if (pieces.every(isKnownPlace)) return STATE_CODE.test(text) ? 'no' : 'yes';
   const last = pieces.at(-1) ?? '';
   if (!isKnownPlace(last)) return 'no';
   const unknown = pieces.filter((piece) => !isKnownPlace(piece));
-  if (unknown.length > 1 || !unknown.every(couldBeTown)) return 'no';
-  return STATE_CODE.test(pieces[1] ?? '') ? 'yes' : 'maybe';
+  if (unknown.length > 2 || !unknown.every(couldBeTown)) return 'no';
+  if (DANISH_REGION.test(text)) return 'yes';
+  return STATE_CODE.test(pieces[1] ?? '') && wordsOf(pieces[0] ?? '').length <= 2 ? 'yes' : 'maybe';
 }
 
-/** Cuts "Nordvind A/S, Hvalsø, Danmark" into the name and the place. */
-export function splitOffPlace(text: string): { name: string; place: string } {
-  const [, named = text, bracketed = ''] = /^(.+) \(([^()]+)\)$/.exec(text) ?? [];
-  if (bracketed && placeLikelihood(bracketed) !== 'no') return { name: named, place: bracketed };
-  const pieces = text.split(', ');
-  let kept = pieces.length;
-  while (kept > 1 && isKnownPlace(pieces[kept - 1] ?? '')) kept--;
-  const last = pieces[kept - 1] ?? '';
-  if (kept > 1 && (couldBeTown(last) || (/\d/.test(last) && !namesSomethingElse(last)))) kept--;
-  return { name: pieces.slice(0, kept).join(', '), place: pieces.slice(kept).join(', ') };
+/** Cuts "Nordvind A/S, Hvalsø, Danmark" or "Nordvind A/S, Salgsafdelingen" into the name and the rest. */
+export function splitOffPlace(text: string): { name: string; rest: string } {
+  const unbracketed = text.replace(/ \(([^()]+)\)$/, (whole, inside: string) =>
+    placeLikelihood(inside) === 'no' ? whole : `, ${inside}`,
+  );
+  const pieces = unbracketed.split(', ');
+  const isPlace = (piece: string): boolean =>
+    isKnownPlace(piece) || couldBeTown(piece) || (/\d/.test(piece) && !namesSomethingElse(piece));
+  // After a department comes its organisation, however much that looks like a town.
+  const start = DEPARTMENT.test(pieces[0] ?? '') && pieces[1] && !isKnownPlace(pieces[1]) ? 1 : 0;
+  const end = pieces.findIndex((piece, index) => index > start && (isPlace(piece) || DEPARTMENT.test(piece)));
+  const name = pieces.splice(start, end < 0 ? pieces.length : end - start).join(', ');
+  return { name, rest: pieces.join(', ') };
 }

@@ -5,17 +5,50 @@ import type { ProfileDraft } from '../../../types/profile';
 import { Refusal } from '../../../types/refusal';
 import { finishReading } from '../finish';
 import { readContact } from './contact';
-import { leftOver, readEducation, readJobs, type Found } from './history';
+import { leftOver, type Found } from './found';
+import { readEducation, readJobs } from './history';
 import { readItems } from './items';
 import { plainText, textOf, type Line } from './line';
 import { splitSections } from './sections';
+import { withUnheadedHistory } from './unheaded';
+import { DEGREE, SCHOOL, TITLE } from './vocabulary';
+
+function proseOf(lines: readonly Line[]): string {
+  return lines
+    .map((line) => (line.gap >= 0.5 || line.cells[0]?.bullet ? '\n' : ' ') + textOf(line))
+    .join('')
+    .trim();
+}
+
+/** A degree at a school is education, also under a heading such as "Experience and education". */
+function withStudiesMoved(draft: ProfileDraft): ProfileDraft {
+  const [studies, experience] = partition(
+    draft.experience,
+    ({ role, employer, description, achievements }) =>
+      DEGREE.test(role) &&
+      !TITLE.test(role) &&
+      SCHOOL.test(employer) &&
+      !description &&
+      achievements.length === 0,
+  );
+  const education = studies.map(({ role, employer, startDate, endDate }) => ({
+    degree: role,
+    institution: employer,
+    startDate,
+    endDate,
+  }));
+  return { ...draft, experience, education: [...draft.education, ...education] };
+}
 
 /** Reads a CV by rule, from lines in reading order. */
 export function readLines(lines: readonly Line[]): TextReading {
   const text = plainText(lines);
   if (text.length > LIMITS.cvText) throw new Refusal('too_much_text');
   if (sumBy(lines, ({ cells }) => cells.length) === 0) throw new Refusal('empty');
-  const [top, body] = partition(splitSections(lines), ({ kind }) => kind === 'top' || kind === 'contact');
+  const [top, body] = partition(
+    withUnheadedHistory(splitSections(lines)),
+    ({ kind }) => kind === 'top' || kind === 'contact',
+  );
   const { profile, items, unplaced } = readContact(
     top.flatMap((section) => section.lines),
     body.flatMap((section) => (section.kind === 'references' ? [] : section.lines)),
@@ -26,13 +59,13 @@ export function readLines(lines: readonly Line[]): TextReading {
       list.push(...found.values);
       return found.unplaced;
     };
-    if (kind === 'summary') profile.summary = [profile.summary, ...content.map(textOf)].join('\n').trim();
+    if (kind === 'summary') profile.summary = `${profile.summary}\n${proseOf(content)}`.trim();
     else if (kind === 'experience') unplaced.push(...take(readJobs(content), draft.experience));
     else if (kind === 'education') unplaced.push(...take(readEducation(content), draft.education));
     else if (kind === 'other' || kind === 'references')
-      unplaced.push(...leftOver(heading, content.map(textOf)));
+      unplaced.push(...(content.length > 0 ? leftOver(heading, content.map(textOf)) : [heading]));
     else if (kind !== 'top' && kind !== 'contact')
       unplaced.push(...leftOver(heading, take(readItems(kind, content), items)));
   }
-  return { ...finishReading({ draft, unplaced }), text };
+  return { ...finishReading({ draft: withStudiesMoved(draft), unplaced }), text };
 }

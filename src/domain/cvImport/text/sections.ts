@@ -27,6 +27,11 @@ function candidateOf(line: Line): Candidate[] {
   return [{ line, cell, look, kind: headingKind(cell.text) }];
 }
 
+/** Plain text has only capitals and colons to mark a heading. A short word in capitals is an abbreviation. */
+function isTypedAsHeading(text: string): boolean {
+  return text.endsWith(':') || (isCapitals(text) && text.length > 5);
+}
+
 function kindsIn(group: Candidate[]): SectionKind[] {
   return uniq(group.flatMap(({ kind }) => kind ?? []));
 }
@@ -67,17 +72,22 @@ function findHeadings(lines: readonly Line[]): Map<Line, SectionKind> {
     const alone = line.cells.length === 1;
     if (look === model.look && kind) return kind;
     if (look === model.look) {
-      const fits = reserved && !isEmpty && (alone || !standsAlone) && !/\d\d|@/.test(cell.text);
-      if (!fits || (cell.style === '' && cell.text.length <= 5)) return null;
+      const ending = headingKind(wordsOf(cell.text).at(-1) ?? '');
+      const endsAsHeading = ending !== null && ending !== current && isCapitals(cell.text);
+      const fits =
+        (reserved || endsAsHeading) && !isEmpty && (alone || !standsAlone) && !/\d\d|@/.test(cell.text);
+      if (!fits || (cell.style === '' && !isTypedAsHeading(cell.text))) return null;
       return subjectOf(cell.text) ?? (headings.size > 0 ? 'other' : null);
     }
     if (!kind || cell.bullet) return null;
-    if (look === currentLook || (alone && current === 'top')) return kind;
+    if (look === currentLook || (current === 'top' && (alone || kind === 'contact'))) return kind;
     if (HISTORY.includes(kind)) return alone && !mainKinds.includes(kind) ? kind : null;
     const isPeer = cell.size >= model.cell.size && (isCapitals(cell.text) || !isCapitals(model.cell.text));
     if (HISTORY.includes(current))
       return alone && isPeer && line.gap >= 0.5 && !cell.text.endsWith(':') ? kind : null;
-    return alone && (isPeer || current === 'other' || otherLooks.includes(look)) ? kind : null;
+    return alone && (isPeer || line.gap >= 0.5 || current === 'other' || otherLooks.includes(look))
+      ? kind
+      : null;
   };
 
   for (const line of lines) {
@@ -104,7 +114,9 @@ function runInSection(line: Line, current: SectionKind): Section | null {
   if (!cell || cell.bullet || !kind || kind === current) return null;
   const opens = HISTORY.includes(current)
     ? line.gap >= 1 && (RUN_IN_AFTER_HISTORY.includes(kind) || (current === 'education' && kind !== 'other'))
-    : HISTORY.includes(kind) || kind === 'references' || (kind === 'summary' && current === 'top');
+    : HISTORY.includes(kind) ||
+      (kind === 'references' && current !== 'link') ||
+      (kind === 'summary' && current === 'top');
   return opens ? { kind, heading, lines: [{ ...line, cells: [cellOf([content]), ...rest] }] } : null;
 }
 

@@ -7,7 +7,7 @@ function endings(patterns: string): string {
 
 /** The nouns that job titles are built on. They are hints: a CV's layout decides where they are silent. */
 export const TITLE = anyWord(`
-  engineer developer manager director analyst consultant specialist assistant associate intern trainee apprentice officer
+  engineer developer manager director analyst consultant specialist assistant associate intern(?:ship)? trainee apprentice officer
   lead leader head chief president vp ceo cto cfo coo cio cmo founder cofounder owner partner principal executive
   coordinator administrator supervisor architect designer scientist researcher fellow professor lecturer teacher tutor
   instructor trainer coach mentor nurse physician doctor surgeon dentist pharmacist therapist midwife paramedic caregiver
@@ -49,7 +49,7 @@ export const DEPARTMENT = anyWord(
 
 export const DEGREE = anyWord(`
   bachelor(?:['’]?s)? master(?:['’]?s)? doctor(?:ate)? associate degree diploma certificate major minor exchange
-  ph\\.?_?d [bm]\\.?_?(?:sc|eng|tech|com|ed|phil|fa|ba|sn) [bm]\\.?[ase] a\\.[as] aas ll\\.?[bm] j\\.?d gcses? a-levels? hn[cd] nvq
+  ph\\.?_?d [bm]\\.?_?(?:sc|eng|tech|com|phil|fa|b\\.?a|a\\.?sc|sn) [bm]\\.?[as] [bm]\\.ed? a\\.[as] aas ll\\.?[bm] j\\.?d gcses? a-levels? hn[cd] nvq
   cand stud stx hhx htx hf hg eux eud hd ha ap student faglært udveksling\\p{L}* \\d{1,2}\\._klasse
   ${endings('bachelor kandidat(?:grad)? uddannelsen? uddannet eksamen økonom ingeniør svendebrev prøve grundforløb matiker diplom')}`);
 

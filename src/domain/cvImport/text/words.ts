@@ -12,7 +12,7 @@ export function isCapitals(text: string): boolean {
   return /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
 }
 
-const EDGE_MARKS = [...' ,;:|/•·∙⋅◦⋄–—-_=~'];
+const EDGE_MARKS = [...' ,;:|/•·–—-_=~'];
 
 /** Without the separators left at its ends when something was cut out. */
 export function trimMarks(text: string): string {

@@ -1,0 +1,46 @@
+import { expect, it } from 'vitest';
+import { findPeriod } from '../../../../src/domain/cvImport/text/periods';
+
+it.each([
+  ['aug. 2019 - nu', '2019-08', null],
+  ['03/2021', '2021-03', '2021-03'],
+  ['2018-20', '2018', '2020'],
+  ['1998-02', '1998', '2002'],
+  ['2018-03', '2018-03', '2018-03'],
+  ['2003-08-15', '2003-08', '2003-08'],
+  ['2009-12 – 2011-04', '2009-12', '2011-04'],
+  ['Summer 2022', '2022', '2022'],
+  ['efteråret 2020 til foråret 2021', '2020', '2021'],
+  ['Jun – Aug 2019', '2019-06', '2019-08'],
+  ['Nov - Feb 2020', '2019-11', '2020-02'],
+  ['1. marts 2015 – 31. maj 2018', '2015-03', '2018-05'],
+  ['01.02.2005-31.07.2015', '2005-02', '2015-07'],
+  ['1/8 2015 – d.d.', '2015-08', null],
+  ['08.2019-12.2021', '2019-08', '2021-12'],
+  ['06/12 – 08/15', '2012-06', '2015-08'],
+  ["Jan '21 to date", '2021-01', null],
+  ['March 3, 2014 - Present', '2014-03', null],
+  ['siden 2016', '2016', null],
+  ['2021 –', '2021', null],
+  ['Sep. 2023 Mar. 2024', '2023-09', '2024-03'],
+  ['2024 - 2027 (forventet)', '2024', '2027'],
+  ['jan. 2021 - nu · 3 år 2 mdr.', '2021-01', null],
+  ['June 20XX – Present', null, null],
+])('reads %j', (text, startDate, endDate) => {
+  expect(findPeriod(text)).toMatchObject({ startDate, endDate, before: '', after: '' });
+});
+
+it.each([
+  '8600 Silkeborg',
+  'ISO 9001',
+  '20 19 20 21',
+  'GPA 3.97/4.00',
+  '2000+ kunder',
+  'ida2019@example.com',
+])('finds no date in %j', (text) => {
+  expect(findPeriod(text)).toBeNull();
+});
+
+it('gives back the words around a period, without its brackets', () => {
+  expect(findPeriod('Kok (2015-2019), Søkroen')).toMatchObject({ before: 'Kok', after: 'Søkroen' });
+});
