@@ -60,11 +60,12 @@ describe.concurrent('who may do what', () => {
 
   test.for([
     'users/UID',
-    'users/UID/server/generation',
+    'users/UID/server/credits',
     'users/UID/roles/admin',
     'magicLinks/UID',
     'mailCounters/UID',
     'storeTransactions/UID',
+    'cvReadings/UID',
   ])('no device can reach %s', async (pattern) => {
     const { uid, storeAt, owner, strangers } = await newAccount();
     const records = [owner, ...Object.values(strangers)].map(({ db }) => db.doc(pattern.replace('UID', uid)));

@@ -82,18 +82,17 @@ export async function issueLink(
   return { token, code };
 }
 
-async function removeLinks(email: string, transaction: Transaction): Promise<void> {
-  (await transaction.get(linksOf(email))).forEach((link) => transaction.delete(link.ref));
-}
-
 /** Gives the address that the link was sent to. A sign-in spends every link of that address. */
-export function spendToken(token: string): Promise<string> {
-  return db.runTransaction(async (transaction) => {
-    const link = (await transaction.get(links.doc(sha256Hex(token)))).data();
-    if (!link || !isLive(link)) throw new Refusal<MagicLinkFailure>('link_invalid');
-    await removeLinks(link.email, transaction);
-    return link.email;
+export async function spendToken(token: string): Promise<string> {
+  const id = sha256Hex(token);
+  const link = (await links.doc(id).get()).data();
+  if (!link || !isLive(link)) throw new Refusal<MagicLinkFailure>('link_invalid');
+  await db.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(linksOf(link.email));
+    if (!docs.some((unspent) => unspent.id === id)) throw new Refusal<MagicLinkFailure>('link_invalid');
+    docs.forEach(({ ref }) => transaction.delete(ref));
   });
+  return link.email;
 }
 
 /** Wrong tries use up the code but not its link, so a stranger's guesses lock nobody out. */
@@ -113,9 +112,7 @@ export async function spendCode(email: string, code: string): Promise<void> {
   if (failure) throw new Refusal(failure);
 }
 
-export function forgetAddress(email: string): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    await removeLinks(email, transaction);
-    transaction.delete(mailCounter(email));
-  });
+export async function forgetAddress(email: string): Promise<void> {
+  const { docs } = await linksOf(email).get();
+  await Promise.all([mailCounter(email).delete(), ...docs.map(({ ref }) => ref.delete())]);
 }

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { round } from 'es-toolkit';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { sha256Hex } from '../../../src/domain/hash';
 import type { LedgerEntry } from '../../../src/types/account';
 import type { PurchaseFailure, VERIFY_PURCHASE } from '../../../src/types/callables/verifyPurchase';
 import { Refusal } from '../../../src/types/refusal';
 import { db } from '../shared/firebase';
-import { addLedgerEntry, readBalance } from '../shared/ledger';
+import { addLedgerEntry, creditsRecord, readBalance } from '../shared/ledger';
 import { deletedAccountMarker, readRecord, userTransaction } from '../shared/userRecords';
 import type { RefundNotice } from './sale';
 
@@ -35,20 +35,30 @@ function storeEntry(
 
 export function creditSale(uid: string, storeTransactionId: string, credits: number): Promise<Crediting> {
   const marker = saleMarker(storeTransactionId);
-  return userTransaction(uid, async (transaction) => {
-    const { credited, refund } = (await transaction.get(marker)).data() ?? {};
-    if (credited && credited.uid !== uid) throw new Refusal<PurchaseFailure>('other_account');
-    if (refund?.share) throw new Refusal<PurchaseFailure>('purchase_revoked');
-    if (credited) {
-      const entry = await readRecord(uid, 'ledger', credited.entryId, transaction);
-      if (!entry) throw new Error('A credited sale has no ledger entry');
-      return { entry, isNew: false };
-    }
+  return userTransaction(
+    uid,
+    async (transaction, [stored]) => {
+      const { credited, refund }: SaleMarker = stored?.data() ?? {};
+      if (credited && credited.uid !== uid) throw new Refusal<PurchaseFailure>('other_account');
+      if (refund?.share) throw new Refusal<PurchaseFailure>('purchase_revoked');
+      if (credited) {
+        const entry = await readRecord(uid, 'ledger', credited.entryId, transaction);
+        if (!entry) throw new Error('A credited sale has no ledger entry');
+        return { entry, isNew: false };
+      }
 
-    const entry = addLedgerEntry(storeEntry(uid, storeTransactionId, 'purchase', credits), transaction);
-    transaction.set(marker, { credited: { uid, entryId: entry.id, credits }, refund });
-    return { entry, isNew: true };
-  });
+      const entry = addLedgerEntry(storeEntry(uid, storeTransactionId, 'purchase', credits), transaction);
+      transaction.set(marker, { credited: { uid, entryId: entry.id, credits }, refund });
+      return { entry, isNew: true };
+    },
+    [marker],
+  );
+}
+
+/** Null where the account is deleted. */
+async function lockedBalance(uid: string, transaction: Transaction): Promise<number | null> {
+  const [deletion] = await transaction.getAll(deletedAccountMarker(uid), creditsRecord(uid));
+  return deletion?.exists ? null : readBalance(uid);
 }
 
 /** A notice about a sale that was never credited is kept too: its receipt may still turn up. */
@@ -60,14 +70,14 @@ export function applyRefund({ storeTransactionId, share, decidedAt }: RefundNoti
 
     let creditsTaken = refund?.creditsTaken ?? 0;
     const isNews = Boolean(share) !== Boolean(refund?.share);
-    if (credited && isNews && !(await transaction.get(deletedAccountMarker(credited.uid))).exists) {
-      const { uid, credits } = credited;
+    const balance = credited && isNews ? await lockedBalance(credited.uid, transaction) : null;
+    if (credited && balance !== null) {
       if (share) {
         // What is spent already stays spent: the balance never goes below 0.
-        creditsTaken = Math.min(round(credits * share, 1), await readBalance(uid, transaction));
-        addLedgerEntry(storeEntry(uid, storeTransactionId, 'refund', 0 - creditsTaken), transaction);
-      } else {
-        addLedgerEntry(storeEntry(uid, storeTransactionId, 'purchase', creditsTaken), transaction);
+        creditsTaken = Math.min(round(credited.credits * share, 1), balance);
+        addLedgerEntry(storeEntry(credited.uid, storeTransactionId, 'refund', 0 - creditsTaken), transaction);
+      } else if (creditsTaken > 0) {
+        addLedgerEntry(storeEntry(credited.uid, storeTransactionId, 'purchase', creditsTaken), transaction);
         creditsTaken = 0;
       }
     }

@@ -6,6 +6,7 @@ import { auth, normalizeEmail } from '../auth/users';
 import { logFault } from '../shared/logFault';
 import { listSetting } from '../shared/settings';
 import { creditSale, type Crediting } from './bookkeeping';
+import { limitingInvalidReceipts } from './invalidReceipts';
 import type { Sale } from './sale';
 import type { Stores } from './stores';
 
@@ -14,7 +15,7 @@ export async function verifyPurchase(
   { receipt }: { receipt: Receipt },
   stores: Stores,
 ): Promise<Crediting> {
-  const sale = await readSale(receipt, stores);
+  const sale = await limitingInvalidReceipts(uid, () => readSale(receipt, stores));
   const isForCaller = sale.accountToken ? sale.accountToken === accountTokenOf(uid) : sale.isPromotion;
   if (!isForCaller) throw new Refusal<PurchaseFailure>('other_account');
   if (sale.isTest && !(await isStoreTester(uid))) throw new Refusal<PurchaseFailure>('test_purchase');

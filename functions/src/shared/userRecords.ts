@@ -2,6 +2,7 @@ import {
   FieldValue,
   type CollectionReference,
   type DocumentReference,
+  type DocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
 import { RECORD_SCHEMAS, type CollectionName, type RecordOf } from '../../../src/types/collections';
@@ -46,15 +47,21 @@ export async function readRecord<Name extends CollectionName>(
   return snapshot.exists ? parseRecord(name, snapshot.data()) : undefined;
 }
 
-/** The one way to write under a user. A deleted user's token works for another hour, and must write nothing back. */
+/**
+ * The one way to write under a user. A deleted user's token works for another hour, and must write nothing back.
+ * `records` are read in the first round trip and handed to `work`. Name those that simultaneous calls contend
+ * for, so that a call waits for them before it has locked anything else.
+ */
 export function userTransaction<Result>(
   uid: string,
-  work: (transaction: Transaction) => Promise<Result>,
+  work: (transaction: Transaction, snapshots: DocumentSnapshot[]) => Promise<Result>,
+  records: DocumentReference[] = [],
 ): Promise<Result> {
   return db.runTransaction(
     async (transaction) => {
-      if ((await transaction.get(deletedAccountMarker(uid))).exists) throw new Refusal('unauthenticated');
-      return work(transaction);
+      const [marker, ...snapshots] = await transaction.getAll(deletedAccountMarker(uid), ...records);
+      if (marker?.exists) throw new Refusal('unauthenticated');
+      return work(transaction, snapshots);
     },
     // One user's simultaneous calls contend for the same few records.
     { maxAttempts: 20 },

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useOnline } from '../../hooks/useOnline';
 import { usePurchaseRecovery } from '../../hooks/usePurchaseRecovery';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { layout } from '../../styles/metrics';
 import { Button } from '../shared/Button';
+import { Loading } from '../shared/Loading';
 import { Screen } from '../shared/Screen';
 import { Section } from '../shared/Section';
 import { BalanceCard } from './BalanceCard';
@@ -16,6 +18,7 @@ import { PackList } from './PackList';
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation('credits');
   const online = useOnline();
+  const loaded = useSyncStatus((status) => status.loaded);
   const { buy, restore, busy, buyingId, outcome } = useCheckout();
   // A reload or a link opens this screen without the tabs, which otherwise do this.
   usePurchaseRecovery();
@@ -30,7 +33,7 @@ export function CreditsScreen(): ReactElement {
         )
       }
     >
-      <BalanceCard />
+      {loaded ? <BalanceCard /> : <Loading />}
       <Section title={t('packs.title')}>
         <PackList buyingId={buyingId} disabled={busy} onBuy={buy} />
         <Button
@@ -42,7 +45,7 @@ export function CreditsScreen(): ReactElement {
           onPress={restore}
         />
       </Section>
-      <History />
+      {loaded && <History />}
     </Screen>
   );
 }

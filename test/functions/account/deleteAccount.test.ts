@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { CollectionReference } from 'firebase-admin/firestore';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { decodeJwt } from 'jose';
 import { afterEach, expect, test, vi } from 'vitest';
-import { localUrl, PROJECT_ID } from '../../../dev/addresses';
 import { SAMPLE_JOBS } from '../../../dev/logins/jobs';
 import { deleteAccount, finishDeletions } from '../../../functions/src/account/deleteAccount';
 import { exchangeMagicLink } from '../../../functions/src/auth/exchangeMagicLink';
@@ -11,7 +11,9 @@ import { auth } from '../../../functions/src/auth/users';
 import { generateDocument } from '../../../functions/src/generation/generateDocument';
 import { creditSale } from '../../../functions/src/purchases/bookkeeping';
 import { db } from '../../../functions/src/shared/firebase';
+import { userRoot } from '../../../functions/src/shared/userRecords';
 import { sha256Hex } from '../../../src/domain/hash';
+import { RECORD_SCHEMAS } from '../../../src/types/collections';
 import { LETTER } from '../../rules/samples';
 import { newDevice } from '../../support/device';
 import { createApplicant, storedRecords } from '../../support/users';
@@ -20,24 +22,17 @@ import { orderDocument, outcomeOf, storedBalance } from '../server';
 
 afterEach(() => vi.restoreAllMocks());
 
-/** Every record of every collection, at any depth, as its path followed by its JSON. */
-async function wholeDatabase(): Promise<string[]> {
-  const root = `projects/${PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(`${localUrl('firestore')}/v1/${root}:runQuery`, {
-    method: 'POST',
-    // The emulator's documented token for the server's own access.
-    headers: { Authorization: 'Bearer owner' },
-    body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
-  });
-  const rows = (await response.json()) as { document?: { name: string; fields: object } }[];
-  return rows.flatMap(({ document }) =>
-    document ? [`${document.name.slice(root.length + 1)} ${JSON.stringify(document.fields)}`] : [],
-  );
-}
-
-function collectionsHolding(records: string[], text: string): string[] {
-  const paths = records.filter((record) => record.includes(text));
-  return [...new Set(paths.map((record) => record.split('/')[0]!))].sort();
+/** Walks every collection, under all users, and says which of them hold each text, in a path or a field. */
+async function collectionsHolding(texts: string[], userCollections: CollectionReference[]) {
+  const found = texts.map(() => new Set<string>());
+  const names = [...(await db.listCollections()), ...userCollections].map(({ id }) => id);
+  for (const name of new Set([...names, ...Object.keys(RECORD_SCHEMAS)])) {
+    for (const record of (await db.collectionGroup(name).get()).docs) {
+      const contents = record.ref.path + JSON.stringify(record.data());
+      texts.forEach((text, index) => contents.includes(text) && found[index]!.add(name));
+    }
+  }
+  return found.map((holders) => [...holders].sort());
 }
 
 async function halfDeletedUser() {
@@ -63,6 +58,8 @@ test('nothing of the user’s is left anywhere, whatever was under way', async (
   const writer = pausedWriter();
   const generation = outcomeOf(generateDocument(user.uid, await orderDocument(user), writer.write));
   const { onProgress } = await writer.started;
+  await userRoot(user.uid).collection('companionNotes').add({ text: company });
+  const userCollections = await userRoot(user.uid).listCollections();
 
   await deleteAccount(user.uid);
 
@@ -78,11 +75,11 @@ test('nothing of the user’s is left anywhere, whatever was under way', async (
   expect(await outcomeOf(creditSale(user.uid, `apple:${randomUUID()}`, 3))).toBe('unauthenticated');
   expect(await outcomeOf(exchangeMagicLink({ token: pendingLink.token }))).toBe('link_invalid');
 
-  const records = await wholeDatabase();
-  for (const text of [company, user.email, sha256Hex(user.email)])
-    expect(collectionsHolding(records, text)).toEqual([]);
-  expect(collectionsHolding(records, user.uid)).toEqual(['deletedAccounts', 'storeTransactions']);
-  expect(collectionsHolding(records, neighbour.jobs[0]!.id)).toEqual(['users']);
+  const texts = [neighbour.jobs[0]!.id, user.uid, company, user.email, sha256Hex(user.email)];
+  const [withNeighbour, withUid, ...withPersonalData] = await collectionsHolding(texts, userCollections);
+  expect(withPersonalData.flat()).toEqual([]);
+  expect(withUid).toEqual(['deletedAccounts', 'storeTransactions']);
+  expect(withNeighbour).toEqual(['jobs']);
   expect(await storedBalance(neighbour)).toBe(1);
   await expectGone(user);
 });

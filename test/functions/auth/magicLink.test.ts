@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import {
@@ -7,7 +9,9 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { doc, getDoc } from 'firebase/firestore';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { SMTPServer } from 'smtp-server';
+import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { HOST } from '../../../dev/addresses';
 import { exchangeMagicLink } from '../../../functions/src/auth/exchangeMagicLink';
 import { issueLink } from '../../../functions/src/auth/links';
 import { sendMagicLink } from '../../../functions/src/auth/sendMagicLink';
@@ -84,6 +88,18 @@ describe('sending', () => {
     const network = randomUUID();
     for (const email of range(100).map(newAddress)) await issueLink(email, network);
     expect(await outcomeOf(issueLink(newAddress(), network))).toBe('rate_limited');
+  });
+
+  test('a mail that the server turns down is not reported as sent', async () => {
+    const refusing = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onRcptTo: (_address, _session, done) => done(new Error('No such mailbox')),
+    });
+    await once(refusing.listen(0, HOST), 'listening');
+    onTestFinished(() => new Promise<void>((resolve) => refusing.close(resolve)));
+    vi.stubEnv('SMTP_URL', `smtp://${HOST}:${(refusing.server.address() as AddressInfo).port}`);
+    await expect(send(newAddress())).rejects.toMatchObject({ code: 'EENVELOPE' });
   });
 
   test('without a mail server it refuses', async () => {

@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import type { TestUser, UserSetup } from '../../../dev/logins/createUser';
 import { HOLD_MS, UNPAID_ATTEMPTS, type Attempt } from '../../../functions/src/generation/attempts';
 import { generateDocument, type Writer } from '../../../functions/src/generation/generateDocument';
+import { creditsRecord } from '../../../functions/src/shared/ledger';
 import { readRecord, userCollection } from '../../../functions/src/shared/userRecords';
 import { GENERATE_DOCUMENT } from '../../../src/types/callables/generateDocument';
 import type { TailoredDocument } from '../../../src/types/document';
@@ -15,8 +16,7 @@ import { pausedWriter } from './pausedWriter';
 const quickWriter = () => vi.fn<Writer>(async () => LETTER);
 const stored = (user: TestUser, request: { documentId: string }) =>
   readRecord(user.uid, 'documents', request.documentId);
-const storeAttempts = (user: TestUser, attempts: Attempt[]) =>
-  userCollection(user.uid, 'server').doc('generation').set({ attempts });
+const storeAttempts = (user: TestUser, attempts: Attempt[]) => creditsRecord(user.uid).set({ attempts });
 
 describe.concurrent('a generation', () => {
   test('saves the draft with its debit, stamped later than a device clock that runs ahead', async () => {
@@ -152,6 +152,14 @@ describe.concurrent('while the model writes', () => {
     expect(await outcome).toBe('not_found');
     expect(await stored(user, request)).toBeUndefined();
     expect(await outcomeOf(generateDocument(user.uid, await orderDocument(user), quickWriter()))).toBe('ok');
+  });
+
+  test('deleting the job, on a device that has not seen the document, costs nothing', async () => {
+    const { user, outcome, finish } = await underWay();
+    await userCollection(user.uid, 'jobs').doc(user.jobs[0]!.id).delete();
+    finish();
+    expect(await outcome).toBe('not_found');
+    expect(await storedBalance(user)).toBe(0.5);
   });
 
   test('a refund leaves no credits to pay with, so no text is delivered', async () => {

@@ -1,10 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { createAppleChain } from '../../../dev/stores/appleChain';
 import { deleteAccount } from '../../../functions/src/account/deleteAccount';
+import { generateDocument } from '../../../functions/src/generation/generateDocument';
 import { takeAppleNotification } from '../../../functions/src/purchases/appleNotification';
+import { applyRefund, creditSale } from '../../../functions/src/purchases/bookkeeping';
 import type { Receipt } from '../../../src/types/callables/verifyPurchase';
-import { createUser, storeRecords } from '../../support/users';
-import { ledgerOf, outcomeOf, storedBalance, withDevSettings } from '../server';
+import { createApplicant, createUser, storeRecords } from '../../support/users';
+import { pausedWriter } from '../generation/pausedWriter';
+import { ledgerOf, orderDocument, outcomeOf, storedBalance, withDevSettings } from '../server';
 import { openShop } from './shop';
 
 withDevSettings();
@@ -49,6 +52,23 @@ describe.concurrent.for(['apple', 'google'] as const)('a refund from %s', (store
     await refund(receipt);
     expect(await ledgerOf(user)).toEqual([]);
   });
+});
+
+test('two refunds and a debit at the same moment do not take the balance below 0', async () => {
+  const user = await createApplicant('en', { credits: 0 });
+  const sales = ['first', 'second'].map((name) => `${user.uid}:${name}`);
+  for (const sale of sales) await creditSale(user.uid, sale, 0.5);
+  const writer = pausedWriter();
+  const generation = outcomeOf(generateDocument(user.uid, await orderDocument(user), writer.write));
+  await writer.started;
+
+  writer.finish();
+  const refunds = sales.map((storeTransactionId) =>
+    applyRefund({ storeTransactionId, share: 1, decidedAt: 1 }),
+  );
+  await Promise.all([generation, ...refunds]);
+
+  expect(await storedBalance(user)).toBe(0);
 });
 
 describe.concurrent('Apple’s notifications', () => {

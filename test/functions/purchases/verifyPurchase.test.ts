@@ -6,6 +6,7 @@ import { createAppleChain } from '../../../dev/stores/appleChain';
 import { localStores } from '../../../dev/stores/localStores';
 import { deleteAccount } from '../../../functions/src/account/deleteAccount';
 import { APPLE_ROOT_CERTIFICATE } from '../../../functions/src/purchases/appleRoot';
+import { INVALID_RECEIPTS } from '../../../functions/src/purchases/invalidReceipts';
 import { verifyPurchase } from '../../../functions/src/purchases/verifyPurchase';
 import { VERIFY_PURCHASE, type Receipt } from '../../../src/types/callables/verifyPurchase';
 import { createUser } from '../../support/users';
@@ -121,6 +122,14 @@ test('a forged receipt gives nothing', async () => {
   vi.stubEnv('PLAY_PACKAGE_NAME', 'test.other.app');
   expect(await outcomeOf(verify(user, google))).toBe('receipt_invalid');
   expect(await ledgerOf(user)).toEqual([]);
+});
+
+test('made-up receipts are rate-limited', async () => {
+  const user = await createUser();
+  const receipt: Receipt = { store: 'google', productId: 'credits_3', purchaseToken: 'made-up' };
+  const outcomes = [];
+  while (outcomes.length <= INVALID_RECEIPTS.perHour) outcomes.push(await outcomeOf(verify(user, receipt)));
+  expect(outcomes.slice(-2)).toEqual(['receipt_invalid', 'rate_limited']);
 });
 
 test('Apple’s real root certificate does not vouch for the test chain', async () => {
