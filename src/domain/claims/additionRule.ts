@@ -1,12 +1,23 @@
 import { sumBy } from 'es-toolkit';
-import { isConjunction, splitAround, splitPhrases, spoken } from '../text/clauses';
+import { isConjunction, splitAround, splitBefore, splitPhrases, spoken } from '../text/clauses';
 import type { Passage } from '../text/passage';
-import { implies, isSpecific, type Term } from '../text/terms';
+import { implies, isContent, isSpecific, type Term } from '../text/terms';
 import { hasConcept, MOSTLY, support, wordingOf, type Wording } from '../text/wording';
-import { anyOf } from '../text/wordSet';
+import { anyOf, wordSet } from '../text/wordSet';
 import { hasCognate, isEchoed } from './echo';
 import type { Finding } from './finding';
 import { findingAt, isIn, type Reading } from './reading';
+
+interface Addition {
+  phrase: Term[];
+  added: Term[];
+  /** Some part of the line is in the sources. */
+  isGrounded: boolean;
+  /** One more member of a list, with no ground of its own. */
+  isExtra: boolean;
+  isResult: boolean;
+  isGain: boolean;
+}
 
 /** What stands before these is a heading for what follows: "accounts payable, including ...". */
 const EXPLAINS = anyOf(`including, by \\S+ing, through, such as, from \\S+ing, so,
@@ -20,19 +31,21 @@ const LEADS_TO = anyOf(
 );
 
 /** It takes three everyday words to say what one word of the trade does. */
-const GENERAL_WORD = 0.34;
+const EVERYDAY_WORD = 0.34;
+const REWORDED_FROM = 0.5;
+const GAINS = wordSet('increase reduce improve');
 
 function isDuty(term: Term): boolean {
   return term.kind === 'subject' && !term.isName;
 }
 
 /** The line without a heading that the rest of it explains. */
-function withoutHeading(terms: Term[], isBacked: (term: Term) => boolean): Term[] {
+function withoutHeading(terms: Term[], isGround: (term: Term) => boolean): Term[] {
   const at = terms.findIndex(
     ({ gap, text }) => EXPLAINING_MARK.test(gap) || (gap === ', ' && EXPLAINS_AFTER_COMMA.test(text)),
   );
   const explanation = splitAround(terms, EXPLAINS)?.after ?? (at > 0 ? terms.slice(at) : []);
-  return explanation.some((term) => isSpecific(term) && isBacked(term)) ? explanation : terms;
+  return explanation.some(isGround) ? explanation : terms;
 }
 
 /** A source's opening "Chef at ..." says who, not what. */
@@ -41,7 +54,7 @@ function workIn({ terms }: Passage): Term[] {
   return splitPhrases(terms)
     .filter((phrase, at, all) => at > 0 || all.length === 1 || !isHeading(phrase))
     .flat()
-    .filter((term) => isDuty(term) || term.kind === 'general');
+    .filter((term) => isDuty(term) || term.kind === 'general' || term.ids[0] === 'hold');
 }
 
 /** New words that stand together in the line and in another text, as a term of the trade does: "sous vide". */
@@ -68,45 +81,73 @@ function isMeans(term: Term, phrase: Term[]): boolean {
   return term.ids.length === 0 && BY_MEANS_OF.test(spoken(phrase.slice(0, phrase.indexOf(term))));
 }
 
+/** How much of the sources' work the line leaves unused, in words of the trade. */
+function leftOverIn({ sources, terms }: Reading): number {
+  const written = wordingOf(terms);
+  const isUnused = (term: Term): boolean =>
+    support(term, written) < MOSTLY && (term.parts.length > 0 || !hasCognate(term, terms));
+  const work = sources.flatMap(workIn);
+  const unused = work.filter(isUnused);
+  const isReworded = unused.length > work.length * REWORDED_FROM;
+  return Math.max(
+    Math.floor(sumBy(unused, (term) => (isDuty(term) ? 1 : EVERYDAY_WORD))),
+    isReworded ? 1 : 0,
+  );
+}
+
+/** Each member of the line's lists, with the words in it that the sources do not echo. */
+function additionsIn(reading: Reading): Addition[] {
+  const given = { terms: reading.sources.flatMap(({ terms }) => terms), wording: reading.cited };
+  const backed = new Set(reading.claimed.filter((term) => isContent(term) && isEchoed(term, given)));
+  const isGround = (term: Term): boolean => isSpecific(term) && backed.has(term);
+  const isNew = (term: Term): boolean =>
+    isDuty(term) && !backed.has(term) && (!reading.isTranslated || term.ids.length > 0);
+  const claimed = withoutHeading(reading.claimed, isGround);
+  const isGrounded = claimed.some(isGround);
+  return splitPhrases(claimed).map((phrase, at) => {
+    // "Collected payment from the customers" is new work, even where the customers are not.
+    const [core = []] = splitBefore(
+      phrase,
+      (term, index) => term.kind === 'function' && phrase.slice(0, index).filter(isNew).length > 1,
+    );
+    return {
+      phrase,
+      added: phrase.filter(isNew),
+      isGrounded,
+      isExtra: isGrounded && claimed.some(isConjunction) && !core.some(isGround),
+      isResult: at > 0 && LEADS_TO.test(spoken(phrase)),
+      isGain: phrase.some((term) => GAINS.has(term.ids[0] ?? '') && !backed.has(term)),
+    };
+  });
+}
+
 /**
  * A rewording swaps words for others, and an invention adds some. So new words are stopped only where
  * the sources have nothing left over that they could stand for.
  */
 export function checkAdditions(reading: Reading): Finding[] {
-  const { line, terms, sources, cited, others, vacancy, isTranslated } = reading;
-  const given = { terms: sources.flatMap((source) => source.terms), wording: cited };
-  const written = wordingOf(terms);
-  const isBacked = (term: Term): boolean => isEchoed(term, given);
-  const isNew = (term: Term): boolean =>
-    isDuty(term) && !isBacked(term) && (!isTranslated || term.ids.length > 0);
+  const { line, cited, others, vacancy, isTranslated } = reading;
+  const additions = additionsIn(reading).filter(({ added }) => added.length > 0);
+  const leftOver = leftOverIn(reading);
+  const surplus = sumBy(additions, ({ added }) => added.length) - leftOver;
 
-  const unused = sources
-    .flatMap(workIn)
-    .filter((term) => support(term, written) < MOSTLY && (term.parts.length > 0 || !hasCognate(term, terms)));
-  const leftOver = Math.floor(sumBy(unused, (term) => (isDuty(term) ? 1 : GENERAL_WORD)));
-  const claimed = withoutHeading(reading.claimed, isBacked);
-  const phrases = splitPhrases(claimed);
-  const founded = phrases.filter((phrase) => phrase.some((term) => isSpecific(term) && isBacked(term)));
-  const isList = founded.length > 0 && claimed.some(isConjunction);
-  const surplus = claimed.filter(isNew).length - leftOver;
+  function isTakenFrom(texts: Passage[], taken: Term[], { phrase, isExtra, isGrounded }: Addition): boolean {
+    // In a translation, one word may just be a sense that the vocabulary lacks.
+    if (taken.length <= (isTranslated ? 1 : 0)) return false;
+    const isTermOfTrade = isQuoted(taken, texts, line) || taken.some((term) => isMeans(term, phrase));
+    const isPlainAddition = leftOver === 0 && (isExtra || (isTermOfTrade && isGrounded));
+    const outweighs = taken.length > 1 && surplus > 0 && (isExtra || (texts === others && isTermOfTrade));
+    return isPlainAddition || outweighs || taken.some((term) => isMachine(term, cited));
+  }
 
-  return phrases.flatMap((phrase) => {
-    const added = phrase.filter(isNew);
-    const isExtra = isList && !founded.includes(phrase);
-    for (const [kind, texts] of [
-      ['moved', others],
-      ['from_ad', vacancy],
-    ] as const) {
+  return additions.flatMap((addition) => {
+    const { added, isExtra, isResult, isGain } = addition;
+    for (const texts of [others, vacancy]) {
       const taken = added.filter((term) => isIn(texts, term));
-      const isTermOfTrade = isQuoted(taken, texts, line) || taken.some((term) => isMeans(term, phrase));
-      const isPlainAddition = leftOver === 0 && (isExtra || (isTermOfTrade && founded.length > 0));
-      const outweighs = taken.length > 1 && surplus > 0 && (isExtra || (kind === 'moved' && isTermOfTrade));
-      if (taken.length > 0 && (isPlainAddition || outweighs || taken.some((term) => isMachine(term, cited))))
-        return [findingAt(kind, taken, reading)];
+      if (isTakenFrom(texts, taken, addition))
+        return [findingAt(texts === others ? 'moved' : 'from_ad', taken, reading)];
     }
-    const isResult = phrase !== phrases[0] && !founded.includes(phrase) && LEADS_TO.test(spoken(phrase));
-    const isInvented =
-      leftOver === 0 && surplus > 1 && added.length > (isResult ? 0 : 1) && (isResult || isExtra);
-    return isInvented ? [findingAt('addition', added, reading)] : [];
+    const isInvented = (isResult && (isGain || surplus > 1)) || (isExtra && added.length > 1);
+    return leftOver === 0 && isInvented ? [findingAt('addition', added, reading)] : [];
   });
 }

@@ -23,6 +23,7 @@ const RULES = [
 
 /** What a written line says beyond the facts that it cites. No findings means that it is accepted. */
 export function checkLine(input: LineToCheck): Finding[] {
+  if (input.sources.includes(input.line)) return [];
   const reading = readLine(input);
   return uniqBy(
     RULES.flatMap((rule) => rule(reading)),

@@ -1,5 +1,7 @@
 import { splitBefore, splitPhrases, spoken } from '../text/clauses';
+import { CAR, isAboutDriving, licenceCategories } from '../text/licences';
 import type { Meaning } from '../text/meaning';
+import { isProfession } from '../text/roles';
 import { headOf, isSpecific, type Term } from '../text/terms';
 import { hasConcept, support, wordingOf, type Wording } from '../text/wording';
 import { anyOf, wordSet } from '../text/wordSet';
@@ -19,6 +21,7 @@ const ALSO_SHOWN_BY: Record<string, string[]> = {
   qualification: [...SHOWS_EDUCATION, 'nurse', 'doctor', 'midwife'],
   'trade qualification': ['qualification'],
 };
+const FIRST_DEGREES = ['degree', 'diploma', 'bachelor'];
 const A_PASS = anyOf('\\S*kort, card, ticket, passed, bestået, bestod, papir');
 /** A credential before a noun, and a plain verb at the start of a line: "Registered new patients". */
 const ALSO_VERBS = wordSet('registered qualified educated authorised licensed uddannede mastered mastering');
@@ -40,7 +43,19 @@ function credentialOf(term: Term, phrase: Term[]): string | undefined {
 
 function holds({ terms, wording }: Sentence, credential: string): boolean {
   const isShown = [credential, ...(ALSO_SHOWN_BY[credential] ?? [])].some((id) => hasConcept(wording, id));
+  if (credential === 'driving licence') return isAboutDriving(terms);
   return isShown || (credential === 'certificate' && A_PASS.test(spoken(terms)));
+}
+
+/** A Danish education often goes by its title alone, and a translation has to name its level. */
+function hasUnnamedLevel({ wording }: Sentence, credential: string): boolean {
+  const has = (id: string): boolean => hasConcept(wording, id);
+  return (
+    FIRST_DEGREES.includes(credential) &&
+    !has('degree') &&
+    !has('course') &&
+    (has('university') || isProfession(has))
+  );
 }
 
 /** What the credential is in: "truck" of "truckcertifikat", "teaching" of "a teaching qualification". */
@@ -50,6 +65,12 @@ function fieldOf(term: Term, phrase: Term[]): Meaning[] {
   const after = phrase[BEFORE_FIELD.has(phrase[at + 1]?.lower ?? '') ? at + 2 : at + 1];
   return [...(term.ids.length > 0 ? [] : term.parts), before, after].filter(
     (meaning): meaning is Meaning => !!meaning && isSpecific(meaning) && meaning.kind !== 'credential',
+  );
+}
+
+function coversCategories(paper: Sentence, phrase: Term[]): boolean {
+  return licenceCategories(phrase).every((category) =>
+    [CAR, ...licenceCategories(paper.terms)].includes(category),
   );
 }
 
@@ -64,14 +85,19 @@ export function checkCredentials(reading: Reading): Finding[] {
       const credential = credentialOf(term, phrase);
       if (!credential) return [];
       const papers = sentences.filter(
-        (sentence) => holds(sentence, credential) || support(term, sentence.wording) === 1,
+        (sentence) =>
+          holds(sentence, credential) ||
+          (reading.isTranslated && hasUnnamedLevel(sentence, credential)) ||
+          support(term, sentence.wording) === 1,
       );
       // A field that the sources lack altogether may be a translation or a synonym that the vocabulary lacks.
       const field = fieldOf(term, phrase).filter(
         (meaning) => isCited(meaning) || (meaning.ids.length > 0 && !reading.isTranslated),
       );
-      const isBacked = papers.some(
-        (paper) => field.length === 0 || field.some((meaning) => isEchoed(meaning, paper)),
+      const isBacked = papers.some((paper) =>
+        credential === 'driving licence'
+          ? coversCategories(paper, phrase)
+          : field.length === 0 || field.some((meaning) => isEchoed(meaning, paper)),
       );
       return isBacked ? [] : [findingAt('credential', [term], reading)];
     }),

@@ -1,7 +1,7 @@
 import { MONTH_PATTERN, monthNumber } from '../dates/months';
 
 /** In years. Dates without a month leave room on both sides. */
-export interface Duration {
+interface Duration {
   least: number;
   most: number;
 }

@@ -1,6 +1,6 @@
-import { splitBefore } from '../text/clauses';
+import { isConjunction, splitBefore } from '../text/clauses';
 import type { Passage } from '../text/passage';
-import { isContent, type Term } from '../text/terms';
+import { isContent, mentions, type Term } from '../text/terms';
 import { UNITS } from '../text/units';
 import { MOSTLY, support } from '../text/wording';
 import { isCapitalised } from '../text/words';
@@ -60,24 +60,35 @@ function isTranslationOf(texts: Passage[], term: Term, reading: Reading): boolea
   return (reading.language === 'en' && isCommon) || hasCognate(term, originals);
 }
 
-/** "Danish payroll rules" from a profile in Danish adds nothing. */
-function isHomeCountry(term: Term, next: Term | undefined, { sources }: Reading): boolean {
-  const isAttribute =
-    term.ids[0] === 'denmark' || (term.ids[0] === 'danish' && next?.gap === ' ' && isContent(next));
-  return isAttribute && sources.some(({ language }) => language === 'da');
+/** "Swedish customers" follows from "customers in Sweden", and "Danish payroll" from a profile in Danish. */
+function followsFromPlace(term: Term, next: Term | undefined, { sources, claimed }: Reading): boolean {
+  const isNationality =
+    term.kind === 'language' &&
+    next?.gap === ' ' &&
+    (isContent(next) || isConjunction(next)) &&
+    !claimed.some((word) => mentions(word, 'talk') || mentions(word, 'fluent'));
+  const isHome =
+    term.ids[0] === 'denmark' || (isNationality && term.ids[0] === 'danish' && !isConjunction(next));
+  const isItsCountry = ({ kind, ids }: Term): boolean =>
+    kind === 'place' && ids[0]?.slice(0, 2) === term.ids[0]?.slice(0, 2);
+  return sources.some(
+    ({ language, terms }) => (isHome && language === 'da') || (isNationality && terms.some(isItsCountry)),
+  );
 }
 
 function isUnbacked(term: Term, next: Term | undefined, reading: Reading): boolean {
   const { cited, claimed, sources, vacancy } = reading;
-  if (support(term, cited) >= MOSTLY || !isName(term, next, reading)) return false;
+  if (support(term, cited) >= MOSTLY || !isName(term, next, reading) || isNamedIn(sources, term))
+    return false;
   // "IT", "HR" and "KPIs" name nothing in particular, and nor do "Level" and "Bachelor".
   const isPlainWord =
     term.ids.length > 0 &&
     (['credential', 'framing', 'general'].includes(term.kind) || EVERYDAY_ACRONYMS.has(term.text));
-  if (isPlainWord || isHomeCountry(term, next, reading) || isTranslationOf(sources, term, reading))
+  if (isPlainWord || followsFromPlace(term, next, reading) || isTranslationOf(sources, term, reading))
     return false;
   return (
-    claimed.includes(term) || !(isIn(vacancy, term) || isTranslationOf(vacancy.slice(0, 1), term, reading))
+    claimed.includes(term) ||
+    !(isIn(vacancy, term) || isNamedIn(vacancy, term) || isTranslationOf(vacancy.slice(0, 1), term, reading))
   );
 }
 

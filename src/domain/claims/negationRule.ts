@@ -1,7 +1,7 @@
 import { opensClause, splitBefore, spoken } from '../text/clauses';
 import { hedgesIn } from '../text/hedges';
-import { isSpecific } from '../text/terms';
-import { support, wordingOf } from '../text/wording';
+import { isSpecific, type Term } from '../text/terms';
+import { holdsWhole, MOSTLY, support, wordingOf } from '../text/wording';
 import { anyOf } from '../text/wordSet';
 import type { Finding } from './finding';
 import { findingAt, type Reading } from './reading';
@@ -21,15 +21,15 @@ export function checkNegations(reading: Reading): Finding[] {
   const certain = wordingOf(
     reading.sources.flatMap(({ terms }) => terms).filter((term) => !hedged.has(term)),
   );
+  const isDoubtful = (term: Term): boolean =>
+    holdsWhole(term, doubtful)
+      ? !holdsWhole(term, certain)
+      : support(term, doubtful) >= MOSTLY && support(term, certain) < MOSTLY;
   const kept = hedgesIn(reading.terms);
   return splitBefore(reading.terms, opensClause).flatMap((clause) => {
     if (RESERVED.test(spoken(clause))) return [];
     const asserted = clause.filter(
-      (term) =>
-        isSpecific(term) &&
-        !kept.has(term) &&
-        reading.claimed.includes(term) &&
-        support(term, doubtful) > Math.max(support(term, certain), 0.5),
+      (term) => isSpecific(term) && !kept.has(term) && reading.claimed.includes(term) && isDoubtful(term),
     );
     return asserted.length > 0 ? [findingAt('negation', asserted, reading)] : [];
   });

@@ -18,14 +18,14 @@ interface Standing {
 
 /** Ways of saying that one led people, without a word for leading. */
 const AUTHORITY =
-  anyOf(`(work|worked|working|answered|answering) (for|to) me, my (own )?(team|crew|staff|people|project|department|shift|lads),
-  (was|were) (my|mine), up to me, told (them|\\S+ what), had \\S+ (staff|people|employees), hired, delegated, (assigned|allocated|shared out),
+  anyOf(`(for|to|from|under) me, (til|fra|under|for) mig, my (own )?(team|crew|staff|people|project|department|shift|lads),
+  (was|were) (my|mine),  told (them|\\S+ what), had \\S+ (staff|people|employees), hired, delegated, (assigned|allocated|shared out),
   appraisals?, decided, bestemte, final say, (mit|min|mine) (\\S+ )?(team|hold|folk|sjak|projekt|afdeling|medarbejdere|ansatte|svende),
-  (refererede|refererer|refererende|reference) (direkte )?til mig, havde \\S+ (mand|folk|ansatte|medarbejdere), fordel(te|er), uddelegerede,
+   havde \\S+ (mand|folk|ansatte|medarbejdere), fordel(te|er), uddelegerede,
   mus, sidste ord, selvstændig, \\S+mester, over(tjener|læge|sygeplejerske), (afdelings|ledende )\\S*sygeplejerske, \\S*sergeant, \\S*sergent`);
 const ALONE =
   anyOf(`single handedly, sole, solely, (overall|full|ultimate) responsib\\S+, eneansvar\\S*, hovedansvar\\S*,
-  egenhændigt, ene mand, (overordnede|overordnet|fulde|fuldt|øverste) ansvar\\S*`);
+  egenhændigt, alene for, ene mand, (overordnede|overordnet|fulde|fuldt|øverste) ansvar\\S*`);
 const ON_OWN = anyOf(
   'alone, own, only, myself, sole\\S*, single, independently, alene, selv\\S*, ene\\S*, egen, eget, egne',
 );
@@ -39,6 +39,11 @@ const BEFORE_SOMEONE_ELSE = wordSet('the to our my their with under for by til v
 const NOT_LEADERSHIP = wordSet('to by til efter af');
 const AFTER_TITLE = wordSet('af for i på hos med og');
 const IN_TRAINING = /.studerende$|^(student|lære|training|trained|.+elev)$/;
+/** One also directs calls and oversees a machine. */
+const ALSO_OF_THINGS = /^(direct|supervis|overs|heading)/;
+const PUSHED_FOR = anyOf(
+  'proposed, drove, pushed, championed, my idea, initiativ\\S*, foreslog, min ide, primus motor, drivkraft\\S*',
+);
 const IN_CARE = ['child', 'pupil', 'patient', 'resident', 'youth', 'apprentice', 'exam', 'swim'];
 const OWN_INITIATIVE = [
   'train',
@@ -113,8 +118,11 @@ function isRaisedLeadership(term: Term, object: Term[], standing: Standing): boo
   if (object.some((word) => IN_CARE.some((id) => implies(word, id))) && term.form.startsWith('supervis'))
     return false;
   const isOfStaff = object.some((word) => word.kind === 'occupation' || implies(word, 'staff'));
+  if (isOfStaff || standing.isSubordinate) return true;
   return (
-    isOfStaff || standing.isSubordinate || !OWN_INITIATIVE.some((id) => hasConcept(standing.wording, id))
+    !ALSO_OF_THINGS.test(term.form) &&
+    !PUSHED_FOR.test(standing.words) &&
+    !OWN_INITIATIVE.some((id) => hasConcept(standing.wording, id))
   );
 }
 
@@ -143,7 +151,8 @@ function isRaised(term: Term, reading: Reading, standing: Standing): boolean {
       (isTitle(term) ? isRaisedTitle(term, reading, standing) : isBorrowedProfession(term, reading))
     );
   }
-  const leads = implies(term, 'lead') || mentions(term, 'project management');
+  // Managing a class or oneself is no rank: "klasseledelse".
+  const leads = (implies(term, 'lead') && !mentions(term, 'class')) || mentions(term, 'project management');
   return leads && !isSomeoneElse(term, at, terms) && isRaisedLeadership(term, object, standing);
 }
 

@@ -26,8 +26,8 @@ export function companyTest(company: string): (term: Term) => boolean {
     kind !== 'function' && isCapitalised(text) && words.includes(readWords(text)[0]?.lower ?? '');
 }
 
-function isSelf({ lower }: Term, language: Language): boolean {
-  return language === 'da' ? lower === 'jeg' : lower === 'i' || lower.startsWith("i'");
+function isSelf({ text, lower }: Term, language: Language): boolean {
+  return language === 'da' ? lower === 'jeg' : text === 'I' || lower.startsWith("i'");
 }
 
 function wordsBefore(sentence: Term[], at: number, count: number): Term[] {
@@ -48,7 +48,7 @@ function stanceOfSelf(sentence: Term[], at: number): Stance {
 function isWorkplace(sentence: Term[], at: number, language: Language): boolean {
   const words = spoken(sentence);
   if (
-    !cues.WORKED_AT.has(sentence[at - 1]?.lower ?? '') ||
+    !cues.WORKED_AT[language].has(sentence[at - 1]?.lower ?? '') ||
     cues.FITS.test(words) ||
     cues.THE_VACANCY.test(words)
   )
@@ -65,6 +65,7 @@ function partiesIn(sentence: Term[], { language, isCompany }: Setting): Party[] 
   return sentence.map((term, at) => {
     if (isSelf(term, language)) return 'I';
     if (cues.MY.has(term.lower) && sentence[at - 1]?.kind !== 'figure') return 'my';
+    if (cues.ANY_EMPLOYER[language].test(spoken(sentence.slice(at, at + 5)))) return 'company';
     // Danish "I" means "you", except where it opens a sentence as "in": "I skriver", but "I perioder har jeg".
     const isDanishYou =
       term.text === 'I' &&
@@ -76,21 +77,23 @@ function partiesIn(sentence: Term[], { language, isCompany }: Setting): Party[] 
   });
 }
 
-/** "With 14 shops, Norvik is ..." describes whoever the main clause is about. */
-function stanceOfDescription(sentence: Term[], clause: Term[], parties: Party[], cites: boolean): Stance {
+/** In "With 14 shops, Norvik is ..." the opening describes the company, since the main clause is about it. */
+function leadsUpToCompany(sentence: Term[], parties: Party[]): boolean {
   const isSubject = (at: number): boolean =>
     sentence.slice(at, at + 1).some(opensClause) || cues.AUXILIARIES.has(sentence[at - 1]?.lower ?? '');
-  const described = parties.find((party, at) => party && (party !== 'company' || isSubject(at)));
+  const at = parties.findIndex((party, index) => party && (party !== 'company' || isSubject(index)));
+  return parties[at] === 'company' && sentence.slice(at).some(({ kind }) => kind === 'function');
+}
+
+function stanceOfDescription(clause: Term[], cites: boolean): Stance {
   const isRecord = clause.some(({ kind, ids }) => kind === 'credential' || cues.OWN_RECORD.has(ids[0] ?? ''));
-  return described === 'company' || cues.HAVING_READ.test(spoken(clause)) || (!cites && !isRecord)
-    ? 'outlook'
-    : 'claim';
+  return cues.HAVING_READ.test(spoken(clause)) || (!cites && !isRecord) ? 'outlook' : 'claim';
 }
 
 function openingStance(sentence: Term[], parties: Party[], cites: boolean): Stance {
   const [clause = []] = splitBefore(sentence, opensClause);
-  if (cues.OPENS_DESCRIPTION.has(sentence[0]?.lower ?? ''))
-    return stanceOfDescription(sentence, clause, parties, cites);
+  if (leadsUpToCompany(sentence, parties)) return 'outlook';
+  if (cues.OPENS_DESCRIPTION.has(sentence[0]?.lower ?? '')) return stanceOfDescription(clause, cites);
   const opening = parties.slice(0, clause.length);
   if (opening.includes('I')) return stanceOfSelf(sentence, opening.indexOf('I'));
   const isPersonal = sentence.some(

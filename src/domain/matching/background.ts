@@ -47,23 +47,9 @@ export interface Background {
 }
 
 /** All that an employer's name tells: "Crane Hotel" shows hotel work, and nothing about cranes. */
-const WORKPLACES = [
-  'health',
-  'care',
-  'public',
-  'school',
-  'university',
-  'childcare',
-  'hospitality',
-  'retail',
-  'bank',
-  'insurance',
-  'pharmacy',
-  'logistics',
-  'library',
-  'audit',
-  'construction',
-];
+const WORKPLACES = `health, care, public, school, university, childcare, hospitality, retail, bank, insurance,
+  pharmacy, logistics, library, audit, construction, job centre, kitchen, farming, laboratory, dental,
+  law, charity, shipyard, bake, garage, production`.split(/,\s+/);
 const PROSE_SECTIONS: SectionKey[] = ['experience', 'summary', 'motivation'];
 const LANGUAGE_SAMPLE = 1_000;
 
@@ -77,7 +63,7 @@ function readFact(text: string, entry: EntryText, language: Language, heading: s
   const isProse = !isHeading && PROSE_SECTIONS.includes(entry.section);
   const nameFrom = isHeading ? (entry.title?.length ?? 0) : Infinity;
   const own = (entry.ownTerms?.(passage) ?? passage.terms).filter(
-    (term) => term.start < nameFrom || tellsOfWork(term),
+    (term) => term.start < nameFrom || (entry.section === 'experience' && tellsOfWork(term)),
   );
   const hedges = hedgesIn(passage.terms);
   const affirmed = own.filter((term) => !hedges.has(term));
@@ -102,7 +88,13 @@ function readFact(text: string, entry: EntryText, language: Language, heading: s
   };
 }
 
-export function readBackground(texts: EntryText[]): Background {
+/** An education with a start and no end, or an end to come, is not held yet. */
+function isUnderWay({ section, period }: EntryText, today: string): boolean {
+  if (section !== 'education') return false;
+  return period?.endDate ? period.endDate > today : !!period?.startDate;
+}
+
+export function readBackground(texts: EntryText[], today: string): Background {
   const sample = texts
     .flatMap((entry) => [entry.title ?? '', ...entry.lines])
     .join('\n')
@@ -112,7 +104,10 @@ export function readBackground(texts: EntryText[]): Background {
     const heading = [entry.title, entry.organisation].filter(Boolean).join(', ');
     const facts = [heading, ...entry.lines]
       .filter(Boolean)
-      .map((text) => readFact(text, entry, language, heading));
+      .map((text) => readFact(text, entry, language, heading))
+      .map((fact): Fact =>
+        isUnderWay(entry, today) ? { ...fact, terms: [], wording: new Set(), clauses: () => [] } : fact,
+      );
     return { section: entry.section, period: entry.period, facts, wording: unionOf(facts) };
   });
   return { language, entries, facts: entries.flatMap(({ facts }) => facts), wording: unionOf(entries) };
@@ -147,11 +142,12 @@ export function profileTexts({ profile, experience, education, items }: FullProf
     ...EVIDENCE_SECTIONS.flatMap((section) =>
       items.filter(({ kind }) => kind === ITEM_SECTIONS[section]).map((item) => itemText(section, item)),
     ),
-    ...education.map(({ id, degree, institution }): EntryText => ({
+    ...education.map(({ id, degree, institution, ...period }): EntryText => ({
       section: 'education',
       id,
       title: degree,
       organisation: institution,
+      period,
       lines: [],
     })),
     ...[profile.headline, ...splitSentences(profile.summary)].map((line): EntryText => ({

@@ -57,7 +57,7 @@ function judgePaper(papers: string[], subject: Subject, background: Background):
         const shows = (wording: Wording): boolean =>
           papers.some((id) => isPaper(id, fact, wording, field.length > 0)) &&
           (holdsField(field, fact, wording) || (needed.length > 0 && holdsField(needed, fact, wording)));
-        if (shows(fact.wording)) return { score: MET, evidence: [fact.evidence] };
+        if (fact.terms.length > 0 && shows(fact.wording)) return { score: MET, evidence: [fact.evidence] };
         return fact.prospects !== fact.wording && shows(fact.prospects)
           ? { score: PARTLY, evidence: [fact.evidence] }
           : NOT_FOUND;

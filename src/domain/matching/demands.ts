@@ -1,13 +1,13 @@
 import { isConjunction, opensClause, splitAround, splitBefore, spoken } from '../text/clauses';
 import { readFigures, type Figure } from '../text/figures';
 import { NEGATION } from '../text/hedges';
+import { isAboutDriving } from '../text/licences';
 import { likelyLanguage } from '../text/passage';
 import { remember } from '../text/remember';
 import { isSpecific, mentions, readTerms, type Term } from '../text/terms';
 import { YEAR } from '../text/units';
 import { withSpellings } from '../text/wording';
 import { anyOf, wordSet } from '../text/wordSet';
-import { isAboutDriving } from './driving';
 import { isAboutLanguage, isAboutSomethingElse } from './languages';
 import { askingAboutOthers } from './otherPeople';
 import { readTopic, type Topic } from './topic';
@@ -141,6 +141,13 @@ function yearsIn(terms: Term[], durations: Figure[]): number | null {
     : (duration.value * duration.unit.size) / YEAR;
 }
 
+/** "Give the pupils a good education" asks for no education, unlike "a relevant education". */
+function isPassingMention(terms: Term[]): boolean {
+  const papers = terms.filter(({ kind }) => kind === 'credential');
+  const isAskedFor = terms.some((term) => mentions(term, 'similar') || mentions(term, 'minimum'));
+  return papers.length > 0 && !isAskedFor && papers.every((term) => mentions(term, 'qualification'));
+}
+
 function kindOf(terms: Term[]): Demand['kind'] {
   if (isAboutDriving(terms)) return 'driving';
   const record = terms.findIndex((term) => isRecord(term) && !BACKGROUND.has(term.form));
@@ -163,8 +170,8 @@ export const readDemands = remember((requirement): Demand[] => {
     const terms = years === null ? withoutQualities(stated, length === 1) : stated;
     const kind = kindOf(terms);
     const topic = readTopic(kind === 'experience' ? askingAboutOthers(terms) : terms, kind === 'credential');
-    return kind === 'experience' && topic.lists.length === 0 && years === null
-      ? []
-      : [{ kind, terms, topic, years }];
+    const namesNothing =
+      topic.lists.length === 0 && years === null && (kind === 'experience' || isPassingMention(terms));
+    return namesNothing ? [] : [{ kind, terms, topic, years }];
   });
 }, REMEMBERED_CHARACTERS);

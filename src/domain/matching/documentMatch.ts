@@ -16,8 +16,7 @@ function addressedText(lines: string[], company: string): EntryText {
 }
 
 function historyText(section: 'experience' | 'education', entry: CvEntry): EntryText {
-  const period = section === 'experience' ? entry : undefined;
-  return { ...entry, section, period, lines: entry.lines.map(({ text }) => text) };
+  return { ...entry, section, period: entry, lines: entry.lines.flatMap(({ text }) => splitSentences(text)) };
 }
 
 function cvTexts(cv: CvContent): EntryText[] {
@@ -49,6 +48,7 @@ export function matchDocument(
       : content.body
           .split('\n')
           .map((paragraph) => addressedText(splitSentences(paragraph), content.target.company)),
+    today,
   );
   return requirements.map((requirement) => matchRequirement(requirement, background, today));
 }

@@ -3,7 +3,8 @@ import { splitBefore } from '../text/clauses';
 import { isSpecific, type Term } from '../text/terms';
 import {
   hasConcept,
-  isActivity,
+  holdsWhole,
+  isTellingHead,
   MOSTLY,
   support,
   supportOfParts,
@@ -28,16 +29,18 @@ export function neededTerms(subject: Subject, { language }: Background): Term[] 
     const before = subject[at - 1];
     return (
       isSpecific(term) ||
-      (isActivity(term) && !!before && isSpecific(before) && term.start === before.end + 1)
+      (isTellingHead(term) && !!before && isSpecific(before) && term.start === before.end + 1)
     );
   });
 }
 
 function coverage(runs: Run[], wording: Wording): number {
+  const held = sumBy(runs, (run) => run.length * supportOfParts(run, wording));
+  if (held === 0) return 0;
   const terms = runs.flat();
   const lacking = terms.filter((term) => support(term, wording) < MOSTLY);
   if (lacking.length === 0) return MET;
-  const share = sumBy(runs, (run) => run.length * supportOfParts(run, wording)) / terms.length;
+  const share = held / terms.length;
   return Math.min(share * (lacking.some(isProperName) ? WRONG_NAME : 1), MOSTLY);
 }
 
@@ -58,7 +61,8 @@ function linesFor(subject: Term[], facts: Fact[], room: number = MOST_LINES): Fa
 }
 
 /** A compound must stand in one clause, or follow from it and the job's title: "cell" here and "culture" there are nothing. */
-function holdsTogether(run: Run, { facts }: Entry): boolean {
+function holdsTogether(run: Run, { facts, wording }: Entry): boolean {
+  if (run.length === 1 && run.every((term) => holdsWhole(term, wording))) return true;
   const title = facts[1]?.evidence.label ? facts[0]?.wording : undefined;
   return facts.some(({ clauses }) =>
     clauses().some(
@@ -67,24 +71,27 @@ function holdsTogether(run: Run, { facts }: Entry): boolean {
   );
 }
 
-function judgeEntry(subject: Subject, runs: Run[], entry: Entry): Verdict {
-  const score = coverage(runs, entry.wording);
-  if (score === 0 || entry.section === 'languages') return NOT_FOUND;
+function scoreOf(runs: Run[], entry: Entry, isPractice: boolean): number {
+  const score = entry.section === 'languages' ? 0 : coverage(runs, entry.wording);
+  if (score === 0) return 0;
+  const isTheory = isPractice && (entry.section === 'education' || entry.section === 'certificates');
   const isSlight =
-    entry.section === 'interests' || (entry.section === 'skills' && hasConcept(entry.wording, 'basic'));
+    isTheory ||
+    entry.section === 'interests' ||
+    (entry.section === 'skills' && hasConcept(entry.wording, 'basic'));
   const isScattered = score === MET && !runs.every((run) => holdsTogether(run, entry));
-  return {
-    score: score * (isSlight || isScattered ? PARTLY : 1),
-    evidence: linesFor(subject, entry.facts).map((line) => line.evidence),
-  };
+  return score * (isSlight || isScattered ? PARTLY : 1);
 }
 
-function judgeSubject(subject: Subject, background: Background): Verdict {
+function judgeSubject(subject: Subject, background: Background, isPractice: boolean): Verdict {
   const needed = neededTerms(subject, background);
   const runs = splitBefore(needed, (term, at) => term.start !== (needed[at - 1]?.end ?? 0) + 1);
   if (runs.length === 0 || coverage(runs, background.wording) === 0) return NOT_FOUND;
-  const verdicts = background.entries.map((entry) => judgeEntry(subject, runs, entry));
-  return bestOf(verdicts.sort((a, b) => a.evidence.length - b.evidence.length));
+  const scored = background.entries.map((entry) => ({ entry, score: scoreOf(runs, entry, isPractice) }));
+  const best = maxBy(scored, ({ score }) => score);
+  return best
+    ? { score: best.score, evidence: linesFor(subject, best.entry.facts).map(({ evidence }) => evidence) }
+    : NOT_FOUND;
 }
 
 export function judgeLists({ lists }: Topic, judge: (subject: Subject) => Verdict): Verdict {
@@ -93,5 +100,5 @@ export function judgeLists({ lists }: Topic, judge: (subject: Subject) => Verdic
 
 /** A subject is met when one job, education or item holds all of it. */
 export function judgeExperience(topic: Topic, background: Background): Verdict {
-  return judgeLists(topic, (subject) => judgeSubject(subject, background));
+  return judgeLists(topic, (subject) => judgeSubject(subject, background, topic.isPractice));
 }

@@ -42,7 +42,7 @@ export function likelyList(requirement: string): AnswerList {
   return kind === 'credential' || kind === 'driving' ? 'certificate' : 'skill';
 }
 
-/** The job with one more line, or a new item with the id given. */
+/** The job with one more line, a listed language with its new level, or a new item with the id given. */
 export function answerRecord(answer: GapAnswer, profile: FullProfile, id: string, now: number): AnswerRecord {
   const place = placeOf(answer.place, profile);
   const text = answer.text.trim().replace(/\s+/g, ' ');
@@ -50,6 +50,11 @@ export function answerRecord(answer: GapAnswer, profile: FullProfile, id: string
     return { collection: 'experience', record: { ...place, achievements: [...place.achievements, text] } };
   }
   const detail = (place === 'language' && answer.level) || null;
+  const listed = profile.items.find(
+    ({ kind, label }) => kind === place && label.toLowerCase() === text.toLowerCase(),
+  );
+  if (listed && place === 'language')
+    return { collection: 'profileItems', record: { ...listed, detail: detail ?? listed.detail ?? null } };
   return {
     collection: 'profileItems',
     record: {

@@ -60,7 +60,7 @@ export function matchRequirements(
   if (requirements.length === 0) return [];
   let matcher = matchers.get(profile);
   if (matcher?.today !== today) {
-    const background = readBackground(profileTexts(profile));
+    const background = readBackground(profileTexts(profile), today);
     const match = remember(
       (requirement) => matchRequirement(requirement, background, today),
       REMEMBERED_CHARACTERS,

@@ -14,6 +14,8 @@ interface SubjectList {
 /** Any one list will do: "an ERP system, such as SAP or Xero" has two. */
 export interface Topic {
   lists: SubjectList[];
+  /** Asks for having done it, which a course or a degree only partly shows. */
+  isPractice: boolean;
 }
 
 const EXAMPLES = anyOf(
@@ -26,6 +28,7 @@ const MAKERS = wordSet(
   'microsoft ms adobe google apple autodesk apache atlassian ibm oracle siemens visma kmd',
 );
 const CLIENTS = wordSet('citizen patient resident');
+const PRACTICE = /experience|erfaring/;
 const LEVEL = wordSet('level niveau trin');
 const HIGHEST_LEVEL = 8;
 /** Adverbs and participles that the vocabulary lacks are prose, and name no trade. */
@@ -131,5 +134,8 @@ export function readTopic(written: Term[], isField: boolean): Topic {
     readList(isNarrowed ? [] : head, false, isField),
     readList(isRemark ? [] : aside, !!examples || !aside.some(isConjunction), isField),
   ];
-  return { lists: lists.filter(({ subjects }) => subjects.length > 0) };
+  return {
+    lists: lists.filter(({ subjects }) => subjects.length > 0),
+    isPractice: terms.some(({ form }) => PRACTICE.test(form)),
+  };
 }

@@ -1,8 +1,9 @@
 import type { Period } from '../../types/common';
-import { opensClause, splitBefore } from '../text/clauses';
+import { opensClause, splitBefore, spoken } from '../text/clauses';
 import { readFigures } from '../text/figures';
 import { YEAR } from '../text/units';
 import { hasConcept, wordingOf } from '../text/wording';
+import { anyOf } from '../text/wordSet';
 import type { Background, Entry, Fact } from './background';
 import { judgeExperience } from './experience';
 import type { Topic } from './topic';
@@ -10,6 +11,7 @@ import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict'
 
 /** This share of the years asked for is partly met. */
 const NEARLY = 0.8;
+const AGE = anyOf("olds?, aged, gammel, årige?, (am|i'm|er) \\d+ (years|år)");
 const A_MONTH = 1 / 12;
 
 /** A year without a month counts from its middle. */
@@ -44,21 +46,31 @@ function fit(topic: Topic, entry: Entry, background: Background): Verdict {
 
 /** The user's own count, as in "twelve years in retail". */
 function statedYears(fact: Fact, topic: Topic, background: Background): number {
+  const counts = readFigures(fact.text, fact.language).filter(
+    ({ unit, per, isIncidental }) => unit?.size === YEAR && !per && !isIncidental,
+  );
+  const yearsAt = new Map(counts.map(({ start, value }) => [start, value]));
   const clauses = splitBefore(fact.terms, (term) => opensClause(term) && !/[:(]/.test(term.gap));
-  const counts = readFigures(fact.text, fact.language).map(({ unit, value, start, per, isIncidental }) => {
-    const terms = clauses.find((clause) => clause.some((term) => term.start === start));
-    if (unit?.size !== YEAR || per || isIncidental || !terms) return 0;
+  const stated = clauses.flatMap((terms) => {
+    const years = terms.flatMap(({ start }) => yearsAt.get(start) ?? []);
+    if (years.length === 0 || AGE.test(spoken(terms))) return [];
     const wording = wordingOf(terms);
-    const entry = { section: fact.evidence.section, wording, facts: [{ ...fact, terms, wording }] };
-    return fit(topic, entry, background).score === MET ? value : 0;
+    const entry = {
+      section: fact.evidence.section,
+      wording,
+      facts: [{ ...fact, terms, wording, clauses: () => [wording] }],
+    };
+    return fit(topic, entry, background).score === MET ? years : [];
   });
-  return Math.max(0, ...counts);
+  return Math.max(0, ...stated);
 }
 
 /** Adds up the jobs that hold the topic. A skill that no dated job names can only be partly met. */
 export function judgeYears(years: number, topic: Topic, background: Background, today: string): Verdict {
   const jobs = background.entries.flatMap((entry) =>
-    entry.period?.startDate ? [{ period: entry.period, ...fit(topic, entry, background) }] : [],
+    entry.section === 'experience' && entry.period?.startDate
+      ? [{ period: entry.period, ...fit(topic, entry, background) }]
+      : [],
   );
   const byDates = [MET, PARTLY].map((least) => {
     const counted = jobs.filter(({ score }) => score >= least);

@@ -24,7 +24,10 @@ const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:[.,]\d{1,2})?$/;
 const SCALES = new Map(Object.entries({ k: 1e3, m: 1e6, mn: 1e6, mio: 1e6, bn: 1e9, mia: 1e9 }));
 const ARTICLE = /^(an?|en|et|one)$/;
 const HALF = /^(half|halv|halvt|halve)$/;
-const AND_A_HALF = /^(and a|og e[nt]) hal[fv]/;
+const AND_A_HALF = /^(and a|(og )?e[nt]) hal[fv]/;
+const AND = wordSet('and og');
+const DOZENS = wordSet('dozen dusin snes');
+const YEARS_LONG = /^(.+)årig[et]?$/;
 const SHARES: [RegExp, number][] = [
   [/^(halv(ed|ing|ere|erede|eret|ering|delen)|half)$/, 50],
   [/^(doubl(ed|ing)|(for)?dobl(e|ede|et|ing))$/, 100],
@@ -77,62 +80,66 @@ function amountInDigits(words: Word[], language: Language, hasCurrency: boolean)
 
 /** "Two hundred and fifty", "tre tusind", "a dozen". */
 function cardinal(words: Word[], language: Language): Amount | null {
-  let [total, group, length] = [0, 0, 0];
-  for (const [at, word] of words.entries()) {
-    if (at > 0 && word.gap !== ' ' && word.gap !== '-') break;
-    if (/^(and|og)$/.test(word.lower) && at === length && total + group >= 100) continue;
-    const value = at === 0 && ARTICLE.test(word.lower) ? 1 : numberWordValue(word.lower, language);
+  let [thousands, group, length] = [0, 0, 0];
+  for (const [at, { lower, gap }] of words.entries()) {
+    if (at > 0 && gap !== ' ' && gap !== '-') break;
+    if (AND.has(lower) && at === length && thousands + group >= 100) continue;
+    const value = at === 0 && ARTICLE.test(lower) ? 1 : numberWordValue(lower, language);
     if (value === null) break;
-    if (value >= 1e3) [total, group] = [total + (group || 1) * value, 0];
-    else if (value === 100 || /^(dozen|dusin|snes)$/.test(word.lower)) group = (group || 1) * value;
-    else if (
-      at === 0 ||
-      (group % 100 === 0 && value > 1) ||
-      (group % 100 >= 20 && group % 10 === 0 && value < 10)
-    )
-      group += value;
+    // Danish "en" and "et" are articles too, as in "hundrede en dag".
+    const isArticle =
+      value === 1 && at === length && numberWordValue(words[at + 1]?.lower ?? '', language) !== 100;
+    const fillsTens = group % 100 >= 20 && group % 10 === 0 && value < 10;
+    if (value >= 1e3) [thousands, group] = [thousands + (group || 1) * value, 0];
+    else if (value === 100 || DOZENS.has(lower)) group = (group || 1) * value;
+    else if (at === 0 || fillsTens || (group % 100 === 0 && !isArticle)) group += value;
     else break;
     length = at + 1;
   }
-  return length > 0 ? { value: total + group, length } : null;
+  return length > 0 ? { value: thousands + group, length } : null;
+}
+
+/** One word that holds an amount without being a number: "halved", "hundreds", "treårig", "third". */
+function impliedAmount([word, next]: Word[], language: Language): Amount | null {
+  const lower = word?.lower ?? '';
+  const share = valueIn(SHARES, lower);
+  if (share)
+    return { value: share, length: 1, unit: PERCENT, bound: 'about', isIncidental: next?.gap === '-' };
+  const magnitude = valueIn(MAGNITUDES, lower);
+  if (magnitude) return { value: magnitude, length: 1, bound: 'magnitude' };
+  const years = numberWordValue(YEARS_LONG.exec(lower)?.[1] ?? '', language);
+  if (years) return { value: years, length: 1, unit: UNITS.get('år') };
+  const ordinal = ordinalValue(lower, language) ?? TIMES.get(lower);
+  return ordinal ? { value: ordinal, length: 1, isIncidental: true } : null;
+}
+
+/** "Half a year", "en halv million". */
+function halfAmount(words: Word[], language: Language): Amount | null {
+  if (!HALF.test(words[0]?.lower ?? '')) return null;
+  const length = ARTICLE.test(words[1]?.lower ?? '') ? 2 : 1;
+  const whole = words[length]?.lower ?? '';
+  const scale = numberWordValue(whole, language);
+  if (scale) return { value: scale / 2, length: length + 1 };
+  return UNITS.has(whole) ? { value: 0.5, length } : null;
+}
+
+/** A number with what may follow it: "two and a half", "a year and a half", "two thirds". */
+function countedAmount(words: Word[], language: Language): Amount | null {
+  const { value, length = 0 } = cardinal(words, language) ?? {};
+  if (value === undefined) return null;
+  const after = words.slice(length).map(({ lower }) => lower);
+  const unit = UNITS.get(after[0] ?? '');
+  const half = AND_A_HALF.exec(after.slice(unit ? 1 : 0).join(' '))?.[0].split(' ');
+  if (half) return { value: value + 0.5, length: length + half.length + (unit ? 1 : 0), unit };
+  const denominator = valueIn(FRACTIONS, after[0]);
+  const isShare = language === 'da' || words[length + 1]?.gap !== ' ' || AFTER_SHARE.has(after[1] ?? '');
+  if (denominator && isShare)
+    return { value: (100 * value) / denominator, length: length + 1, unit: PERCENT, bound: 'about' };
+  return { value, length, isIncidental: value === 1 && !(words[0]?.lower === 'one' && unit) };
 }
 
 function amountInWords(words: Word[], language: Language): Amount | null {
-  const lowers = words.map((word) => word.lower);
-  const first = lowers[0] ?? '';
-  if (HALF.test(first)) {
-    const length = ARTICLE.test(lowers[1] ?? '') ? 2 : 1;
-    const scale = numberWordValue(lowers[length] ?? '', language);
-    if (scale) return { value: scale / 2, length: length + 1 };
-    if (UNITS.has(lowers[length] ?? '')) return { value: 0.5, length };
-  }
-  const share = valueIn(SHARES, first);
-  if (share)
-    return { value: share, length: 1, unit: PERCENT, bound: 'about', isIncidental: words[1]?.gap === '-' };
-  const magnitude = valueIn(MAGNITUDES, first);
-  if (magnitude) return { value: magnitude, length: 1, bound: 'magnitude' };
-  const years = numberWordValue(/^(.+)årig[et]?$/.exec(first)?.[1] ?? '', language);
-  if (years) return { value: years, length: 1, unit: UNITS.get('år') };
-  const ordinal = ordinalValue(first, language) ?? TIMES.get(first);
-  if (ordinal) return { value: ordinal, length: 1, isIncidental: true };
-
-  const amount = cardinal(words, language);
-  if (!amount) return null;
-  const after = lowers.slice(amount.length);
-  if (AND_A_HALF.test(after.join(' '))) return { value: amount.value + 0.5, length: amount.length + 3 };
-  if (AND_A_HALF.test(after.slice(1).join(' ')) && UNITS.has(after[0] ?? ''))
-    return { value: amount.value + 0.5, length: amount.length + 4, unit: UNITS.get(after[0] ?? '') };
-  const denominator = valueIn(FRACTIONS, after[0]);
-  const isShare =
-    language === 'da' || words[amount.length + 1]?.gap !== ' ' || AFTER_SHARE.has(after[1] ?? '');
-  if (denominator && isShare)
-    return {
-      value: (100 * amount.value) / denominator,
-      length: amount.length + 1,
-      unit: PERCENT,
-      bound: 'about',
-    };
-  return { ...amount, isIncidental: amount.value === 1 && !(first === 'one' && UNITS.has(after[0] ?? '')) };
+  return halfAmount(words, language) ?? impliedAmount(words, language) ?? countedAmount(words, language);
 }
 
 /** The amount that the words start with. "Nine out of ten" is read as 90%. */

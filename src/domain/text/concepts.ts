@@ -4,6 +4,7 @@ import { COMPUTING, TOOLS } from './vocabulary/computing';
 import { FRAMING, GENERAL, TRAITS } from './vocabulary/framing';
 import { ADMINISTRATION, COMMERCE, FINANCE, MANAGEMENT } from './vocabulary/office';
 import { EDUCATION, HEALTH, HOSPITALITY } from './vocabulary/people';
+import { NEIGHBOURING_OCCUPATIONS, SPECIALITIES } from './vocabulary/specialities';
 import { CREDENTIALS, LANGUAGE_NAMES, OCCUPATIONS, PLACES } from './vocabulary/standing';
 import { BUILDING, INDUSTRY, TRANSPORT } from './vocabulary/trades';
 
@@ -19,9 +20,9 @@ export const VOCABULARY = {
   place: [PLACES],
   tool: [TOOLS],
   framing: [FRAMING],
-  occupation: [OCCUPATIONS],
+  occupation: [OCCUPATIONS, NEIGHBOURING_OCCUPATIONS],
   general: [GENERAL],
-  subject: [...OFFICE, HEALTH, EDUCATION, HOSPITALITY, BUILDING, INDUSTRY, TRANSPORT],
+  subject: [...OFFICE, HEALTH, EDUCATION, HOSPITALITY, BUILDING, INDUSTRY, TRANSPORT, SPECIALITIES],
   trait: [TRAITS],
 };
 export type ConceptKind = keyof typeof VOCABULARY;

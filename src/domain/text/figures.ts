@@ -30,6 +30,9 @@ const BOUNDS: [RegExp, Bound][] = [
 ];
 const PERIOD_REACH = 6;
 const CURRENCY_CODES = wordSet('dkk kr eur gbp usd');
+/** "Every other week" and "i anden klasse" hold a 2, and "other staff" does not. */
+const OTHER = wordSet('other anden andet');
+const MAKES_SECOND = wordSet('every hver hvert i på');
 const ENDS_REACH = /^(\d|and$|og$)/;
 const PERCENT_SIGN = /^\+? ?(%|per cent)/;
 const BEFORE_UNIT = /^[ +½.-]{1,2}$/;
@@ -61,6 +64,7 @@ function figureAt(
   const word = words[at];
   if (!word) return null;
   const before = words.slice(Math.max(at - 3, 0), at).map(({ lower }) => lower);
+  if (OTHER.has(word.lower) && !MAKES_SECOND.has(before[before.length - 1] ?? '')) return null;
   const currencyCode = CURRENCY_CODES.has(before[before.length - 1] ?? '') ? before.pop() : undefined;
   const currency = UNITS.get(/[€£$]/.exec(word.gap)?.[0] ?? currencyCode ?? '');
   const amount = readAmount(words.slice(at, at + LONGEST_AMOUNT), language, !!currency);

@@ -3,7 +3,7 @@ import { isSpecific, type Term } from './terms';
 import { anyOf } from './wordSet';
 
 /** `denied` is what someone lacks, has lost or only hopes for. `pending` is under way. */
-export type Hedge = 'denied' | 'pending';
+type Hedge = 'denied' | 'pending';
 
 export const NEGATION =
   anyOf(`not(?! only| just| least), cannot, never, neither, yet to, except, apart from, other than, bortset fra, undtagen, på nær, lack(s|ing)?,
@@ -11,7 +11,7 @@ export const NEGATION =
   (?<!og )mangler,
   (without|uden)(?=( \\S+){0,2} \\S*(experience|responsib|licen|certifi|qualif|degree|erfaring|ansvar|bevis|uddannelse|kort))`);
 const LAPSED =
-  anyOf(`expired, ran out(?! of), lapsed, revoked, out of date, dropped out, left (before|without), unfinished,
+  anyOf(`expired, ran out(?! of), lapsed, revoked, out of date, dropped out, left (before|without), (left|quit) after \\S+ (terms?|semesters?), unfinished,
   incomplete, failed (the|my), udløbet, udløb, frakendt, afbrudt, afbrød, droppede ud, sprang fra, dumpede, uafsluttet,
   stoppede (før|inden)`);
 const HOPED =
@@ -20,7 +20,7 @@ const HOPED =
   read about, (planlægger|regner med) at, planer om, håber, overvejer, vil gerne, ønsker at, drømmer om,
   kunne godt tænke, interesseret i, nysgerrig på, kun (læst|set|hørt), læst om`);
 const UNDER_WAY =
-  anyOf(`studying, (working|work) towards?, in progress, under way, underway, enrolled, signed up,
+  anyOf(`studying, (working|work) towards?, in progress, taking \\S+ (\\S+ )?(now|at the moment), tager(?=( \\S+){1,3} (i øjeblikket|lige nu|for tiden)), (halfway|partway|midway) through, halvvejs, midt i (min|en|et), under way, underway, enrolled, signed up,
   booked (for|on|onto), applied for, awaiting, waiting (for|list), pending, expected(?! to [^fgc]), expect to, due (in|to (start|be|take|sit)), next (month|year|spring|summer|autumn), næste (måned|år), til (foråret|sommer|efteråret),
   (currently|am|i'm|still|now|started) (learning|taking|completing|doing), training (to be|as|for), (?<=^ )learning,
   (?<!(sætte|satte|sat|kom|komme|kommet) )i gang med, igangværende, under uddannelse, studerer, læser (til|på|hd|nu|en),
@@ -53,7 +53,7 @@ function subjectOfRemark(earlier: Term[][]): Term[] {
   const nearest = [...earlier].reverse();
   return (
     nearest.find((clause) => clause.some((term) => term.kind === 'credential')) ??
-    nearest.find(namesSomething) ??
+    nearest.find((clause) => clause.some(isSpecific)) ??
     []
   );
 }

@@ -14,12 +14,15 @@ const LOWER_CASE_DANISH = /^(?=.*[æøå])[a-zæøå]+$/;
 
 /** Danish or English, or null where the text is too short or too mixed to tell. */
 export function detectLanguage(text: string): Language | null {
+  // Unless all of it is in capitals, "MIG" and "ER" are acronyms.
+  const isShouted = text === text.toUpperCase();
   let lead = 0;
   for (const word of text.normalize('NFC').match(WORD) ?? []) {
     const lower = word.toLowerCase();
-    // A capitalised word with æ, ø or å may be a Danish name in an English text.
+    // A capitalised word with æ, ø or å may be a Danish name in an English text, and "A" may be from "A/S".
+    if (!isShouted && word.length > 1 && word === word.toUpperCase()) continue;
     if (DANISH.has(lower) || word === 'i' || LOWER_CASE_DANISH.test(word)) lead += 1;
-    else if (ENGLISH.has(lower)) lead -= 1;
+    else if (ENGLISH.has(lower) && word !== 'A') lead -= 1;
   }
   if (lead === 0) return null;
   return lead > 0 ? 'da' : 'en';

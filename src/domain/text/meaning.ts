@@ -1,3 +1,4 @@
+import { maxBy, sumBy } from 'es-toolkit';
 import type { Language } from '../../types/common';
 import { dictionary, type Concept, type ConceptKind } from './concepts';
 import { baseForms, stemOf, stemsOf } from './inflection';
@@ -18,7 +19,9 @@ const SHORTEST_DISTINCT_STEM = 5;
 const SHORTEST_UNKNOWN_PART = 4;
 const LONGEST_COMPOUND = 45;
 const REMEMBERED_LETTERS = 200_000;
-const LINKING_LETTER = /[se]$/;
+const SHORTEST_PART = 3;
+const LINKING_LETTERS = 'se';
+const DERIVED_FIRST_PART = /(ing|else|ion)s$/;
 const SUFFIX =
   /^(skab|ning|ing|else|hed|lig|isk|ende|ering|ation|erne|mæssig|bar|ere)(e|t|en|et|er|erne|de)?$/;
 const PLAIN_KINDS: Meaning['kind'][] = ['framing', 'general'];
@@ -30,7 +33,8 @@ export function conceptKey(id: string): string {
 export function meaningOfConcepts(form: string, concepts: Concept[], parts: Meaning[] = []): Meaning {
   const ids = concepts.map((concept) => concept.id);
   const keys = ids.map(conceptKey);
-  keys.push(form.length > SHORTEST_DISTINCT_STEM ? stemOf(form) : form);
+  const closedUp = form.includes(' ') ? form.replace(/ /g, '') : form;
+  keys.push(closedUp.length > SHORTEST_DISTINCT_STEM ? stemOf(closedUp) : closedUp);
   return { form, kind: concepts[0]?.kind ?? 'subject', ids, keys, parts };
 }
 
@@ -40,39 +44,66 @@ function lookUp(word: string, language: Language): Meaning | undefined {
   return form === undefined ? undefined : meaningOfConcepts(form, entries.get(form) ?? []);
 }
 
+function isListed({ ids }: Meaning): boolean {
+  return ids.length > 0;
+}
+
 function unknown(word: string, language: Language): Meaning {
   return { form: word, kind: 'subject', ids: [], keys: stemsOf(baseForms(word, language)), parts: [] };
 }
 
 /** The first part of a compound is a bare word, at most with a linking letter: "salgs-", "børne-". */
 function lookUpFirstPart(part: string, language: Language): Meaning | undefined {
-  const { [language]: entries, en } = dictionary();
-  const form = [part, part.replace(LINKING_LETTER, '')].find((bare) => entries.has(bare));
-  if (form !== undefined) return meaningOfConcepts(form, entries.get(form) ?? []);
-  if (/(ing|else|ion)s$/.test(part)) return lookUp(part, language);
-  return part.length >= SHORTEST_DISTINCT_STEM && en.has(part) ? lookUp(part, 'en') : undefined;
+  const entries = dictionary()[language];
+  const form =
+    entries.has(part) || !LINKING_LETTERS.includes(part.charAt(part.length - 1)) ? part : part.slice(0, -1);
+  const concepts = entries.get(form);
+  if (concepts) return meaningOfConcepts(form, concepts);
+  if (part.length < SHORTEST_DISTINCT_STEM) return undefined;
+  if (form !== part && DERIVED_FIRST_PART.test(part)) return lookUp(part, language);
+  return dictionary().en.has(part) ? lookUp(part, 'en') : undefined;
 }
 
-/** Two known parts are best. Danish also allows one unknown part, beside the longest known one. */
-function splitCompound(word: string, language: Language, allowUnknown: boolean): Meaning[] {
-  let best: { known: number; parts: () => Meaning[] } | undefined;
-  const rest = (part: string): Meaning[] => {
-    const inner = splitCompound(part, language, false);
-    return inner.length > 0 ? inner : [unknown(part, language)];
-  };
-  for (let cut = word.startsWith('el') ? 2 : 3; cut <= word.length - 3; cut++) {
-    const left = word.slice(0, cut);
-    const right = word.slice(cut);
-    const first = lookUpFirstPart(left, language);
-    if ((!first && !allowUnknown) || SUFFIX.test(right)) continue;
-    const last = lookUp(right, language);
-    if (first && last) return [first, last];
-    const known = first ? left.length : right.length;
-    if (!allowUnknown || known <= (best?.known ?? 0) || word.length - known < SHORTEST_UNKNOWN_PART) continue;
-    if (first && left.length >= 3) best = { known, parts: () => [first, ...rest(right)] };
-    else if (last && last.form.length >= 4) best = { known, parts: () => [...rest(left), last] };
+function splitAfterKnownPart(word: string, language: Language, allowUnknown: boolean): Meaning[] {
+  let longest: { first: Meaning; rest: string } | undefined;
+  for (let cut = word.startsWith('el') ? 2 : SHORTEST_PART; cut <= word.length - SHORTEST_PART; cut++) {
+    const first = lookUpFirstPart(word.slice(0, cut), language);
+    const rest = first && word.slice(cut);
+    if (!first || !rest || SUFFIX.test(rest)) continue;
+    const last = lookUp(rest, language);
+    if (last) return [first, last];
+    if (allowUnknown && cut >= SHORTEST_PART && rest.length >= SHORTEST_UNKNOWN_PART)
+      longest = { first, rest };
   }
-  return best?.parts() ?? [];
+  return longest ? [longest.first, ...partsOfRest(longest.rest, language)] : [];
+}
+
+function splitBeforeKnownPart(word: string, language: Language): Meaning[] {
+  for (let cut = SHORTEST_UNKNOWN_PART; cut <= word.length - SHORTEST_UNKNOWN_PART; cut++) {
+    const last = lookUp(word.slice(cut), language);
+    if (
+      last &&
+      last.form.length > SHORTEST_PART &&
+      last.kind !== 'framing' &&
+      !SUFFIX.test(word.slice(cut))
+    ) {
+      return [...partsOfRest(word.slice(0, cut), language), last];
+    }
+  }
+  return [];
+}
+
+function partsOfRest(rest: string, language: Language): Meaning[] {
+  const parts = splitAfterKnownPart(rest, language, false);
+  return parts.length > 0 ? parts : [unknown(rest, language)];
+}
+
+/** Known parts are best. Danish also allows one unknown part, beside the longest known one. */
+function splitCompound(word: string, language: Language): Meaning[] {
+  const fromStart = splitAfterKnownPart(word, language, language === 'da');
+  if (language !== 'da' || (fromStart.length > 0 && fromStart.every(isListed))) return fromStart;
+  const knownLetters = (parts: Meaning[]): number => sumBy(parts.filter(isListed), ({ form }) => form.length);
+  return maxBy([fromStart, splitBeforeKnownPart(word, language)], knownLetters);
 }
 
 function kindOfCompound(parts: Meaning[]): Meaning['kind'] {
@@ -85,15 +116,15 @@ function kindOfCompound(parts: Meaning[]): Meaning['kind'] {
 
 function analyse(word: string, language: Language): Meaning {
   const other = language === 'da' ? 'en' : 'da';
-  const canSplit = word.length >= 6 && word.length <= LONGEST_COMPOUND;
+  const canSplit = word.length >= 2 * SHORTEST_PART && word.length <= LONGEST_COMPOUND;
   // Danish borrows English words freely, and an English text keeps Danish titles and names.
   const isBorrowed = dictionary()[other].has(word) || word.length > SHORTEST_DISTINCT_STEM;
   const known = lookUp(word, language) ?? (isBorrowed ? lookUp(word, other) : undefined);
   if (known) {
     const isOpaque = !canSplit || !['subject', 'occupation', 'credential'].includes(known.kind);
-    return isOpaque ? known : { ...known, parts: splitCompound(known.form, language, false) };
+    return isOpaque ? known : { ...known, parts: splitAfterKnownPart(known.form, language, false) };
   }
-  const parts = canSplit ? splitCompound(word, language, language === 'da') : [];
+  const parts = canSplit ? splitCompound(word, language) : [];
   return { ...unknown(word, language), kind: kindOfCompound(parts), parts };
 }
 
@@ -108,7 +139,10 @@ export function meaningOf(word: string, language: Language): Meaning {
 }
 
 export function isWordOf(word: string, language: Language): boolean {
-  const { parts } = meaningOf(word, language);
-  const forms = parts.length > 0 ? parts.map((part) => part.form) : [word];
-  return forms.every((form) => lookUp(form, language) !== undefined);
+  if (lookUp(word, language)) return true;
+  return (
+    language === 'da' &&
+    word.length <= LONGEST_COMPOUND &&
+    splitAfterKnownPart(word, language, false).length > 0
+  );
 }

@@ -51,7 +51,7 @@ const DANISH_COMPOUND = /^(en|et|to|tre|fire|fem|seks|syv|otte|ni|ti)(og)?(t[yru
 
 export function numberWordValue(word: string, language: Language): number | null {
   const values = CARDINALS[language];
-  const compound = language === 'da' ? DANISH_COMPOUND.exec(word) : null;
+  const compound = language === 'da' && word.length > 7 ? DANISH_COMPOUND.exec(word) : null;
   if (!compound) return values.get(word) ?? null;
   const small = values.get(compound[1] ?? '');
   const large = values.get(compound[3] ?? '');

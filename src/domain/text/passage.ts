@@ -20,12 +20,11 @@ const REMEMBERED_CHARACTERS = 150_000;
 export function likelyLanguage(text: string, fallback: Language): Language {
   const detected = detectLanguage(text);
   if (detected) return detected;
-  const lead = readWords(text).reduce(
-    (sum, { lower }) => sum + Number(isWordOf(lower, 'da')) - Number(isWordOf(lower, 'en')),
-    0,
-  );
-  if (lead === 0) return fallback;
-  return lead > 0 ? 'da' : 'en';
+  const other = fallback === 'da' ? 'en' : 'da';
+  const words = readWords(text);
+  const count = (language: Language): number => words.filter(({ lower }) => isWordOf(lower, language)).length;
+  const inOther = count(other);
+  return inOther > 0 && inOther > count(fallback) ? other : fallback;
 }
 
 function reader(fallback: Language): (text: string) => Passage {

@@ -1,10 +1,7 @@
 import type { Language } from '../../types/common';
-import { monthNumber } from '../dates/months';
-import { dictionary, withBroader } from './concepts';
-import { FUNCTION_WORDS } from './functionWords';
-import { baseForms } from './inflection';
-import { conceptKey, meaningOf, meaningOfConcepts, type Meaning } from './meaning';
-import { numberWordValue } from './numberWords';
+import { withBroader } from './concepts';
+import { conceptKey, type Meaning } from './meaning';
+import { phraseAt } from './phrases';
 import { isCapitalised, readWords, type Word } from './words';
 import { wordSet } from './wordSet';
 
@@ -14,70 +11,10 @@ export interface Term extends Word, Meaning {
   isName: boolean;
 }
 
-const NAME_SHAPE = /^.+[A-ZÆØÅ]|^[A-Za-z]+\d|[#+]$/;
-const INSIDE_PHRASE = /^(?:[ /-]|- |['’] )$/;
+const NAME_SHAPE = /.[A-ZÆØÅ]|^[A-Za-z]+\d|[#+]$/;
+const LONG_WORD_IN_CAPITALS = /[A-ZÆØÅ]{7}/;
 const ARTICLES = wordSet('a an the en et');
 const PEOPLE = wordSet('people others folk personer');
-const ACRONYM = /^[A-ZÆØÅ]{2,}s?$/;
-/** Names that only their capitals tell from everyday words. */
-const CASED_NAMES = new Map([
-  ['IT', 'information technology'],
-  ['US', 'usa'],
-  ['SoMe', 'social media'],
-  ['Go', 'golang'],
-]);
-
-function plain(form: string, kind: Meaning['kind'], key: string = form): Meaning {
-  return { form, kind, ids: [], keys: [key], parts: [] };
-}
-
-function meaningOfWord({ text, lower }: Word, language: Language): Meaning {
-  const cased = CASED_NAMES.get(text);
-  if (cased) return { ...meaningOf(cased, 'en'), parts: [] };
-  if (FUNCTION_WORDS[language].has(lower)) return plain(lower, 'function');
-  if (numberWordValue(lower, language) !== null || /^\d/.test(lower)) return plain(lower, 'figure');
-  if (ACRONYM.test(text)) {
-    // An acronym is no inflection: "SAS" is not the plural of "SA".
-    const letters = text.endsWith('s') ? lower.slice(0, -1) : lower;
-    const isListed = dictionary().en.has(letters) || dictionary().da.has(letters);
-    return isListed || letters.length > 5 ? meaningOf(letters, language) : plain(letters, 'subject');
-  }
-  const meaning = meaningOf(lower, language);
-  const month = meaning.ids.length === 0 ? monthNumber(lower) : null;
-  return month ? plain(lower, 'framing', `month ${month}`) : meaning;
-}
-
-/** The longest entry of several words that starts here. Its first or last word may be inflected. */
-function phraseAt(
-  words: Word[],
-  at: number,
-  language: Language,
-): { meaning: Meaning; length: number } | null {
-  const { phraseLengths, [language]: entries, en } = dictionary();
-  if (!INSIDE_PHRASE.test(words[at + 1]?.gap ?? '')) return null;
-  for (const first of baseForms(words[at]?.lower ?? '', language)) {
-    for (let length = Math.min(phraseLengths.get(first) ?? 0, words.length - at); length > 1; length--) {
-      const rest = words.slice(at + 1, at + length);
-      if (!rest.every((word) => INSIDE_PHRASE.test(word.gap))) continue;
-      const opening = [first, ...rest.slice(0, -1).map((word) => word.lower)].join(' ');
-      for (const last of baseForms(rest[length - 2]?.lower ?? '', language)) {
-        const form = `${opening} ${last}`;
-        const concepts = entries.get(form) ?? en.get(form);
-        if (!concepts) continue;
-        const hasParts = ['subject', 'occupation'].includes(concepts[0]?.kind ?? '');
-        const parts = hasParts
-          ? words.slice(at, at + length).map((word) => meaningOfWord(word, language))
-          : [];
-        const content = parts.filter(isContent);
-        return { meaning: meaningOfConcepts(form, concepts, content.length > 1 ? content : []), length };
-      }
-    }
-  }
-  const next = words[at + 1];
-  const closedUp = `${words[at]?.lower}${next?.lower}`;
-  const isOneWord = next?.gap === '-' && baseForms(closedUp, language).some((form) => entries.has(form));
-  return isOneWord ? { meaning: meaningOf(closedUp, language), length: 2 } : null;
-}
 
 /** "Managed five engineers" is leadership, and "managed the calendar" is not. */
 function markLeadership(terms: Term[]): void {
@@ -98,36 +35,22 @@ function markLeadership(terms: Term[]): void {
   });
 }
 
-export function readTerms(text: string, language: Language): Term[] {
-  const words = readWords(text);
+export function readTerms(written: string, language: Language): Term[] {
+  const isShouted = LONG_WORD_IN_CAPITALS.test(written) && written === written.toUpperCase();
+  const words = readWords(written).map((word) => (isShouted ? { ...word, text: word.lower } : word));
   const terms: Term[] = [];
-  const isShouted = text.length > 20 && text === text.toUpperCase();
   for (let at = 0, word = words[0]; word; word = words[at]) {
-    const phrase = phraseAt(words, at, language);
-    const { form, kind, ids, keys, parts } = phrase?.meaning ?? meaningOfWord(word, language);
+    const { meaning, length } = phraseAt(word, at, words, language);
+    at += length;
+    const { form, kind, ids, keys, parts } = meaning;
     const { start, gap, opensSentence } = word;
-    const looksLikeName =
-      NAME_SHAPE.test(word.text) || (!opensSentence && !gap.includes(':') && isCapitalised(word.text));
-    const isName =
-      kind === 'tool' || (looksLikeName && !isShouted && kind !== 'function' && kind !== 'figure');
-    at += phrase?.length ?? 1;
-
     const end = words[at - 1]?.end ?? word.end;
-    const lower = phrase ? form : word.lower;
-    terms.push({
-      text: text.slice(start, end),
-      lower,
-      start,
-      end,
-      gap,
-      opensSentence,
-      form,
-      kind,
-      ids,
-      keys,
-      parts,
-      isName,
-    });
+    const canBeName = kind !== 'function' && kind !== 'figure';
+    const hasCapital = !opensSentence && isCapitalised(word.text) && !gap.includes(':');
+    const isName = kind === 'tool' || (canBeName && (hasCapital || NAME_SHAPE.test(word.text)));
+    const text = written.slice(start, end);
+    const lower = length > 1 ? form : word.lower;
+    terms.push({ text, lower, start, end, gap, opensSentence, form, kind, ids, keys, parts, isName });
   }
   markLeadership(terms);
   return terms;

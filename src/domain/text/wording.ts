@@ -1,6 +1,7 @@
 import { dictionary, withBroader } from './concepts';
 import { conceptKey, type Meaning } from './meaning';
 import { isContent, isSpecific, type Term } from './terms';
+import { wordSet } from './wordSet';
 
 /** What a text says, as keys for quick look-up. */
 export type Wording = Pick<ReadonlySet<string>, 'has'>;
@@ -12,8 +13,10 @@ export const MOSTLY = 0.8;
 const GENERAL_WEIGHT = 0.2;
 /** The first part is what sets a compound apart, so "køletransport" is less than half found in "transport". */
 const LAST_PART_WEIGHT = 0.5;
-/** General words that still count at the end of a compound: knowing a product is not "product development". */
-const ACTIVITIES = ['make', 'manage', 'responsible', 'improve', 'introduce', 'help'];
+/** These add little at the end of a compound. Others do: knowing a product is not "product development". */
+const EMPTY_HEADS = wordSet(
+  'system task method service company department information handle perform problem group contact',
+);
 /** Having taught is this far towards being a teacher. */
 const SAME_ACTIVITY = 0.5;
 const SHORTEST_PIECE = 5;
@@ -26,8 +29,8 @@ export function weightOf(meaning: Meaning): number {
   return isContent(meaning) ? GENERAL_WEIGHT : 0;
 }
 
-export function isActivity({ ids }: Meaning): boolean {
-  return ACTIVITIES.includes(ids[0] ?? '');
+export function isTellingHead(meaning: Meaning): boolean {
+  return isSpecific(meaning) || (meaning.kind === 'general' && !EMPTY_HEADS.has(meaning.ids[0] ?? ''));
 }
 
 function isUnlistedAcronym(term: Term): boolean {
@@ -92,6 +95,11 @@ export function hasConcept(wording: Wording, id: string): boolean {
   return wording.has(conceptKey(id));
 }
 
+/** Whether a text has the word or a synonym, and not just its parts. */
+export function holdsWhole({ keys }: Meaning, wording: Wording): boolean {
+  return keys.some((key) => wording.has(key));
+}
+
 function isMadeOfItsWords({ keys }: Meaning, wording: Wording): boolean {
   return keys.some((key) => {
     for (let cut = 4; cut <= Math.min(key.length, LONGEST_WORD) - 4; cut++) {
@@ -106,8 +114,7 @@ export function supportOfParts(parts: Meaning[], wording: Wording): number {
   let held = 0;
   let total = 0;
   parts.forEach((part, at) => {
-    const counts =
-      at < parts.length - 1 ? 1 : isSpecific(part) || isActivity(part) ? LAST_PART_WEIGHT : weightOf(part);
+    const counts = at < parts.length - 1 ? 1 : isTellingHead(part) ? LAST_PART_WEIGHT : weightOf(part);
     total += counts;
     held += counts * support(part, wording);
   });
@@ -116,14 +123,15 @@ export function supportOfParts(parts: Meaning[], wording: Wording): number {
 
 /** How much of a word's meaning a text holds, from 0 to 1. A compound counts by its parts. */
 export function support(meaning: Meaning, wording: Wording): number {
-  if (meaning.keys.some((key) => wording.has(key))) return 1;
+  if (holdsWhole(meaning, wording)) return 1;
   const byParts = supportOfParts(meaning.parts, wording);
   if (meaning.ids.length === 0) {
     const isPiece = meaning.keys.some((key) => wording.has(`~${key}`));
     return isPiece || isMadeOfItsWords(meaning, wording) ? 1 : byParts;
   }
   // A listed compound means more than its one specific part: "customer service" is more than "customer".
-  const listed = byParts < 1 ? Math.min(byParts, SAME_ACTIVITY) : 1;
+  const isSpeltOut = byParts === 1 && meaning.parts.every(isContent);
+  const listed = isSpeltOut ? 1 : Math.min(byParts, SAME_ACTIVITY);
   const activity = meaning.kind === 'occupation' && dictionary().byId.get(meaning.ids[0] ?? '')?.broader[0];
   return activity && hasConcept(wording, activity) ? Math.max(listed, SAME_ACTIVITY) : listed;
 }

@@ -1,0 +1,90 @@
+import type { Language } from '../../types/common';
+import { monthNumber } from '../dates/months';
+import { dictionary } from './concepts';
+import { FUNCTION_WORDS } from './functionWords';
+import { baseForms } from './inflection';
+import { meaningOf, meaningOfConcepts, type Meaning } from './meaning';
+import { numberWordValue } from './numberWords';
+import type { Word } from './words';
+import { wordSet } from './wordSet';
+
+interface Phrase {
+  meaning: Meaning;
+  /** In words. */
+  length: number;
+}
+
+const INSIDE_PHRASE = new Set([' ', '-', '/', '- ', "' ", '’ ']);
+const ACRONYM = /^[A-ZÆØÅ]{2,}s?$/;
+/** In capitals these are stressed words, while "MIG" and "ER" are acronyms. */
+const STRESSED = wordSet('and or not no must all both have you og eller ikke skal både har du');
+const LONGEST_ACRONYM = 5;
+const WITHOUT_OWN_SENSE: Meaning['kind'][] = ['function', 'figure', 'framing'];
+/** Names that only their capitals tell from everyday words. */
+const CASED_NAMES = new Map([
+  ['IT', 'information technology'],
+  ['US', 'usa'],
+  ['SoMe', 'social media'],
+  ['Go', 'golang'],
+]);
+
+function plain(form: string, kind: Meaning['kind'], key: string = form): Meaning {
+  return { form, kind, ids: [], keys: [key], parts: [] };
+}
+
+function meaningOfWord({ text, lower }: Word, language: Language): Meaning {
+  const cased = CASED_NAMES.get(text);
+  if (cased) return { ...meaningOf(cased, 'en'), parts: [] };
+  const isAcronym = ACRONYM.test(text) && !STRESSED.has(lower);
+  if (!isAcronym && FUNCTION_WORDS[language].has(lower)) return plain(lower, 'function');
+  if (numberWordValue(lower, language) !== null || /^\d/.test(lower)) return plain(lower, 'figure');
+  if (isAcronym) {
+    // An acronym is no inflection: "SAS" is not the plural of "SA".
+    const letters = text.endsWith('s') ? lower.slice(0, -1) : lower;
+    const isListed = dictionary().en.has(letters) || dictionary().da.has(letters);
+    return isListed || letters.length > LONGEST_ACRONYM
+      ? meaningOf(letters, language)
+      : plain(letters, 'subject');
+  }
+  const meaning = meaningOf(lower, language);
+  const month = meaning.ids.length === 0 ? monthNumber(lower) : null;
+  return month ? plain(lower, 'framing', `month ${month}`) : meaning;
+}
+
+/** The words as one entry of the vocabulary. The first or the last may be inflected. */
+function meaningOfPhrase(first: string, words: Word[], language: Language): Meaning | undefined {
+  const rest = words.slice(1);
+  if (!rest.every(({ gap }) => INSIDE_PHRASE.has(gap))) return undefined;
+  const opening = rest.slice(0, -1).reduce((text, { lower }) => `${text} ${lower}`, first);
+  for (const last of baseForms(rest[rest.length - 1]?.lower ?? '', language)) {
+    const form = `${opening} ${last}`;
+    const concepts = dictionary()[language].get(form) ?? dictionary().en.get(form);
+    if (!concepts) continue;
+    const hasParts = concepts[0]?.kind === 'subject' || concepts[0]?.kind === 'occupation';
+    const parts = (hasParts ? words : [])
+      .map((word) => meaningOfWord(word, language))
+      .filter(({ kind }) => !WITHOUT_OWN_SENSE.includes(kind));
+    return meaningOfConcepts(form, concepts, parts.length > 1 ? parts : []);
+  }
+  return undefined;
+}
+
+/** The longest entry of the vocabulary that starts with a word, or else the word alone. */
+export function phraseAt(word: Word, at: number, words: Word[], language: Language): Phrase {
+  const next = words[at + 1];
+  if (!next || !INSIDE_PHRASE.has(next.gap)) return { meaning: meaningOfWord(word, language), length: 1 };
+  for (const first of baseForms(word.lower, language)) {
+    for (
+      let length = Math.min(dictionary().phraseLengths.get(first) ?? 0, words.length - at);
+      length > 1;
+      length--
+    ) {
+      const meaning = meaningOfPhrase(first, words.slice(at, at + length), language);
+      if (meaning) return { meaning, length };
+    }
+  }
+  const closedUp = next.gap === '-' ? meaningOf(word.lower + next.lower, language) : undefined;
+  return closedUp?.ids.length
+    ? { meaning: closedUp, length: 2 }
+    : { meaning: meaningOfWord(word, language), length: 1 };
+}

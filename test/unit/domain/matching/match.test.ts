@@ -1,0 +1,100 @@
+import { expect, test } from 'vitest';
+import { gapAnswerForm, withAnswer } from '../../../../src/domain/matching/gapAnswer';
+import { matchRequirements } from '../../../../src/domain/matching/match';
+import { tally } from '../../../../src/domain/matching/tally';
+import { LIMITS } from '../../../../src/types/limits';
+import { BOOKKEEPER, TODAY } from './applicant';
+
+// Model-written and model-labelled.
+const CASES = {
+  met: `Erfaring med momsindberetning
+    Experience with accounts payable and bank reconciliations
+    Du har arbejdet i et ERP-system, fx SAP
+    Kendskab til Navision eller Uniconta
+    Erfaring med løn, gerne fra byggebranchen
+    Erfaring med Excel er en fordel, men ikke et krav
+    Erfaring fra den offentlige sektor
+    Erfaring med kontakt til revisor
+    Mindst otte års erfaring som bogholder
+    A bachelor's degree in business administration
+    Gyldigt kørekort
+    Fluent written and spoken Danish
+    A Scandinavian language`,
+  partial: `Erfaring med moms og told
+    Minimum 8 years of payroll experience
+    Du har en master i skat
+    An MBA
+    Flydende engelsk
+    Kendskab til SQL
+    Du har haft budgetansvar`,
+  missing: `Erfaring med koncernregnskab
+    Erfaring med inkasso
+    Erfaring med kran
+    Du har ledelseserfaring
+    Mindst 11 års erfaring som bogholder
+    Bachelor i jura
+    Kørekort til lastbil
+    Gyldigt førstehjælpsbevis
+    ITIL Expert certification
+    Du taler tysk
+    Experience with Salesforce`,
+  personal: `Du er struktureret og har et godt humør
+    Excellent communication and collaboration skills
+    You thrive under pressure
+    Ren straffeattest`,
+};
+
+const matchOf = (requirement: string, profile = BOOKKEEPER, today = TODAY) =>
+  matchRequirements([requirement], profile, today)[0];
+
+test.each(
+  Object.entries(CASES).flatMap(([status, list]) => list.split(/\n\s*/).map((text) => [text, status])),
+)('"%s" is %s', (requirement, status) => {
+  const match = matchOf(requirement);
+  expect(match.status).toBe(status);
+  expect(match.evidence.length > 0).toBe(status === 'met' || status === 'partial');
+});
+
+test('the evidence is the profile’s own line, with its job', () => {
+  expect(matchOf('VAT reporting').evidence).toEqual([
+    {
+      text: 'Indberetter moms.',
+      label: 'Bogholder, Kran & Holm A/S',
+      section: 'experience',
+      entryId: 'record-1',
+    },
+  ]);
+});
+
+test('the years go on counting while the app stays open', () => {
+  const statusOn = (today: string) => matchOf('7 års erfaring med løn', BOOKKEEPER, today).status;
+  expect([statusOn(TODAY), statusOn('2027-03-01')]).toEqual(['partial', 'met']);
+});
+
+test('the count leaves out personal qualities', () => {
+  const matches = matchRequirements(
+    ['Excel', 'Flydende engelsk', 'Salesforce', 'Du er fleksibel'],
+    BOOKKEEPER,
+    TODAY,
+  );
+  expect(tally(matches)).toEqual({ met: 1, total: 3, fit: 'fair' });
+});
+
+test.each([
+  ['Erfaring med told', { place: 'record-1', text: 'Fortoldede varer fra Norge', level: '' }],
+  ['Erfaring med told', { place: 'a deleted job', text: 'Told', level: '' }],
+  ['Forklift licence', { place: 'certificate', text: 'Truckcertifikat', level: '' }],
+  ['Du taler tysk', { place: 'language', text: 'tysk', level: 'flydende' }],
+])('an answer fills the gap "%s"', (requirement, answer) => {
+  expect(matchOf(requirement).status).toBe('missing');
+  expect(matchOf(requirement, withAnswer(BOOKKEEPER, answer)).status).toBe('met');
+});
+
+test('an answer that its place has no room for is refused', () => {
+  const full = { ...BOOKKEEPER.experience[0], achievements: Array(LIMITS.achievements).fill('x') };
+  const form = gapAnswerForm({ ...BOOKKEEPER, experience: [full] });
+  const errorOf = (place: string, text: string) =>
+    form.safeParse({ place, text, level: '' }).error?.issues[0].message;
+  expect(errorOf(full.id, 'Told')).toBe(`tooMany:${LIMITS.achievements}`);
+  expect(errorOf('skill', 'x'.repeat(LIMITS.name + 1))).toBe(`tooLong:${LIMITS.name}`);
+});
