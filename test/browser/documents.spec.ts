@@ -88,6 +88,11 @@ test('a swipe or the bin deletes a document, and Undo brings it back', async ({ 
     expect(await storedCount(user.uid)).toBe(1);
   }).toPass();
   expect(await storedRecords(user.uid, 'documents')).toMatchObject([{ type: 'letter' }]);
+
+  // Leaving while Undo is still on offer does not bring the document back.
+  await page.getByRole('button', { name: 'Delete Cover letter' }).click();
+  await page.reload();
+  await expect(shown(page, 'No documents yet')).toBeVisible();
 });
 
 test('a long list draws only the rows near the screen, and its jobs can be searched', async ({ page }) => {

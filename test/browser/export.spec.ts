@@ -4,6 +4,7 @@ import { build } from 'esbuild';
 import mammoth from 'mammoth';
 import { localUrl } from '../../dev/addresses';
 import { SAMPLE_JOBS } from '../../dev/logins/jobs';
+import { letterOfWords } from '../../dev/printer/longDocuments';
 import type { DocumentContent } from '../../src/types/content';
 import type { Profile } from '../../src/types/profile';
 import { sampleCv, sampleLetter, storeDraft } from '../support/documents';
@@ -140,7 +141,10 @@ test('a letter is exported after a failed try, and also as a Word file and as te
   await download(page, 'Export PDF');
   expect(await storedPdfs(page)).toBe(1);
 
+  await page.getByLabel('Letter text').fill(letterOfWords('en', 700).body);
+  await expect(shown(page, 'Longer than one page')).toBeVisible();
   await page.getByLabel('Letter text').fill('Dear Freja,\n\nA second version.');
+  await expect(shown(page, 'Fits on one page')).toBeVisible();
   await expect.poll(() => storedPdfs(page)).toBe(0);
   await exportPdf(page);
   await page.evaluate(() => caches.delete('lapel-pdfs'));

@@ -67,36 +67,45 @@ function galleysOf(
   });
 }
 
-/** Lays a document out in one setting. The letterhead is the same in all, so that a CV and its letter match. */
+interface Letterhead {
+  galleys: Galley[];
+  height: number;
+  /** Space above and under the text, where a photo beside it is taller. */
+  padding: number;
+}
+
+/** The same in every setting, so that a CV and its letter match. */
+function letterheadOf({ header, photo }: Outline, frame: Box, design: Design): Letterhead {
+  const column = photo
+    ? { ...frame, width: frame.width - design.photo.width - PHOTO_GAP, centred: false }
+    : { ...frame, centred: design.header.centred };
+  const galleys = galleysOf(header, column, design, AS_DESIGNED);
+  const textHeight =
+    sumBy(galleys, ({ before, lines, style }) => before + lines.length * style.leading) -
+    (galleys[0]?.before ?? 0);
+  const height = Math.max(textHeight, photo ? design.photo.height : 0);
+  return { galleys, height, padding: onPixel((height - textHeight) / 2) };
+}
+
+/** Lays a document out in one setting. */
 export function flow(outline: Outline, setting: Setting): Flow {
   const design = DESIGNS[outline.theme];
-  const { top, side } = design.margins;
-  const bottom = A4.height - design.margins.bottom;
-  const frame = {
-    x: side[outline.type],
-    y: top,
-    width: A4.width - 2 * side[outline.type],
-    height: bottom - top,
-  };
-
-  const beside = { ...frame, width: frame.width - design.photo.width - PHOTO_GAP, centred: false };
-  const column = outline.photo ? beside : { ...frame, centred: design.header.centred };
-  const head = galleysOf(outline.header, column, design, AS_DESIGNED);
-  const textHeight =
-    sumBy(head, ({ before, lines, style }) => before + lines.length * style.leading) - (head[0]?.before ?? 0);
-  const height = Math.max(textHeight, outline.photo ? design.photo.height : 0);
-  const above = onPixel((height - textHeight) / 2);
+  const { margins } = design;
+  const [top, bottom, side] = [margins.top, A4.height - margins.bottom, margins.side[outline.type]];
+  const frame = { x: side, y: top, width: A4.width - 2 * side, height: bottom - top };
+  const { galleys, height, padding } = letterheadOf(outline, frame, design);
+  const gap = height > 0 ? padding + onPixel(design.header.after) : 0;
 
   const body = galleysOf(outline.body, { ...frame, centred: false }, design, setting);
   const [first] = body;
-  const gap = height > 0 ? onPixel(height - textHeight - above + design.header.after) : 0;
   if (first) first.before = first.role === 'heading' ? gap : gap + first.before;
 
-  const start = top + above + (head.length === 0 ? gap : 0);
+  // A page's first paragraph loses its space above, which would put it beside a photo that stands alone.
+  const start = top + padding + (galleys.length === 0 ? gap : 0);
   return {
     setting,
     frame,
     header: height > 0 ? { ...frame, height: Math.min(height, frame.height) } : null,
-    pages: paginate([...head, ...body], { start, top, bottom }),
+    pages: paginate([...galleys, ...body], { start, top, bottom }),
   };
 }

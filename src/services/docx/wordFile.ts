@@ -9,7 +9,7 @@ import {
   type IParagraphOptions,
   type ParagraphChild,
 } from 'docx';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit';
 import type { Design } from '../../domain/pages/designs/design';
 import { DESIGNS } from '../../domain/pages/designs/designs';
 import { adjusted } from '../../domain/pages/flow';
@@ -74,16 +74,17 @@ function bodyParagraphs({ body }: Outline, design: Design): IParagraphOptions[] 
   });
 }
 
-/** Set as tightly as the PDF, so that a letter of one page is one page in Word too. */
-function designAsPrinted(outline: Outline): Design {
+/** Tightened where the PDF is, but never spread out: Word's fonts may need that room for the same page count. */
+function fittedDesign(outline: Outline): Design {
   const design = DESIGNS[outline.theme];
   const { setting } = bestFlow(outline);
+  if (setting.leading >= 1) return design;
   return { ...design, styles: mapValues(design.styles, (style) => adjusted(style, setting)) };
 }
 
 /** Flowing text in named styles, so that it can be edited. `docx` is large: import this file when it is needed. */
 export async function wordFile(outline: Outline): Promise<Uint8Array> {
-  const design = designAsPrinted(outline);
+  const design = fittedDesign(outline);
   const { top, bottom, side } = design.margins;
   const [across, hang] = [twips(side[outline.type]), twips(design.bulletHang)];
   const bullet = { run: wordInk(design.inks.link), paragraph: { indent: { left: hang, hanging: hang } } };
