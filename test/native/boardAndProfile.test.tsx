@@ -3,8 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { openApp } from './openApp';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
-
 test('the Board opens from the cache with no network, and leads to a job', async () => {
   const app = await openApp('/');
   fireEvent.press(await screen.findByText('Customer Success Manager'));

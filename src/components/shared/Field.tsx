@@ -1,10 +1,11 @@
-import type { ReactElement, Ref } from 'react';
-import { Platform, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
-import { Text, TextInput, type TextInputProps } from 'react-native-paper';
-import { CORNER, layout } from '../../styles/metrics';
+import { useState, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Text } from 'react-native-paper';
+import { FONT } from '../../styles/fonts';
+import { CORNER, layout, TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
-export interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> {
+export interface FieldProps extends TextInputProps {
   label: string;
   error?: string;
   hint?: string;
@@ -12,15 +13,30 @@ export interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mo
   lines?: number;
   /** An IconAction at the end of the box. */
   action?: ReactElement;
-  ref?: Ref<NativeTextInput>;
+  ref?: Ref<TextInput>;
 }
+
+const LINE_HEIGHT = 22;
+const PADDING = 12;
 
 // A phone's text area grows by itself; a browser's needs this.
 const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
-/** The label stands above the box, where a long one can wrap. */
-export function Field({ label, error, hint, lines, action, style, ...input }: FieldProps): ReactElement {
+/** The label stands above the box, where a long one can wrap. Paper's own input animates on every keystroke. */
+export function Field({
+  label,
+  error,
+  hint,
+  lines,
+  action,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
   const { colors } = useAppTheme();
+  const [focused, setFocused] = useState(false);
+  const edge = error ? colors.error : focused ? colors.primary : colors.outline;
   return (
     <View style={layout.tightStack}>
       <Text aria-hidden variant="labelLarge">
@@ -28,14 +44,26 @@ export function Field({ label, error, hint, lines, action, style, ...input }: Fi
       </Text>
       <View>
         <TextInput
-          mode="outlined"
           aria-label={label}
           aria-invalid={!!error}
-          error={!!error}
           multiline={!!lines}
-          outlineStyle={styles.outline}
-          contentStyle={lines ? [styles.area, GROWS_WITH_TEXT, { minHeight: lines * 22 + 24 }] : undefined}
-          style={[!lines && styles.single, style]}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.box,
+            { color: colors.onSurface, borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 },
+            !!lines && [styles.area, GROWS_WITH_TEXT, { minHeight: lines * LINE_HEIGHT + 2 * PADDING }],
+            action && styles.besideAction,
+            style,
+          ]}
           {...input}
         />
         {action && <View style={styles.action}>{action}</View>}
@@ -54,8 +82,16 @@ export function Field({ label, error, hint, lines, action, style, ...input }: Fi
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: CORNER },
+  box: {
+    minHeight: 50,
+    padding: PADDING,
+    borderWidth: 1,
+    borderRadius: CORNER,
+    outlineStyle: 'solid',
+    fontFamily: FONT.regular,
+    fontSize: 16,
+  },
+  area: { lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
+  besideAction: { paddingRight: TOUCH_TARGET + 4 },
   action: { position: 'absolute', top: 3, right: 3 },
-  single: { height: 50 },
-  area: { lineHeight: 22, paddingTop: 12, paddingBottom: 12 },
 });
