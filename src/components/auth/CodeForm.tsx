@@ -49,7 +49,7 @@ export function CodeForm({ email, onOtherAddress }: Props): ReactElement {
         autoComplete="one-time-code"
         enterKeyHint="go"
         onSubmitEditing={submit}
-        contentStyle={styles.code}
+        style={styles.code}
       />
       <SignInFailure error={signIn.error ?? resend.error} />
       {resend.isSuccess && <Notice tone="success" message={t('code.sentAgain')} />}
