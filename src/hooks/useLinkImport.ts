@@ -11,7 +11,7 @@ import { useUserData } from './useUserData';
 export interface LinkImport {
   text: string;
   setText: (text: string) => void;
-  start: () => void;
+  start: (onAdded: (added: AddedJob) => void) => void;
   busy: boolean;
   failure: ImportFailure | null;
   /** A failure that may pass gets one retry for each link. */
@@ -20,7 +20,7 @@ export interface LinkImport {
 
 const MAY_PASS: ImportFailure[] = ['timeout', 'unreachable', 'site_unreachable', 'failed'];
 
-export function useLinkImport(onAdded: (added: AddedJob) => void): LinkImport {
+export function useLinkImport(): LinkImport {
   const call = useCall();
   const data = useUserData();
   const [text, setText] = useState('');
@@ -50,7 +50,7 @@ export function useLinkImport(onAdded: (added: AddedJob) => void): LinkImport {
       setText(typed);
       reset();
     },
-    start: () => mutate({ url: findLink(text), isRetry: mayPass }, { onSuccess: onAdded }),
+    start: (onAdded) => mutate({ url: findLink(text), isRetry: mayPass }, { onSuccess: onAdded }),
     busy: isPending,
     failure,
     retry: mayPass ? (variables?.isRetry ? 'used' : 'offered') : null,

@@ -15,13 +15,20 @@ export interface PastedJobEntry {
   /** What the last paste showed. */
   reading: AdReading | null;
   setText: (text: string) => void;
-  save: () => void;
+  save: (onAdded: (added: AddedJob) => void) => void;
 }
 
-/** A change of more characters than this is a paste. Reading on each keystroke would slow typing. */
 const LONGEST_TYPED_CHANGE = 30;
 
-export function usePastedJob(onAdded: (added: AddedJob) => void): PastedJobEntry {
+/** The ad is read when it is pasted. Reading it on each keystroke would slow typing. */
+function isTyping(before: string, after: string): boolean {
+  const keepsAnEnd =
+    after.startsWith(before.slice(0, LONGEST_TYPED_CHANGE)) ||
+    after.endsWith(before.slice(-LONGEST_TYPED_CHANGE));
+  return keepsAnEnd && Math.abs(after.length - before.length) <= LONGEST_TYPED_CHANGE;
+}
+
+export function usePastedJob(): PastedJobEntry {
   const data = useUserData();
   const today = useToday();
   const [reading, setReading] = useState<AdReading | null>(null);
@@ -30,35 +37,36 @@ export function usePastedJob(onAdded: (added: AddedJob) => void): PastedJobEntry
     defaultValues: { text: '', title: '', company: '', sourceUrl: '' },
   });
 
+  function setField(name: keyof PastedJobValues, value: string): void {
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.getFieldState(name).invalid });
+  }
+
   function setText(text: string): void {
     const before = form.getValues();
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    form.setValue('text', text, options);
-    const isSameAd =
-      text.slice(0, LONGEST_TYPED_CHANGE) === before.text.slice(0, LONGEST_TYPED_CHANGE) ||
-      text.slice(-LONGEST_TYPED_CHANGE) === before.text.slice(-LONGEST_TYPED_CHANGE);
-    if (
-      Math.abs(text.length - before.text.length) <= LONGEST_TYPED_CHANGE &&
-      (isSameAd || text.length < LIMITS.adMin)
-    )
-      return;
+    setField('text', text);
+    if (isTyping(before.text, text)) return;
     const next = readAd(text.slice(0, LIMITS.ad), today);
     for (const name of ['title', 'company'] as const) {
       const typedByUser = before[name] !== '' && before[name] !== reading?.[name];
-      if (!typedByUser) form.setValue(name, next[name], options);
+      if (!typedByUser) setField(name, next[name]);
     }
     setReading(text ? next : null);
   }
 
-  async function store(pasted: PastedJob): Promise<void> {
+  async function store(pasted: PastedJob): Promise<AddedJob> {
     const job = newJob(
       { ...readAd(pasted.text, today), ...pasted },
       { id: randomUUID(), userId: data.uid, now: Date.now() },
     );
     const existing = data.list('jobs').find(({ textHash }) => textHash === job.textHash);
     if (!existing) await data.save('jobs', job);
-    onAdded({ job: existing ?? job, duplicate: !!existing });
+    return { job: existing ?? job, duplicate: !!existing };
   }
 
-  return { form, reading, setText, save: () => form.handleSubmit(store)() };
+  return {
+    form,
+    reading,
+    setText,
+    save: (onAdded) => form.handleSubmit((pasted) => store(pasted).then(onAdded))(),
+  };
 }

@@ -64,15 +64,20 @@ test('acceptance 7: importing a posting twice opens the one job', async ({ page 
   expect(await storedRecords(uid, 'importLog')).toMatchObject([{ count: 1 }]);
 });
 
-test('a refused link says why, and a failed call gets one retry', async ({ page }) => {
+test('a refused link says why, and a call that times out gets one retry', async ({ page }) => {
+  await page.clock.install();
   await open(page, 'Import');
   await importLink(page, 'kok i Skagen');
   await expect(shown(page, 'There is no web address here')).toBeVisible();
   await importLink(page, ADS);
   await expect(shown(page, 'The link leads to a list of jobs')).toBeVisible();
 
-  await page.route('**/importJob', (route) => route.abort());
+  await page.route('**/importJob', () => {});
   await importLink(page, `${ADS}/jobs/lagerkoordinator`);
+  await expect(shown(page, 'Reading the ad')).toBeVisible();
+  await page.clock.fastForward(60_000);
+  await expect(shown(page, 'That took too long')).toBeVisible();
+  await page.route('**/importJob', (route) => route.abort());
   await button(page, 'Try again').click();
   await expect(shown(page, "That didn't work the second time either")).toBeVisible();
   await expect(button(page, 'Try again')).toBeDisabled();
@@ -137,6 +142,12 @@ test('typed text is kept through errors, a paste and going back, and the job can
   await field(page, 'Contact person').fill('');
   await field(page, 'Deadline').fill('15/3-31');
   await field(page, 'Requirements').fill('• Uddannet kok\n\nHygiejnebevis');
+  await expect.poll(() => storedRecords(uid, 'jobs')).toHaveLength(1);
+  const [saved] = await storedRecords(uid, 'jobs');
+  await storeRecords(uid, 'jobs', [{ ...saved, title: 'From another device', updatedAt: Date.now() }]);
+  await expect(field(page, 'Job title')).toHaveValue('From another device');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page).toHaveURL(JOB_DETAIL);
@@ -144,7 +155,7 @@ test('typed text is kept through errors, a paste and going back, and the job can
     .poll(() => storedRecords(uid, 'jobs'))
     .toMatchObject([
       {
-        title: 'Souschef',
+        title: 'From another device',
         company: 'Klitgården',
         contactPerson: null,
         deadline: '2031-03-15',

@@ -1,10 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { JOB, openApp } from './openApp';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('with no network, import gives way to pasting, and an ad that is already saved opens its job', async () => {
   jest.mocked(getStringAsync).mockResolvedValue(JOB.rawText.replaceAll('\n', '\r\n'));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { findLink, linkSpellings } from '../../../src/domain/postings/link';
 import { newJob } from '../../../src/domain/postings/newJob';
@@ -14,19 +14,17 @@ import { readLink } from './readLink';
 /** Failures don't use up the ten, so this keeps the function from serving as a free crawler. */
 export const DAILY_FETCH_LIMIT = 100;
 
-async function firstJob(query: Query, transaction?: Transaction): Promise<JobPosting | undefined> {
-  const [found] = (await (transaction ? transaction.get(query.limit(1)) : query.limit(1).get())).docs;
+async function findJob(
+  uid: string,
+  field: 'sourceUrl' | 'textHash',
+  values: string[],
+): Promise<JobPosting | undefined> {
+  const [found] = (await userCollection(uid, 'jobs').where(field, 'in', values).limit(1).get()).docs;
   return found && parseRecord('jobs', found.data());
 }
 
-function jobsLinkingTo(uid: string, link: string): Query {
-  return userCollection(uid, 'jobs').where('sourceUrl', 'in', linkSpellings(link));
-}
-
-async function countBelowLimit(uid: string, day: string, transaction?: Transaction): Promise<number> {
-  const count = (await readRecord(uid, 'importLog', day, transaction))?.count ?? 0;
-  if (count >= DAILY_IMPORT_LIMIT) throw new Refusal('limit_reached');
-  return count;
+async function countImports(uid: string, day: string, transaction?: Transaction): Promise<number> {
+  return (await readRecord(uid, 'importLog', day, transaction))?.count ?? 0;
 }
 
 /** Counts the attempt before the page is fetched, and gives the day that it belongs to. */
@@ -35,7 +33,7 @@ function beginAttempt(uid: string, utcOffset: number): Promise<string> {
   return userTransaction(uid, async (transaction) => {
     const last = (await transaction.get(reference)).data() as ImportDay | undefined;
     const current = currentImportDay(last, utcOffset, Date.now());
-    await countBelowLimit(uid, current.day);
+    if ((await countImports(uid, current.day)) >= DAILY_IMPORT_LIMIT) throw new Refusal('limit_reached');
     if (current.fetches >= DAILY_FETCH_LIMIT) throw new Refusal('rate_limited');
     transaction.set(reference, { ...current, fetches: current.fetches + 1 });
     return current.day;
@@ -44,15 +42,17 @@ function beginAttempt(uid: string, utcOffset: number): Promise<string> {
 
 function saveWithinLimit(job: JobPosting, link: string, day: string): Promise<AddedJob> {
   const uid = job.userId;
-  const jobs = userCollection(uid, 'jobs');
   return userTransaction(uid, async (transaction) => {
+    // Every import writes the day's log, so while it is held no other can slip a duplicate in.
+    const count = await countImports(uid, day, transaction);
     const existing =
-      (await firstJob(jobs.where('textHash', '==', job.textHash), transaction)) ??
-      (await firstJob(jobsLinkingTo(uid, link), transaction));
+      (await findJob(uid, 'textHash', [job.textHash])) ??
+      (await findJob(uid, 'sourceUrl', linkSpellings(link)));
     if (existing) return { job: existing, duplicate: true };
-    const count = (await countBelowLimit(uid, day, transaction)) + 1;
-    transaction.set(userCollection(uid, 'importLog').doc(day), synced({ id: day, userId: uid, day, count }));
-    transaction.create(jobs.doc(job.id), synced(job));
+    if (count >= DAILY_IMPORT_LIMIT) throw new Refusal('limit_reached');
+    const log = { id: day, userId: uid, day, count: count + 1 };
+    transaction.set(userCollection(uid, 'importLog').doc(day), synced(log));
+    transaction.create(userCollection(uid, 'jobs').doc(job.id), synced(job));
     return { job, duplicate: false };
   });
 }
@@ -64,7 +64,7 @@ export async function importJob(
 ): Promise<AddedJob> {
   const link = findLink(url);
   if (!link) throw new Refusal('invalid_link');
-  const known = await firstJob(jobsLinkingTo(uid, link));
+  const known = await findJob(uid, 'sourceUrl', linkSpellings(link));
   if (known) return { job: known, duplicate: true };
 
   const day = await beginAttempt(uid, utcOffset);

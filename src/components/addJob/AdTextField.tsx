@@ -36,8 +36,8 @@ export function AdTextField<Values extends FieldValues, Output>({
       placeholder={t('fields.textPlaceholder')}
       hint={t('fields.textLength', { length, min, max })}
       error={useFormError(fieldState.error?.message)}
-      lines={8}
-      style={styles.area}
+      lines={7}
+      contentStyle={styles.area}
       value={value}
       onChangeText={onChange ?? setValue}
       onBlur={onBlur}
@@ -45,5 +45,7 @@ export function AdTextField<Values extends FieldValues, Output>({
   );
 }
 
-// On a phone the box grows with its text, and a whole ad would push the other fields far out of sight.
-const styles = StyleSheet.create({ area: { maxHeight: 280 } });
+// A box that grew with a whole ad would push the other fields far out of sight.
+const styles = StyleSheet.create({
+  area: { height: 180, lineHeight: 22, paddingTop: 12, paddingBottom: 12 },
+});

@@ -25,9 +25,9 @@ export function AddJobScreen(): ReactElement {
   const params = useLocalSearchParams();
   const [mode, setMode] = useState<Mode>(params.mode === 'text' ? 'text' : 'link');
   const online = useOnline();
-  const pasted = usePastedJob((added) => open(added, true));
-  const { isDirty, isSubmitting } = useFormState({ control: pasted.form.control });
-  const link = useLinkImport((added) => open(added, !pasted.form.getValues('text')));
+  const pasted = usePastedJob();
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: pasted.form.control });
+  const link = useLinkImport();
   const allowLeaving = useLeaveGuard(isDirty || (link.text !== '' && !link.failure));
   const canImport = online && link.text.trim() !== '' && link.retry !== 'used';
 
@@ -41,7 +41,7 @@ export function AddJobScreen(): ReactElement {
   function startImport(): void {
     if (!canImport || link.busy) return;
     Keyboard.dismiss();
-    link.start();
+    link.start((added) => open(added, !pasted.form.getValues(['text', 'title', 'company']).some(Boolean)));
   }
 
   function enterText(): void {
@@ -61,7 +61,13 @@ export function AddJobScreen(): ReactElement {
         onPress={startImport}
       />
     ) : (
-      <Button grow mode="filled" label={t('common:save')} busy={isSubmitting} onPress={pasted.save} />
+      <Button
+        grow
+        mode="filled"
+        label={t('common:save')}
+        busy={isSubmitting || isSubmitSuccessful}
+        onPress={() => pasted.save((added) => open(added, true))}
+      />
     );
   return (
     <Screen title={t('title')} footer={footer}>

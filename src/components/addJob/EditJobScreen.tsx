@@ -7,6 +7,7 @@ import { editedJobForm, editedJobValues } from '../../domain/postings/jobForm';
 import { adFields } from '../../domain/postings/newJob';
 import { readAd } from '../../domain/postings/readAd';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useOnline } from '../../hooks/useOnline';
 import { useRecord } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useUserData } from '../../hooks/useUserData';
@@ -17,8 +18,10 @@ import { Button } from '../shared/Button';
 import { DateField } from '../shared/DateField';
 import { FormField } from '../shared/FormField';
 import { FormScreen } from '../shared/FormScreen';
+import { Loading } from '../shared/Loading';
 import { NotFound } from '../shared/NotFound';
 import { Notice } from '../shared/Notice';
+import { Screen } from '../shared/Screen';
 import { AdTextField } from './AdTextField';
 import { LINK_INPUT } from './linkInput';
 
@@ -76,7 +79,16 @@ function JobForm({ job }: { job: JobPosting }): ReactElement {
 }
 
 export function EditJobScreen(): ReactElement {
+  const { t } = useTranslation(['addJob', 'common']);
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const job = useRecord('jobs', id);
-  return job ? <JobForm key={job.id} job={job} /> : <NotFound />;
+  const online = useOnline();
+  if (!job) return <NotFound />;
+  if (job.rawText) return <JobForm key={job.id} job={job} />;
+  // A full store has dropped the ad's text, which is fetched again.
+  return (
+    <Screen title={t('edit.title')}>
+      {online ? <Loading /> : <Notice tone="warning" message={t('common:failures.offline')} />}
+    </Screen>
+  );
 }

@@ -19,7 +19,7 @@ const NO_SINGLE_ITEM = /[.!?] \p{Lu}\p{Ll}|[:?!]$|^(?:Vi|We|Our|Vores|Hos) /u;
 const HEADING_OPENING = startingWith(
   `hvad, hvem, det (?:~ )?(?:vi|du), vi, vores, dine?, what, who, we, our, your, to (?:be|succeed), for at`,
 );
-const DANGLING_END = /(?:^| )(?:du|dig,? der|der|som|har|er|at|you|who|have|are|if|bring)$/i;
+const DANGLING_END = /(?:^| )(?:du|dig,? der|der|som|har|er|at|hvis|you|also|who|have|are|if|bring)$/i;
 
 /** Whether a line breaks off for a list to finish it: "Vi forventer, at du". */
 export function leadsOn(text: string): boolean {
@@ -43,7 +43,12 @@ function isHeading(
   if (emphasised || leadsOn(text) || headingTopic(text)) return true;
   if (/[.,]$/.test(text)) return false;
   if (next?.bullet) return true;
-  if (/[?!]$/.test(text) || (HEADING_OPENING.test(text) && announcedTopic(text)))
+  if (
+    /[?!]$/.test(text) ||
+    (((last?.kind === 'paragraph' && !leadsOn(last.text) && !readsAsQualification(text)) ||
+      HEADING_OPENING.test(text)) &&
+      announcedTopic(text))
+  )
     return words <= USUAL_HEADING_WORDS;
   if (readsAsQualification(text)) return false;
   const followsBareItem = last?.kind === 'list' && !last.bulleted && !last.items.at(-1)?.endsWith('.');
@@ -62,6 +67,16 @@ function mayBeItem(line: AdLine | undefined): boolean {
   );
 }
 
+/** After items with no full stops, a whole sentence begins a paragraph. */
+function endsBareList(line: AdLine, last: Block | undefined): boolean {
+  return (
+    last?.kind === 'list' &&
+    last.items.length > 1 &&
+    isProse(line) &&
+    !last.items.some((item) => item.endsWith('.'))
+  );
+}
+
 function opensBareList({ text }: AdLine, last: Block | undefined, next: AdLine | undefined): boolean {
   if (!ENDS_SENTENCE.test(text)) return true;
   if (!last || last.kind === 'list') return false;
@@ -73,7 +88,7 @@ export function toBlocks(lines: AdLine[]): Block[] {
   lines.forEach((line, index) => {
     const { text, bullet } = line;
     const [last, next] = [blocks.at(-1), lines[index + 1]];
-    const isItem = bullet || (mayBeItem(line) && !next?.bullet);
+    const isItem = bullet || (mayBeItem(line) && !next?.bullet && !endsBareList(line, last));
     if (isHeading(line, last, next)) blocks.push({ kind: 'heading', text });
     else if (isItem && last?.kind === 'list' && last.bulleted === bullet) last.items.push(text);
     else if (isItem && (bullet || opensBareList(line, last, next)))

@@ -4,9 +4,9 @@ import type { AdLine } from './lines';
 import { OCCUPATION } from './occupations';
 import { containing, countWords, exactly, isShouted, startingWith } from './phrases';
 
-const LABEL = exactly(
-  `virksomhed(?:snavn)?, firma(?:navn)?, arbejdsgiver, company(?: name)?, employer, (?:hiring )?organi[sz]ation`,
-);
+const LABEL = exactly(`
+  virksomhed(?:snavn)?, firma(?:navn)?, arbejdsgiver, company(?: name)?, employer,
+  (?:hiring )?organi[sz]ation`);
 const LEGAL_FORM = String.raw`(?:A/S|ApS|I/S|P/S|K/S|[Aa]\.?[Mm]\.?[Bb]\.?[Aa]\.?|Ltd\.?|Inc\.?|LLC|GmbH|AB|AS|[Pp]lc)`;
 const ENDS_IN_LEGAL_FORM = new RegExp(`,? ${LEGAL_FORM}$`, 'i');
 const CAPITAL = 'A-ZÀ-ÖØ-Þ';
@@ -35,9 +35,12 @@ const MENTIONS = (
   ] as const
 ).map(([weight, source]) => ({ weight, pattern: new RegExp(source, 'gm') }));
 
-const NOT_A_COMPANY =
-  startingWith(`vi, du, dig, os, i(?= |$), jer, de[nrt]?(?! ), dette, her, derfor, så, nu, vores, din, dit, hos, som, om, jobbet, stillingen, rollen, afdelingen, teamet, virksomheden, arbejdspladsen, ansøg~, ansættelse~,
-  we, you, your, us, our, it$, this, there, what, who, at, as, an?(?= |$), about, join, the(?! ), (?:the )?(?:job|role|team|company|position|department|project|opportunity|client), least, danmark(?! ), denmark, english, danish`);
+const NOT_A_COMPANY = startingWith(`
+  vi, du, dig, os, i(?= |$), jer, de[nrt]?(?! ), dette, her, derfor, så, nu, vores, din, dit, hos, som, om,
+  jobbet, stillingen, rollen, afdelingen, teamet, virksomheden, arbejdspladsen, ansøg~, ansættelse~, we, you,
+  your, us, our, it$, this, there, what, who, at, as, an?(?= |$), about, join, the(?! ),
+  (?:the )?(?:job|role|team|company|position|department|project|opportunity|client), least, danmark(?! ),
+  denmark, english, danish`);
 const PART_OF_A_COMPANY = containing(
   `~afdeling~, ~sektion~, ~enheden, ~teamet, team, department, division, unit`,
 );

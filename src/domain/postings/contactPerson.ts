@@ -3,20 +3,26 @@ import type { AdLine } from './lines';
 import { OCCUPATION_WORDS } from './occupations';
 import { containing, countWords, exactly } from './phrases';
 
-const INVITATION =
-  containing(`kontakt~, ringe?, skrive? til, henvende~, spørgsmål, (?:yderligere|nærmere|flere|supplerende|mere) (?:oplysninger|information~), (?:vide|høre) mere, att,
-  contact~, call, reach out, get in touch, write to, questions, [ei]nquiries, (?:further|more|additional) (?:information|details), hiring manager, recruiter`);
-const LABEL = exactly(
-  `kontakt~(?: os)?, contact(?: ~)?, hiring manager, recruiter, spørgsmål, questions, (?:yderligere|further|more) (?:oplysninger|information)`,
-);
+const INVITATION = containing(`
+  kontakt~, ringe?, skrive? til, henvende~, spørgsmål,
+  (?:yderligere|nærmere|flere|supplerende|mere) (?:oplysninger|information~), (?:vide|høre) mere, att,
+  contact~, call, reach out, get in touch, write to, questions, [ei]nquiries,
+  (?:further|more|additional) (?:information|details), hiring manager, recruiter`);
+const LABEL = exactly(`
+  kontakt~(?: os)?, contact(?: ~)?, hiring manager, recruiter, spørgsmål, questions,
+  (?:yderligere|further|more) (?:oplysninger|information)`);
 /** Capitalised words that stand beside names without being part of them. */
-const NOT_A_NAME =
-  exactly(`${OCCUPATION_WORDS}, kontakt~, contact, ring, skriv, call, please, har, hvis, du, vi, i, for, if, we, you, the, hos, til, på, ved, og, eller, at, on, or, and, att,
-  tlf, telefon~, mobil~, phone, tel, e?-?mail, navn, name, dr, prof, mr, mrs, ms, hr, senior, junior, chief, head, vice, partner, owner, founder, indehaver, ejer, talent, acquisition, recruit~, rekruttering~,
-  hiring, people, human, resources?, sales, marketing, finance, operations, engineering, team~, global, nordic, regional, technical, business, development, support, service~, mandag, fredag, monday, friday`);
-const ORGANISATION =
-  containing(`~kommune, region, ~hospital~, ~sygehus, universit~, ~skolen?, school, ~cent(?:er|re|ret), ~afdeling~, department, institut~, ~styrelsen, ~huset, group, ~gruppen,
-  a/s, aps, ltd, inc, danmark, denmark, office, linkedin, ~vej, ~gade, allé, street, road, policy, notice`);
+const NOT_A_NAME = exactly(`
+  ${OCCUPATION_WORDS}, kontakt~, contact, ring, skriv, call, please, har, hvis, du, vi, i, for, if, we, you,
+  the, hos, til, på, ved, og, eller, at, on, or, and, att, tlf, telefon~, mobil~, phone, tel, e?-?mail, navn,
+  name, dr, prof, mr, mrs, ms, hr, senior, junior, chief, head, vice, partner, owner, founder, indehaver,
+  ejer, talent, acquisition, recruit~, rekruttering~, hiring, people, human, resources?, sales, marketing,
+  finance, operations, engineering, team~, global, nordic, regional, technical, business, development,
+  support, service~, mandag, fredag, monday, friday`);
+const ORGANISATION = containing(`
+  ~kommune, region, ~hospital~, ~sygehus, universit~, ~skolen?, school, ~cent(?:er|re|ret), ~afdeling~,
+  department, institut~, ~styrelsen, ~huset, group, ~gruppen, a/s, aps, ltd, inc, danmark, denmark, office,
+  linkedin, ~vej, ~gade, allé, street, road, policy, notice`);
 
 const NAME_WORD = String.raw`\p{Lu}(?:\.|['’]?\p{L}*\p{Ll}(?:-\p{L}+)?)`;
 const CAPITALISED_RUN = new RegExp(
@@ -26,9 +32,8 @@ const CAPITALISED_RUN = new RegExp(
 const AFTER_PLACE_WORD = /(?:^| )(?:of|for|in|at|from|i|af|på|fra|the|om|about|&) $/i;
 const REACHABLE = /\d\d ?\d\d ?\d\d|@/;
 /** Wording after which a name is the contact, even with no phone number or address beside it. */
-const NAMES_A_PERSON = containing(
-  `kontaktperson~, kontakte, kontakt(?= ), att, contact (?:person|name), (?:please|to) contact, hiring manager`,
-);
+const NAMES_A_PERSON = containing(`
+  kontaktperson~, kontakte, kontakt(?= ), att, contact (?:person|name), (?:please|to) contact, hiring manager`);
 const OCCUPATION_AFTER = containing(`${OCCUPATION_WORDS}, partner, team`);
 const LINES_UNDER_LABEL = 3;
 

@@ -1,61 +1,95 @@
-import { containing, startingWith } from './phrases';
+import { OCCUPATION_WORDS } from './occupations';
+import { anyOf, containing, startingWith } from './phrases';
 
 /** Things that an applicant can have. */
-const QUALIFICATION =
-  containing(`~erfaring~, erfaren, ~uddannet, ~uddannelse, ~kendskab, ~kundskab~, viden, indsigt, ~forståelse, flair, ~evner?, evnen,
-  ~kompetencer, ~færdigheder, baggrund, ~kørekort, ~certifikat~, certificer~, ~bevis, ~autorisation, autoriseret, ~anerkendelse, svendebrev, ~attest,
-  faglært, udlært, flydende, behersker, mestrer, fortrolig, vant til, rutine~, sans for, styr på, dansk, engelsk, tysk, skriftlig~, bachelor~, kandidatgrad, cand,
-  experienced?, degree, diploma, master's, msc, bsc, ph\\.?d, education, knowledge~, understanding, skills?, skilled, abilit~, able to, capable, proficien~,
-  fluen~, familiar~, expertise, background, track record, licen[cs]e, certifi~, qualifi~, competenc~, command of, comfortable, english, danish, german,
-  eye for, attention to, \\d\\+? years`);
+const QUALIFICATION = containing(`
+  ~erfaring~, erfaren, ~uddannet, ~uddannelse, ~kendskab, ~kundskab~, viden, indsigt, ~forståelse, flair,
+  ~evner?, evnen, ~kompetencer, ~færdigheder, baggrund, ~kørekort, ~certifikat~, certificer~, ~bevis,
+  ~autorisation, autoriseret, ~anerkendelse, svendebrev, ~attest, faglært, udlært, arbejdet (?:med|i|som),
+  fyldt \\d\\d, work permit, flydende, behersker, mestrer, fortrolig, vant til, rutine~, sans for, styr på,
+  dansk, engelsk, tysk, skriftlig~, bachelor~, kandidatgrad, cand, experienced?, degree, diploma, master's,
+  msc, bsc, ph\\.?d, education, knowledge~, understanding, skills?, skilled, abilit~, able to, capable,
+  proficien~, fluen~, familiar~, expertise, background, track record, licen[cs]e, certifi~, qualifi~,
+  competenc~, command of, comfortable, english, danish, german, eye for, attention to, \\d\\+? years`);
 
-const TRAIT =
-  containing(`selvstændig~, struktureret, fleksibel, ansvarsbevidst, ansvarsfuld, ~stabil, engageret, nysgerrig, positiv, udadvendt, imødekommende,
-  ~minded, omhyggelig, grundig, robust, ~orienteret, initiativrig, empatisk, pålidelig, systematisk, analytisk, kreativ, ~bevidst, omstillingsparat, lærevillig,
-  holdspiller, teamplayer, god til, dygtig, overblik, humør, trives, brænder, motiveres, interesse, lyst til, mod på, villig, independent~, structured, flexible,
-  reliable, curious, proactive~, organi[sz]ed, ~motivated, ~oriented, driven, analytical, creative, collaborative, team player, self-starter, communicator,
-  mindset, attitude, thrives?, enjoys?, passion~, interest in, willing~, eager`);
+const TRAIT = containing(`
+  selvstændig~, struktureret, fleksibel(?! arbejds), ansvarsbevidst, ansvarsfuld, ~stabil, engageret,
+  nysgerrig, positiv, udadvendt, imødekommende, ~minded, omhyggelig, grundig, robust, ~orienteret,
+  initiativrig, empatisk, pålidelig, systematisk, analytisk, kreativ, ~bevidst, omstillingsparat, lærevillig,
+  holdspiller, teamplayer, god til, dygtig, overblik, humør, trives, brænder, motiveres, interesse, lyst til,
+  mod på, villig, independent~, structured, flexible(?! hours| work), reliable, curious, proactive~,
+  organi[sz]ed, ~motivated, ~oriented, driven, analytical, creative, collaborative, team player, self-starter,
+  communicator, mindset, attitude, thrives?, enjoys?, passion~, interest in, willing~, eager`);
 
-const APPLICANT = containing(
-  `du, dig, din, dit, dine, ansøger~, kandidat~, vedkommende, you, your, candidates?, applicants?, someone, (?:en )?person`,
-);
+const APPLICANT = containing(`
+  du, dig, din, dit, dine, ansøger~, kandidat~, vedkommende, you, your, candidates?, applicants?, someone,
+  (?:en )?person`);
 
-const APPLICANT_HAS =
-  containing(`du (?:~ ){0,2}(?:har|er|kan|taler|skriver|behersker|mestrer|besidder|trives|evner|formår|medbringer|arbejder|kommunikerer|kender|formulerer|brænder),
-  (?:har|er|kan|taler|besidder|behersker|trives) du, (?:du (?:skal|bør|må)|(?:skal|bør) du) (?:~ ){0,2}(?:have|være|kunne),
-  your?(?: ~)? (?:have|are|bring|hold|possess|speak|write|understand|thrive|enjoy|can|work|know|master|communicate), you'(?:re|ve), you(?:'ll| will)? (?:~ )?(?:must|should|need|bring), you(?:'ll| will) have (?:~ ){0,3}(?:experience|degree),
-  (?:candidate|applicant)s? (?:~ )?(?:has|have|is|must|should|holds?|brings?|with), (?:ansøger|kandidat)~ (?:skal|bør|har|er|med|forventes)`);
+const APPLICANT_HAS = containing(`
+  du (?:~ ){0,2}(?:har|er|kan|kommer (?:med|fra)|taler|skriver|behersker|mestrer|besidder|trives|evner|formår|medbringer|arbejder|kommunikerer|kender|formulerer|brænder),
+  (?:har|er|kan|taler|besidder|behersker|trives) du,
+  (?:du (?:skal|bør|må)|(?:skal|bør) du) (?:~ ){0,2}(?:have|være|kunne),
+  (?:din baggrund|your background) (?:er|kan|is),
+  your?(?: ~)? (?:have|are|come (?:from|with)|bring|hold|possess|speak|write|understand|thrive|enjoy|can|work|know|master|communicate),
+  you'(?:re|ve), you(?:'ll| will)? (?:~ )?(?:must|should|need|bring),
+  you(?:'ll| will) have (?:~ ){0,3}(?:experience|degree),
+  (?:candidate|applicant|person)s? (?:~ )?(?:has|have|is|must|should|holds?|brings?|with),
+  (?:ansøger|kandidat)~ (?:skal|bør|har|er|med|forventes)`);
 
-const DEMAND =
-  containing(`(?:vi|der) (?:~ )?(?:forvente[rs]|forestiller os|lægge[rs] (?:~ )?vægt|ser gerne|kræver|leder efter), vi søger (?:~ ){0,3}(?:en|et|dig|kandidater|medarbejdere|kolleg~), (?:forventer|søger|forestiller) vi,
-  ser vi gerne, kræve[rs], påkrævet, forudsætte[rs], (?:et|en) (?:~ )?(?:krav|fordel|plus|must|forudsætning|betingelse), tæller positivt, foretrække[rs], ønskelig~, vægtes,
-  (?:vigtigt|afgørende|nødvendigt),? at du, we(?: ~)? (?:expect|imagine|require|seek|need|prefer), looking for, seeking, required, requires, essential, mandatory,
-  preferred, desirable, beneficial, advantageous, an? (?:~ )?(?:advantage|plus|must|asset|requirement|prerequisite)`);
+const DEMAND = containing(`
+  (?:vi|der) (?:~ )?(?:forvente[rs]|forestiller os|lægge[rs] (?:~ )?vægt|ser (?:gerne|helst)|håber|kræver|leder efter),
+  vi søger (?:~ ){0,3}(?:en|et|dig|kandidater|medarbejdere|kolleg~), (?:forventer|søger|forestiller) vi,
+  ser vi gerne, kræve[rs], påkrævet, forudsætte[rs],
+  (?:et|en) (?:~ )?(?:krav|fordel|plus|must|forudsætning|betingelse|selvfølge), tæller positivt,
+  foretrække[rs]?, er nødvendig~, forventes(?! (?:afholdt|besat)), ønskelig~, vægtes,
+  (?:vigtigt|afgørende|nødvendigt),? at du, we(?: ~)? (?:expect|imagine|require|seek|need|prefer),
+  looking for, seeking, required, requires, essential(?! (?:to|for) our), (?:is|are) expected,
+  helpful(?=\\.?$), appreciated, mandatory, preferred, desirable, beneficial, advantageous,
+  an? (?:~ )?(?:advantage|plus|must|asset|requirement|prerequisite)`);
 
-const AS_A_PERSON = startingWith(
-  `som (?:person|menneske|kollega) (?:er|har|trives), personligt (?:er|har), as a person, on a personal`,
-);
+const OPENS_AS_REQUIREMENT = startingWith(`
+  som (?:person|menneske|kollega) (?:er|har|trives), personligt (?:er|har), as a person, on a personal,
+  (?:~ ){0,2}(?<!(?:har|får?|vores|med|have|gain|get|our|with) (?:~ )?)(?:erfaring (?:med|fra)|kendskab til|experience (?:with|in|from)),
+  gode ~(?:evner|kundskaber), must (?:have|be|hold), fluen~ in,
+  (?:minimum|mindst|at least) \\d+ (?:års|years),
+  (?:du er|you are an?) (?:[^ ]{1,20} ){0,2}${anyOf(OCCUPATION_WORDS)}(?<!ansvarlig)`);
 
 /** How a list item opens when it names a qualification, with no subject. */
-const BARE_QUALIFICATION =
-  startingWith(`(?:[^ ]{1,20} ){0,3}(?:~erfaring (?:med|fra|som|inden|indenfor|i)|kendskab til|experience (?:with|in|from|as|of|working|using)|knowledge of|degree in),
-  (?:har|er|kan|taler|behersker|besidder|trives|have|has|are|is|can), uddannet, flydende, gode? (?:til|~evner), (?:gyldigt )?kørekort, ability, able, fluen~, proficien~,
-  familiar~, proven, demonstrated, excellent, strong, solid, minimum, mindst, at least, bachelor~, master's`);
+const BARE_QUALIFICATION = startingWith(`
+  (?:[^ ]{1,20} ){0,3}(?:~erfaring (?:med|fra|som|inden|indenfor|i)|kendskab til|experience (?:with|in|from|as|of|working|using)|knowledge of|degree in),
+  (?:har|er|kan|taler|behersker|besidder|trives|have|has|are|is|can), uddannet, flydende,
+  gode? (?:til|~evner), (?:gyldigt )?kørekort, ability, able, fluen~, proficien~, familiar~, proven,
+  demonstrated, excellent, strong, solid, minimum, mindst, at least, bachelor~, master's`);
 
-const PROCESS =
-  containing(`ansøgning~, ~samtaler(?:ne)? (?:~ ){0,2}(?:afholde?[st]|finder|løbende|den|i uge), til (?:~ )?samtale, afholde[rs]? (?:~ ){0,2}~samtale~, samtalerunde~, samtalerne, arbejdsstedet, background checks?, tiltrædelse, opfordre[rs]?, uanset (?:køn|alder|~ baggrund),
-  (?:har du|du har|ved) (?:~ )?spørgsmål, velkommen til, (?:vide|høre|læse?) mere, høre fra dig, glæder (?:vi )?os, ser (?:vi )?frem, søg (?:stillingen|jobbet|nu|via|senest), vedhæft~, vedlæg~, indhente[rst]?,
-  your (?:application|cv|resume|résumé), applications? (?:must|should|will|deadline), cover letter, (?:to|please) apply(?! (?:~ )?(?:knowledge|methods|to|them|it|these)), apply (?:now|today|via|by|online|here|anyway),
-  interviews? (?:will|are), encourage[sd]?(?= (?:you|all|to|appl|every|cand|people)), regardless of, without regard, equal[- ](?:employment )?opportunit~, reasonable (?:accommodation|adjustment)s?,
-  (?:any|have) questions, (?:please|to) contact, (?:read|learn|know) more, hear(?:ing)? from you, privacy (?:policy|notice), cookies, assess(?:or|ment committee), shortlist~`);
+const PROCESS = containing(`
+  ansøgning~, ~samtaler(?:ne)? (?:~ ){0,2}(?:afholde?[st]|finder|løbende|den|i uge), til (?:~ )?samtale,
+  afholde[rs]? (?:~ ){0,2}~samtale~, samtalerunde~, samtalerne, arbejdsstedet, background checks?,
+  tiltrædelse, opfordre[rs]?, uanset (?:køn|alder|~ baggrund), (?:har du|du har|ved) (?:~ )?spørgsmål,
+  velkommen til, (?:vide|høre|læse?) mere, høre fra dig, glæder (?:vi )?os, ser (?:vi )?frem,
+  søg (?:stillingen|jobbet|nu|via|senest), vedhæft~, vedlæg~, indhente[rst]?,
+  your (?:application|cv|resume|résumé), applications? (?:must|should|will|deadline), cover letter,
+  (?:to|please) apply(?! (?:~ )?(?:knowledge|methods|to|them|it|these)),
+  apply (?:now|today|via|by|online|here|anyway), interviews? (?:will|are),
+  encourage[sd]?(?= (?:you|all|to|appl|every|cand|people)), regardless of, without regard,
+  equal[- ](?:employment )?opportunit~, reasonable (?:accommodation|adjustment)s?, (?:any|have) questions,
+  (?:please|to) contact, (?:read|learn|know) more, hear(?:ing)? from you, privacy (?:policy|notice), cookies,
+  assess(?:or|ment committee), shortlist~`);
 
-const OFFER =
-  containing(`vi (?:~ )?tilbyder?, tilbyder vi, tilbydes, giver dig, (?:der er|er der) (?:~ )?mulighed~, du får, får du, (?:du bliver|bliver du) (?:en )?del, (?:du har|har du) (?:~ )?mulighed~, overenskomst, pensionsordning, løn(?:nen)? (?:efter|og ans|er|fast~|aftales),
-  we(?: ~)? (?:offer|provide), you(?:'ll| will)(?: ~)? (?:get|receive|gain|join|be (?:a )?part|be joining|be offered), (?:opportunit~|chance) to, salary, pay range, compensation (?:package|range)`);
+const OFFER = containing(`
+  vi (?:~ )?tilbyder?, tilbyder vi, tilbydes, giver dig, (?:du kan|kan du) (?:~ )?(?:forvente|se frem|glæde),
+  you can (?:expect|look forward), (?:der er|er der) (?:~ )?mulighed~, du får, får du,
+  (?:du bliver|bliver du) (?:en )?del, (?:du har|har du) (?:~ )?mulighed~, overenskomst, pensionsordning,
+  løn(?:nen)? (?:efter|og ans|er|fast~|aftales), we(?: ~)? (?:offer|provide),
+  you(?:'ll| will)(?: ~)? (?:get|receive|gain|join|be (?:a )?part|be joining|be offered),
+  (?:opportunit~|chance) to, salary, pay range, compensation (?:package|range)`);
 
 const ABOUT_EMPLOYER = startingWith(`vi, vores, hos, we, our, at [^ ]+,`);
-const FUTURE_DUTY =
-  containing(`du vil, vil du, du kommer til, kommer du til, du bliver, bliver du, (?:du har|har du|du er|er du) (?:~ )?ansvar(?:et|lig)? for, you will(?! (?:~ )?(?:have|need|bring)),
+const COMPANY_FACT = containing(`
+  \\d+\\+? (?:~ )?(?:medarbejdere|ansatte|kolleg~|employees|colleagues|countries|lande), førende, grundlagt,
+  founded, headquarter~`);
+const FUTURE_DUTY = containing(`
+  du vil, vil du, du kommer til, kommer du til, du bliver, bliver du,
+  (?:du har|har du|du er|er du) (?:~ )?ansvar(?:et|lig)? for, you will(?! (?:~ )?(?:have|need|bring)),
   you'll(?! (?:~ )?(?:have|need|bring)), you are responsible`);
 const CONTACT_DETAIL = /\w@\w|https?:\/\/|www\.|^#\w/;
 
@@ -70,7 +104,7 @@ export function namesQuality(text: string): boolean {
 
 /** A sentence that is a requirement by its own wording, under any heading. */
 export function statesRequirement(text: string): boolean {
-  if (AS_A_PERSON.test(text)) return true;
+  if (OPENS_AS_REQUIREMENT.test(text)) return true;
   if (DEMAND.test(text)) return QUALIFICATION.test(text) || APPLICANT_HAS.test(text);
   return (
     APPLICANT_HAS.test(text) && namesQuality(text) && !FUTURE_DUTY.test(text) && !ABOUT_EMPLOYER.test(text)
@@ -85,6 +119,7 @@ export function readsAsQualification(item: string): boolean {
 export function describesApplicant(text: string): boolean {
   if (statesRequirement(text)) return true;
   if (ABOUT_EMPLOYER.test(text)) return DEMAND.test(text) || APPLICANT_HAS.test(text);
+  if (COMPANY_FACT.test(text)) return APPLICANT_HAS.test(text);
   if (FUTURE_DUTY.test(text)) return namesQuality(text);
   return APPLICANT.test(text) || DEMAND.test(text) || namesQuality(text);
 }

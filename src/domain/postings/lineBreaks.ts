@@ -13,7 +13,8 @@ const SHORTEST_FLAT_TEXT = 1_200;
 const FLAT_HEADING =
   / ((?:(?:Minimum|Basic|Preferred|Required|Key|Your|Job) )?(?:Qualifications|Requirements|Responsibilities|Benefits)|About [Yy]ou|Who [Yy]ou [Aa]re|What [Ww]e [Oo]ffer|(?:Learn More )?About \p{Lu}\p{L}+|Om (?:dig|os|jobbet|stillingen)|Dine? (?:kvalifikationer|opgaver|profil)|Kvalifikationer|Vi tilbyder):? (?=[\p{Lu}\d])/gu;
 const FLAT_ITEM =
-  / (?=\* )| (?=(?:Must|Ability|Able|Experience|Strong|Excellent|Exceptional|Proven|Demonstrated|Good|Solid|Knowledge|Familiarity|Proficien\w+|Fluen\w+|Understanding|Bachelor\S*|Master['’]s|You|Du|Har|Er|Kan|Erfaring|Kendskab) \p{Ll}|(?<!\b(?:least|of|over|than|with|have|for|minimum|to) )\d[\d+-]{0,4} years)(?<=[\p{Ll})] )/gu;
+  / (?=\* )| (?=(?:Must|Ability|Able|Experience|Strong|Excellent|Exceptional|Proven|Demonstrated|Good|Solid|Knowledge|Familiarity|Proficien\w+|Fluen\w+|Understanding|Bachelor\S*|Master['’]s|You|We|Vi|Du|Har|Er|Kan|Erfaring|Kendskab) \p{Ll}|(?<!\b(?:least|of|over|than|with|have|for|minimum|to) )\d[\d+-]{0,4} years)(?<=[\p{Ll})] )/gu;
+const FLAT_ITEM_END = /^([•*] .{20,300}?[a-zæøå]{4}[.!?]) (?=[A-ZÆØÅ])/gm;
 
 /** The column at which a mail or a PDF broke the text, if it did: lines stop near it in mid-sentence. */
 function wrapWidth(rows: string[], startsAnew: (row: string) => boolean): number | null {
@@ -51,12 +52,17 @@ export function unwrap(text: string, startsAnew: (row: string) => boolean): stri
   return rows.map((row, index) => (continues(rows[index - 1] ?? '', row) ? ' ' : '\n') + row).join('');
 }
 
+function restoreFlatText(row: string): string {
+  return row
+    .replace(LOST_BREAK, '\n$&')
+    .replace(FLAT_HEADING, '\n\n$1\n')
+    .replace(FLAT_ITEM, '\n')
+    .replace(FLAT_ITEM_END, '$1\n');
+}
+
 export function restoreBreaks(text: string): string {
   return text
-    .replace(LOST_BREAK, '\n$&')
     .split('\n')
-    .map((row) =>
-      row.length < SHORTEST_FLAT_TEXT ? row : row.replace(FLAT_HEADING, '\n\n$1\n').replace(FLAT_ITEM, '\n'),
-    )
+    .map((row) => (row.length < SHORTEST_FLAT_TEXT ? row.replace(LOST_BREAK, '\n$&') : restoreFlatText(row)))
     .join('\n');
 }

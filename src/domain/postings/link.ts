@@ -6,8 +6,9 @@ const WEB_SCHEME = /https?:\/\//i;
 const BARE_ADDRESS = /^(?:[\p{L}\d-]{1,63}\.){1,8}[a-z]{2,24}(?::\d{2,5})?(?:[/?#]|$)/iu;
 const OPENING_PUNCTUATION = /^[(['‘*]+/;
 const CLOSING_PUNCTUATION = ".,;:!?'’*…]";
-const TRACKING = exactly(`utm_.*, mtm_.*, pk_.*, mc_[ce]id, _hs.*, _ga, _gl, ~clid, [gw]braid, gad_.*, igshid,
-  li_fat_id, trk~, trackingid, gh_src, lever-(?:source|origin).*, source, src, referr?er, iis, iisn`);
+const TRACKING = exactly(`
+  utm_.*, mtm_.*, pk_.*, mc_[ce]id, _hs.*, _ga, _gl, ~clid, [gw]braid, gad_.*, igshid, li_fat_id, trk~,
+  trackingid, gh_src, lever-(?:source|origin).*, source, src, referr?er, iis, iisn`);
 /** A fragment that is an app's route or holds an id, unlike "#apply". */
 const ROUTE_FRAGMENT = /^#(?!:~:).*[/\d]/;
 

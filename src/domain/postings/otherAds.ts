@@ -1,9 +1,10 @@
 import { countWords, exactly } from './phrases';
 
 /** Where the ad ends and a site's other ads begin. */
-export const END_OF_AD =
-  exactly(`(?:se |view |see )?(?:lignende|relaterede|andre|flere|similar|related|recommended|other|more) (?:ledige |relevante |open )?(?:jobs?|jobannoncer|stillinger|positions|vacancies|searches|roles)(?: (?:fra|hos|i|at|from|like|you|that) .{1,40})?,
-  people also viewed, andre (?:har også set|kiggede også på|så også), you (?:may|might) also (?:like|be interested in)`);
+export const END_OF_AD = exactly(`
+  (?:se |view |see )?(?:lignende|relaterede|andre|flere|similar|related|recommended|other|more) (?:ledige |relevante |open )?(?:jobs?|jobannoncer|stillinger|positions|vacancies|searches|roles)(?: (?:fra|hos|i|at|from|like|you|that) .{1,40})?,
+  people also viewed, andre (?:har også set|kiggede også på|så også),
+  you (?:may|might) also (?:like|be interested in)`);
 
 const AD_WORDING = /erfaring|uddanne|opgaver|vi søger|forventer|experience|skills|responsib|looking for/i;
 const SHORTEST_PARAGRAPH = 200;

@@ -23,6 +23,13 @@ export function exactly(list: string): RegExp {
   return new RegExp(`^${anyOf(list)}[\\s:?!.…]*$`, 'i');
 }
 
+/** Where the last match ends, or -1. Of two cues in a sentence, the later one says what follows. */
+export function endOfLast(pattern: RegExp, text: string): number {
+  let end = 0;
+  for (let match; (match = pattern.exec(text.slice(end)));) end += match.index + match[0].length;
+  return end || -1;
+}
+
 export function isShouted(text: string): boolean {
   return text === text.toUpperCase() && /\p{L}{4}/u.test(text);
 }

@@ -16,9 +16,9 @@ interface Place {
 }
 
 const RUN_IN_HEADING = /^([^:?]{2,50})[:?] (.+)/;
-const ONLY_INTRODUCES =
-  containing(`følgende, nedenstående, disse, kvalifikationer, kompetencer, following, below, these, qualifications, skills,
-  (?:med|til|om|for|inden for|indenfor|with|in|of|to|within):?$`);
+const ONLY_INTRODUCES = containing(`
+  følgende, nedenstående, disse, kvalifikationer, kompetencer, following, below, these, qualifications,
+  skills, (?:med|til|om|for|inden for|indenfor|with|in|of|to|within):?$`);
 const LONGEST_WHOLE_ITEM = 250;
 const ENOUGH_WITHOUT_QUESTIONS = 4;
 
@@ -37,6 +37,7 @@ function isWantedList({ items, bulleted }: List, { topic, announced }: Place): b
   const share = (test: (item: string) => boolean): number => items.filter(test).length / items.length;
   if (topic === 'wanted') return announced || share(namesQuality) >= (bulleted ? 0.25 : 0.5);
   if (topic === 'other' && announced) return false;
+  if (!topic && bulleted && items.length >= 3 && share(namesQuality) >= 0.75) return true;
   return (
     items.length > 1 && share(readsAsQualification) >= (announced ? 0.6 : 0.3) && share(namesQuality) >= 0.5
   );
@@ -66,7 +67,8 @@ function findAll(lines: AdLine[]): string[] {
     if (block.kind === 'heading') {
       // A heading straight under another, such as "Technical" under "Requirements", stays within its topic.
       const isSubheading = blocks[index - 1]?.kind === 'heading';
-      moveTo(announcedTopic(block.text) ?? (isSubheading ? place.topic : null), null);
+      const own = isAside(block.text) && !leadsOn(block.text) ? 'other' : announcedTopic(block.text);
+      moveTo(own ?? (isSubheading ? place.topic : null), null);
       return fromLeadIn(block.text);
     }
     const [, label = '', rest = ''] = RUN_IN_HEADING.exec(block.text) ?? [];

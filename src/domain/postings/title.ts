@@ -17,23 +17,29 @@ import {
 const LABEL = exactly(
   `stilling(?:sbetegnelse|stitel)?, (?:job)?titel, (?:job |position )?title, position, role`,
 );
-const OPENS_SENTENCE = startingWith(
-  `er, har, vil, kan, bliv, brænder, drømmer, kom, vi, du, som, hos, are, do, is, can, want, would, join, become, we, you, as, at, reports?, reporting, refererer, kontakt~, contact, find, søg, search, for, til`,
-);
+const OPENS_SENTENCE = startingWith(`
+  er, har, vil, kan, bliv, brænder, drømmer, kom, vi, du, som, hos, are, do, is, can, want, would, join,
+  become, we, you, as, at, reports?, reporting, refererer, kontakt~, contact, find, søg, search, for, til`);
 const SEEKS = containing(`søger, mangler, looking for, seeking, seeks, hiring`);
-const INTRODUCTION =
-  anyOf(`søger(?: vi)?(?: (?:nu|derfor|lige nu))?(?: (?:en|et|\\d|to|tre))?, mangler(?: vi)? en, leder efter en, vores (?:nye|næste|kommende), (?:stilling|job|rolle)~ som,
-  (?:looking for|seeking|seeks|hiring|searching for|recruiting) an?, our (?:new|next), (?:role|position) (?:of|as)(?: an?)?, join (?:~ ){1,3}as(?: an?| our)?, (?<=^|[.!?:] )(?:som|as(?: an?| our| the)?)`);
+const INTRODUCTION = anyOf(`
+  søger(?: vi)?(?: (?:nu|derfor|lige nu))?(?: (?:en|et|\\d|to|tre))?, mangler(?: vi)? en, leder efter en,
+  vores (?:nye|næste|kommende), (?:stilling|job|rolle)~ som,
+  (?:looking for|seeking|seeks|hiring|searching for|recruiting|we need) an?, har brug for en, our (?:new|next),
+  (?:role|position) (?:of|as)(?: an?)?, join (?:~ ){1,3}as(?: an?| our)?,
+  (?<=^|[.!?:] )(?:som|as(?: an?| our| the)?)`);
 const INTRODUCED = new RegExp(
   `${WORD_START}${INTRODUCTION} ((?:[^\\s.!?:]{1,30} ){0,6}?(?:[^\\s.!?:]{1,20}-)?${anyOf(OCCUPATION_WORDS)}(?: ${anyOf(OCCUPATION_WORDS)})?)${WORD_END}`,
   'gim',
 );
-const PRAISE =
-  exactly(`nye?, dygtige?, erfar(?:en|ne), engagere(?:t|de), ~(?:lig|lige|ig|ige|isk|iske|iv|ive|øs|øse|ret|rede|bevidst|minded|fuld|bel|bil), stærke?, glade?, skarp, frisk, gode?, faste?, og, en, vores,
-  new, next, experienced, skilled, talented, ~(?:ated|ized|ised|fied|oriented|driven|ive|ous|ic|able|ible|ful|ly), passionate, strong, great, committed, caring, outgoing, and`);
-const FUNCTION_WORD = containing(
-  `til, der, som, med, i, på, af, at, dig, du, vi, er, har, to, who, with, in, for, the, a, an, you, we, our, will, is`,
-);
+const PRAISE = exactly(`
+  nye?, dygtige?, erfar(?:en|ne), engagere(?:t|de),
+  ~(?:lig|lige|ig|ige|isk|iske|iv|ive|øs|øse|ret|rede|bevidst|minded|fuld|bel|bil), stærke?, glade?, skarp,
+  frisk, gode?, faste?, og, en, vores, new, next, experienced, skilled, talented,
+  ~(?:ated|ized|ised|fied|oriented|driven|ive|ous|ic|able|ible|ful|ly), passionate, strong, great, committed,
+  caring, outgoing, and`);
+const FUNCTION_WORD = containing(`
+  til, der, som, med, i, på, af, at, dig, du, vi, er, har, to, who, with, in, for, the, a, an, you, we, our,
+  will, is`);
 const TOO_GENERAL = exactly(`medarbejdere?, ansvarlig, leder, worker, leader, lead, specialist, intern`);
 /** "Tekniker" and "servicetekniker" share their last letters. */
 const OCCUPATION_ENDING = 6;

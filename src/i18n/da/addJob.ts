@@ -13,7 +13,7 @@ export const addJob: typeof english = {
     import: 'Importér',
     reading: 'Læser opslaget …',
     slow: 'Det kan tage op til et minut.',
-    left: 'Importer tilbage i dag: {{left}} af {{limit}}. Du kan altid indsætte teksten selv.',
+    left: 'Du har {{left}} af dagens {{limit}} importer tilbage. Du kan altid indsætte teksten selv.',
     pasteText: 'Indsæt teksten',
     enterManually: 'Indtast manuelt',
     offlineHint: 'Import kræver forbindelse. Du kan stadig indsætte opslagets tekst.',

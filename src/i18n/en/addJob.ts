@@ -11,7 +11,7 @@ export const addJob = {
     import: 'Import',
     reading: 'Reading the ad…',
     slow: 'It can take up to a minute.',
-    left: 'Imports left today: {{left}} of {{limit}}. Pasting the text is always possible.',
+    left: 'Imports left today: {{left}} of {{limit}}. You can always paste the text.',
     pasteText: 'Paste the text',
     enterManually: 'Enter manually',
     offlineHint: 'Importing needs a connection. You can still paste the text of the ad.',

@@ -3,8 +3,9 @@ import { uniqBy } from 'es-toolkit';
 import { companyKey, labelledCompany } from '../../../../src/domain/postings/company';
 import type { AdLine } from '../../../../src/domain/postings/lines';
 import { anyOf } from '../../../../src/domain/postings/phrases';
+import { LIMITS } from '../../../../src/types/limits';
 import { oneLine } from './htmlText';
-import { labelLines, namesOf, type Outline } from './outline';
+import { holdsText, namesOf, visibleLines, type Outline } from './outline';
 import { splitTitle } from './pageTitle';
 
 export interface Clue {
@@ -17,15 +18,25 @@ const EMPLOYER_NAME =
   /\b(?:(?:company|employer|org|organi[sz]ation|virksomhed|firma) ?(?:name|navn|link|title)\b|(?:company|employer|virksomhed|arbejdsgiver)(?: ,|$))/;
 const PLACE_NAME = /\b(?:location|city|job ?(?:ad )?area|arbejdssted)\b/;
 const MAY_BE_MARKED = /company|employer|org|virksomhed|firma|arbejds|location|city|area/i;
-const CAREER_WORD = anyOf(
-  `careers?(?: site| portal| page)?, jobs?(?: board| portal| details| openings)?, karriere~, ledige (?:stillinger|jobs?), vacanc(?:y|ies), (?:open|vacant) positions, recruitment, rekruttering, (?:company )?logo, home(?:page)?, forside~`,
-);
+const NEARBY_ELEMENTS = 40;
+const CAREER_WORD = anyOf(`
+  careers?(?: site| portal| page)?, jobs?(?: board| portal| details| openings)?, karriere~,
+  ledige (?:stillinger|jobs?), vacanc(?:y|ies), (?:open|vacant) positions, recruitment, rekruttering,
+  (?:company )?logo, home(?:page)?, forside~`);
 const CAREER_WORDS = new RegExp(
   `^(?:${CAREER_WORD}(?: (?:og|and|&))? )+(?:(?:at|with|for|of|hos|i|på|ved) )?|(?:^|[ -]+)${CAREER_WORD}$`,
   'gi',
 );
 const COPYRIGHT =
   /^(?:copyright |© ?){1,2}(?:[\d –-]{4,12},? )?(\D{2,60}?)(?:[.,|] .*| [-–] .*| ?\d{4}.*| all rights.*|\.)?$/i;
+
+/** Each element's text on its own: a name and a town often share a line. */
+function textPieces(elements: Element[]): string[] {
+  return elements
+    .slice(0, NEARBY_ELEMENTS)
+    .filter(holdsText)
+    .flatMap(({ children }) => visibleLines(children.filter(isText), LIMITS.name));
+}
 
 /** The text of the first element, outside the site's menus, that the markup calls by one of these names. */
 function markedText({ $, elements }: Outline, name: RegExp): string | undefined {
@@ -35,21 +46,25 @@ function markedText({ $, elements }: Outline, name: RegExp): string | undefined 
     )
     .slice(0, 10)
     .filter((element) => $(element).closest('nav, footer, label').length === 0)
-    .map((element) => labelLines(element))
+    .map((element) => textPieces([element, ...$(element).find('*').toArray()]))
     .find((lines) => lines.length === 1)?.[0];
 }
 
 /** The first few pieces of text under the title, where boards put the employer and the place. */
 function labelsAfter(heading: Element, elements: Element[]): string[] {
   const start = elements.indexOf(heading) + 1;
-  const leaves = elements.slice(start, start + 40).filter(({ children }) => children.every(isText));
-  return leaves.flatMap((leaf) => labelLines(leaf)).slice(0, 3);
+  return textPieces(elements.slice(start)).slice(0, 3);
 }
 
 /** Names that the page's markup, titles and small print suggest. Gathered before its furniture is removed. */
 export function employerClues(page: Outline, pageLines: AdLine[], heading: Element | undefined): Clue[] {
   const { elements, meta } = page;
   const titles = page.titles.map(splitTitle);
+  const parts = titles.flatMap((title) => title.parts);
+  const isCareerSite = titles.some(
+    (title) => title.parts.length <= 2 && title.parts.some((part) => part.search(CAREER_WORDS) >= 0),
+  );
+  const underTitle = heading ? labelsAfter(heading, elements) : [];
   const logo = elements.find(
     ({ name, attribs }) =>
       name === 'img' &&
@@ -61,9 +76,10 @@ export function employerClues(page: Outline, pageLines: AdLine[], heading: Eleme
     [4, [markedText(page, EMPLOYER_NAME)?.replace(/^(?:at|hos|about|om) /i, '')]],
     [-3, markedText(page, PLACE_NAME)?.replace(/\d+/g, '').split(',') ?? []],
     [4, titles.map(({ company }) => company)],
-    [1.5, titles.flatMap(({ parts }) => parts)],
+    [1.5, parts],
+    [1.5, parts.filter((part) => isCareerSite || underTitle.includes(part))],
     [2, [meta.get('og:site_name')]],
-    [1, heading ? labelsAfter(heading, elements) : []],
+    [1, underTitle],
     [1, [meta.get('author')]],
     [1, [logo?.attribs.alt]],
     [1, pageLines.slice(-30).map(({ text }) => COPYRIGHT.exec(text)?.[1])],

@@ -2,8 +2,10 @@ import { exactly } from '../../../../src/domain/postings/phrases';
 import type { FetchedPage } from '../fetchPage';
 import { labelLines, outlinePage } from './outline';
 
-const TO_THE_AD = exactly(`(?:se|læs|vis|gå til) (?:hele )?(?:jobbet|~annoncen|~opslaget),
-  (?:see|read|view) (?:the )?(?:full|original) (?:job )?(?:ad|advert~|posting|description), (?:see|view) the job`);
+const TO_THE_AD = exactly(`
+  (?:se|læs|vis|gå til) (?:hele )?(?:jobbet|~annoncen|~opslaget),
+  (?:see|read|view) (?:the )?(?:full|original) (?:job )?(?:ad|advert~|posting|description),
+  (?:see|view) the job`);
 const AD_FRAME = /^[^?#]*(?:job|career|karriere|stilling|recruit|candidate|vacanc)/i;
 
 /** The one address at which the page says the whole ad is. Several would be a list. */

@@ -41,5 +41,5 @@ export function fieldToText(value: string): string {
 }
 
 export function oneLine(text: string | undefined): string {
-  return (text ?? '').replace(/\s+/g, ' ').trim();
+  return (text ?? '').replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }

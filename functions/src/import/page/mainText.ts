@@ -29,8 +29,9 @@ const TEXT_TAGS = new Set(['p', 'ul', 'ol']);
 
 /** A wrapper that is named like furniture, or hidden until a script runs, stays if the ad is inside it. */
 const SHARE_THAT_IS_THE_AD = 0.55;
-const SHARE_TO_NARROW = 0.85;
-const SHARE_TO_NARROW_AROUND_TITLE = 0.5;
+/** The shares that a child must hold to stand for its parent, and the most text that may lie loose beside it. */
+const TO_NARROW = { prose: 0.85, adWords: 0.85, looseProse: 150 };
+const TO_NARROW_AROUND_TITLE = { prose: 0.5, adWords: 0.8, looseProse: 400 };
 
 function weigh(node: AnyNode, weights: Map<AnyNode, Weight>, inItem: boolean = false): Weight {
   const weight = { text: 0, prose: 0, linkText: 0, links: 0, adWords: 0 };
@@ -57,8 +58,17 @@ function weigh(node: AnyNode, weights: Map<AnyNode, Weight>, inItem: boolean = f
   return weight;
 }
 
+function isInput(node: AnyNode): boolean {
+  return (
+    holdsText(node) &&
+    node.name === 'input' &&
+    /^(?:text|email|search|password|file)$/.test(node.attribs.type ?? 'text')
+  );
+}
+
 function isFurniture(element: Element, { links, linkText, text }: Weight): boolean {
   if (FURNITURE_TAGS.has(element.name) || (links >= (text === 0 ? 2 : 3) && linkText > 2 * text)) return true;
+  if (element.children.some(isInput)) return true;
   const names = namesOf(element);
   return FURNITURE_NAME.test(names) || (isHidden(element) && !FOLDED_SECTION.test(names));
 }
@@ -104,12 +114,10 @@ export function extractMainText({ $ }: Outline, heading: Element | undefined): M
     const looseProse = sumBy(parent.children, (child) =>
       holdsText(child) && !TEXT_TAGS.has(child.name) ? 0 : of(child, 'prose'),
     );
-    const needed = aroundTitle.has(best) ? SHARE_TO_NARROW_AROUND_TITLE : SHARE_TO_NARROW;
-    return share('prose') >= needed &&
-      share('adWords') >= SHARE_TO_NARROW &&
-      (looseProse < 150 || aroundTitle.has(best))
-      ? narrow(best)
-      : parent;
+    const needed = aroundTitle.has(best) ? TO_NARROW_AROUND_TITLE : TO_NARROW;
+    const holdsTheAd =
+      share('prose') >= needed.prose && share('adWords') >= needed.adWords && looseProse < needed.looseProse;
+    return holdsTheAd ? narrow(best) : parent;
   };
   const container = narrow(root);
   const lines = htmlToText($.html(container.children)).split('\n');

@@ -15,16 +15,18 @@ interface Candidate {
 }
 
 /** What a page of many jobs calls itself. */
-export const LIST_TITLE =
-  containing(`jobs, careers?(?! ~(?:or|er|ch)), vacancies, openings, (?:open|available|vacant) (?:positions|roles), opportunities, search(?: results)?$,
-  ledige (?:jobs?|stillinger), karriere, jobsøgning, søgeresultat~, søg job, find job, jobannoncer, job(?:oversigt|liste)`);
-const NO_TITLE = exactly(
-  `(?:view |vis |se )?(?:job|stilling|vacancy|position)(?: ?(?:details?|posting|opslag|sopslag|annonce|ad))?(?: page.*)?, ledig stilling, home, forside, menu, .*(?:cookie|[{]{2}).*, log (?:in|ind|på), sign in, (?:save|share|gem|del) .*`,
-);
+export const LIST_TITLE = containing(`
+  jobs, careers?(?! ~(?:or|er|ch)), vacancies, openings, (?:open|available|vacant) (?:positions|roles),
+  opportunities, search(?: results)?$, ledige (?:jobs?|stillinger), karriere, jobsøgning, søgeresultat~,
+  søg job, find job, jobannoncer, job(?:oversigt|liste)`);
+const NO_TITLE = exactly(`
+  (?:view |vis |se )?(?:job|stilling|vacancy|position)(?: ?(?:details?|posting|opslag|sopslag|annonce|ad))?(?: page.*)?,
+  ledig stilling, home, forside, menu, .*(?:cookie|[{]{2}).*, log (?:in|ind|på), sign in,
+  (?:save|share|gem|del) .*`);
 const SEPARATOR = / [-–—|·•»/] | ?\| ?| :: /;
 const TITLE_NAME = /\b(?:job|position|posting|vacancy|stilling) ?(?:title|titel|name|headline)\b/;
 const HEADING_POINTS = new Map(Object.entries({ h1: 3.25, h2: 1, h3: 0.5 }));
-const POINTS = { namedTitle: 1.5, repeated: 2.75, occupation: 3.5, list: -3.5 };
+const POINTS = { plainLine: 0.25, namedTitle: 1.5, repeated: 2.75, occupation: 3.5, list: -3.5 };
 const CARDS_IN_A_LIST = 3;
 const MOST_HEADINGS = 40;
 
@@ -37,7 +39,10 @@ const FORMULAS = [
 /** A tab title such as "Nurse at Nordlys | Jobs", in its parts. */
 export function splitTitle(title: string): { parts: string[]; company?: string } {
   const groups = FORMULAS.map((formula) => formula.exec(title)?.groups).find(Boolean);
-  return { parts: (groups?.title ?? title).split(SEPARATOR).filter(Boolean), company: groups?.company };
+  return {
+    parts: (groups?.title ?? title).split(SEPARATOR).filter(Boolean),
+    company: groups?.company?.split(SEPARATOR).at(-1),
+  };
 }
 
 function isNamedTitle(element: Element): boolean {
@@ -72,6 +77,11 @@ export function findPageTitle(page: Outline, ownLines: string[]): Candidate | un
   const own = headings.filter(
     ({ heading, text }) => (jobsAtLevel[heading.name] ?? 0) < CARDS_IN_A_LIST || isRepeated(text),
   );
+  // Some systems set the title in a plain box, not a heading.
+  const lines = ownLines
+    .filter((text) => isRepeated(text) && (OCCUPATION.test(text) || SEPARATOR.test(text)))
+    .slice(0, 1)
+    .map((text) => ({ text, points: POINTS.plainLine }));
   const parts = split.flatMap((title) => title.parts.map((text, index) => ({ text, points: -index / 4 })));
 
   const mayBeTitle = ({ text }: Candidate): boolean => {
@@ -83,7 +93,7 @@ export function findPageTitle(page: Outline, ownLines: string[]): Candidate | un
     );
   };
   return maxBy(
-    [...own, ...parts].filter(mayBeTitle),
+    [...own, ...lines, ...parts].filter(mayBeTitle),
     ({ text, points }) =>
       points +
       (isRepeated(text) ? POINTS.repeated : 0) +

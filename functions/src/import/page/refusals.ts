@@ -9,12 +9,12 @@ import type { MainText } from './mainText';
 import { holdsText, labelLines, type Outline } from './outline';
 import { LIST_TITLE } from './pageTitle';
 
-const NOT_FOUND = containing(
-  `404, not found, (?:can't|cannot|couldn't|could not) (?:be found|find), does(?:n't| not) exist, ikke fundet, findes ikke, kunne ikke findes?, ^(?:error|fejl)$`,
-);
-const BOT_CHECK = containing(
-  `just a moment, access denied, attention required, security check, are you a (?:robot|human), verify (?:that )?you are (?:a )?human, unusual traffic, adgang nægtet`,
-);
+const NOT_FOUND = containing(`
+  404, not found, (?:can't|cannot|couldn't|could not) (?:be found|find), does(?:n't| not) exist, ikke fundet,
+  findes ikke, kunne ikke findes?, ^(?:error|fejl)$`);
+const BOT_CHECK = containing(`
+  just a moment, access denied, attention required, security check, are you a (?:robot|human),
+  verify (?:that )?you are (?:a )?human, unusual traffic, adgang nægtet`);
 const LOGIN = containing(`sign[- ]?(?:in|up), log[- ]?(?:in|ind|på), authwall`);
 
 /** What a job ad speaks of: seeking, the post, its tasks, the applicant, the terms and applying. */
@@ -27,9 +27,9 @@ const AD_TOPICS = [
   /ansøg|søknad|apply|applica(?:nt|tion)|candidate|bewerb|ansök/i,
 ];
 
-const SEEKS = containing(
-  `søger (?:vi )?(?:~ )?(?:en|et|dig), vi søger, (?:are|is|we're) (?:~ )?(?:looking for|seeking|hiring) an?, invites applica~`,
-);
+const SEEKS = containing(`
+  søger (?:vi )?(?:~ )?(?:en|et|dig), vi søger, (?:are|is|we're) (?:~ )?(?:looking for|seeking|hiring) an?,
+  invites applica~`);
 
 const JOB_ADDRESS = /job|stilling|vacanc|position|career|karriere|annonce/i;
 const JOBS_IN_A_LIST = 4;

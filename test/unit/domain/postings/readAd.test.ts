@@ -127,6 +127,12 @@ describe('requirements', () => {
       'In your toolbox\n- Experience with PLCs\n- Knowledge of hydraulics\n- Forklift licence\nLife on site\n- Free lunch\n- Friday football',
       ['Experience with PLCs', 'Knowledge of hydraulics', 'Forklift licence'],
     ],
+    [
+      'an offer that ends in a wish',
+      'Vi tilbyder et godt job til dig, der:\n- holder orden',
+      ['Holder orden'],
+    ],
+    ['no offer worded as a wish', 'Du har mulighed for:\n- efteruddannelse\n- erfaring med ledelse', []],
     ['subheadings', 'Requirements\nBackend:\n- Go\n- Postgres\nPerks:\n- A laptop', ['Go', 'Postgres']],
     [
       'a run-in heading',

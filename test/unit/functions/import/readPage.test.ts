@@ -136,6 +136,12 @@ describe('the company', () => {
       `<h1>Skibssmed</h1><a class="job__companyName" href="/f">Nordværft</a>${AD}`,
       'Nordværft',
     ],
+    [
+      'under the title, on a line with the town',
+      'Skibssmed',
+      `<h1>Skibssmed</h1><p class="location-and-company"><b>Nordværft A/S</b> <b>Søby</b></p>${named}<p>Nordværft A/S</p>`,
+      'Nordværft A/S',
+    ],
     ['labelled', 'Skibssmed | Jobtorvet', `<aside>Arbejdsgiver: Nordværft</aside>${AD}`, 'Nordværft'],
     [
       "in the tab's title, beside a town",
