@@ -20,8 +20,8 @@ interface Addition {
 }
 
 /** What stands before these is a heading for what follows: "accounts payable, including ...". */
-const EXPLAINS = anyOf(`including, by \\S+ing, through, such as, from \\S+ing, so,
-  herunder, bla, blandt andet, ved at, gennem, i form af, såsom, så, dvs`);
+const EXPLAINS = anyOf(`including, by \\S+ing, through, such as, from \\S+ing, so, herunder, bla,
+  blandt andet, ved at, gennem, i form af, såsom, så, dvs`);
 const EXPLAINS_AFTER_COMMA = /^\S+ing\b|^(hvor|where|with|med|fra|from)$/;
 const EXPLAINING_MARK = /[:(]| [-–—] /;
 const BY_MEANS_OF = anyOf('(in|with|using|via|on|i|med|på|hjælp af)( (an?|the|en|et))?(?= $)');

@@ -5,9 +5,9 @@ import { anyOf, wordSet } from '../text/wordSet';
 import type { Finding } from './finding';
 import { findingAt, type Reading } from './reading';
 
-const MODEST =
-  anyOf(`basics?, beginner, elementary, limited, little, a bit, rusty, conversational, intro\\S*, tried, once, a[12], b1,
-  lidt, basalt?, \\S*begynder\\S*, grundlæggende, smule, begrænset, skole\\S+sk, snuset, enkelt gang`);
+const MODEST = anyOf(`basics?, beginner, elementary, limited, little, a bit, rusty, conversational,
+  intro\\S*, tried, once, a[12], b1, lidt, basalt?, \\S*begynder\\S*, grundlæggende, smule, begrænset,
+  skole\\S+sk, snuset, enkelt gang`);
 const FLUENT = anyOf('c[12], working language, arbejdssprog');
 const SPECIALISED = anyOf('\\S*special\\S*');
 const EXPERT = wordSet('expert ekspert superuser superbruger specialist');

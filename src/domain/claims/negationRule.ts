@@ -7,11 +7,11 @@ import type { Finding } from './finding';
 import { findingAt, type Reading } from './reading';
 
 /** Further ways in which a rewording keeps a reservation. */
-const RESERVED =
-  anyOf(`without, zero, free, un\\S+ed, avoid\\S*, prevent\\S*, currently, ongoing, upcoming, towards?, pursuing,
-  preparing, completing, taking, learning, students?, studie[sd], coursework, began, started, previously, formerly, held, until,
-  interest, aspiring, due, scheduled, planned, uden, nul, \\S+fri[et]?, undg\\S+, forebyg\\S+, kommende, \\S*studerende, læser, læste,
-  læst, studeret, tager, forbereder, påbegyndt, afslutter, færdiggør, tidligere, indtil, interesse, på vej, planlagt`);
+const RESERVED = anyOf(`without, zero, free, un\\S+ed, avoid\\S*, prevent\\S*, currently, ongoing, upcoming,
+  towards?, pursuing, preparing, completing, taking, learning, students?, studie[sd], coursework, began,
+  started, previously, formerly, held, until, interest, aspiring, due, scheduled, planned, uden, nul,
+  \\S+fri[et]?, undg\\S+, forebyg\\S+, kommende, \\S*studerende, læser, læste, læst, studeret, tager,
+  forbereder, påbegyndt, afslutter, færdiggør, tidligere, indtil, interesse, på vej, planlagt`);
 
 /** What the sources deny, hope for or have only begun may not be stated as a fact. */
 export function checkNegations(reading: Reading): Finding[] {

@@ -17,21 +17,20 @@ interface Standing {
 }
 
 /** Ways of saying that one led people, without a word for leading. */
-const AUTHORITY =
-  anyOf(`(for|to|from|under) me, (til|fra|under|for) mig, my (own )?(team|crew|staff|people|project|department|shift|lads),
-  (was|were) (my|mine),  told (them|\\S+ what), had \\S+ (staff|people|employees), hired, delegated, (assigned|allocated|shared out),
-  appraisals?, decided, bestemte, final say, (mit|min|mine) (\\S+ )?(team|hold|folk|sjak|projekt|afdeling|medarbejdere|ansatte|svende),
-   havde \\S+ (mand|folk|ansatte|medarbejdere), fordel(te|er), uddelegerede,
-  mus, sidste ord, selvstændig, \\S+mester, over(tjener|læge|sygeplejerske), (afdelings|ledende )\\S*sygeplejerske, \\S*sergeant, \\S*sergent`);
-const ALONE =
-  anyOf(`single handedly, sole, solely, (overall|full|ultimate) responsib\\S+, eneansvar\\S*, hovedansvar\\S*,
-  egenhændigt, alene for, ene mand, (overordnede|overordnet|fulde|fuldt|øverste) ansvar\\S*`);
-const ON_OWN = anyOf(
-  'alone, own, only, myself, sole\\S*, single, independently, alene, selv\\S*, ene\\S*, egen, eget, egne',
-);
-const OWN_BUSINESS = anyOf(
-  'own, founded, started, freelance, egen, eget, selvstændig, stiftede, grundlagde, startede',
-);
+const AUTHORITY = anyOf(`(for|to|from|under) me, (til|fra|under|for) mig,
+  my (own )?(team|crew|staff|people|project|department|shift|lads), (was|were) (my|mine),
+  told (them|\\S+ what), had \\S+ (staff|people|employees), hired, delegated,
+  (assigned|allocated|shared out), appraisals?, decided, bestemte, final say,
+  (mit|min|mine) (\\S+ )?(team|hold|folk|sjak|projekt|afdeling|medarbejdere|ansatte|svende),
+  havde \\S+ (mand|folk|ansatte|medarbejdere), fordel(te|er), uddelegerede, mus, sidste ord, selvstændig,
+  \\S+mester, over(tjener|læge|sygeplejerske), (afdelings|ledende )\\S*sygeplejerske, \\S*sergeant,
+  \\S*sergent`);
+const ALONE = anyOf(`single handedly, sole, solely, (overall|full|ultimate) responsib\\S+, eneansvar\\S*,
+  hovedansvar\\S*, egenhændigt, alene for, ene mand, (overordnede|overordnet|fulde|fuldt|øverste) ansvar\\S*`);
+const ON_OWN = anyOf(`alone, own, only, myself, sole\\S*, single, independently, alene, selv\\S*, ene\\S*,
+  egen, eget, egne`);
+const OWN_BUSINESS = anyOf(`own, founded, started, freelance, egen, eget, selvstændig, stiftede, grundlagde,
+  startede`);
 const SENIOR_TITLE = anyOf('(over|chef|special)\\S{4}\\S*, ledende');
 const SECOND_RANK = /^(assistant|deputy|acting|vice|sous|trainee|assisterende|stedfortræde|konstitueret)/;
 const BEFORE_SOMEONE_ELSE = wordSet('the to our my their with under for by til vores min med af');
@@ -41,9 +40,8 @@ const AFTER_TITLE = wordSet('af for i på hos med og');
 const IN_TRAINING = /.studerende$|^(student|lære|training|trained|.+elev)$/;
 /** One also directs calls and oversees a machine. */
 const ALSO_OF_THINGS = /^(direct|supervis|overs|heading)/;
-const PUSHED_FOR = anyOf(
-  'proposed, drove, pushed, championed, my idea, initiativ\\S*, foreslog, min ide, primus motor, drivkraft\\S*',
-);
+const PUSHED_FOR = anyOf(`proposed, drove, pushed, championed, my idea, initiativ\\S*, foreslog, min ide,
+  primus motor, drivkraft\\S*`);
 const IN_CARE = ['child', 'pupil', 'patient', 'resident', 'youth', 'apprentice', 'exam', 'swim'];
 const OWN_INITIATIVE = [
   'train',

@@ -6,19 +6,21 @@ import type { Finding } from './finding';
 import { findingAt, type Reading } from './reading';
 
 /** A share in someone else's work. "Helped customers" is work of one's own. */
-export const TOOK_PART =
-  anyOf(`(help|assist)(s|ed|ing)?( out)? (with|in|on|to|at), (took|take|taken) part, participated,
-  contributed to, gave (input|feedback|comments), gav (input|feedback), kom med (input|forslag), involved in, (part|member) of, (?<=^ |was |as )one of, shadowed, sat (in )?on,
+export const TOOK_PART = anyOf(`(help|assist)(s|ed|ing)?( out)? (with|in|on|to|at), (took|take|taken) part,
+  participated, contributed to, gave (input|feedback|comments), gav (input|feedback),
+  kom med (input|forslag), involved in, (part|member) of, (?<=^ |was |as )one of, shadowed, sat (in )?on,
   (var|været|er|være) med, (deltog|deltaget|deltager) i, medvirke[rtd]e?, (bidrog|bidraget|bidrager) til,
-  (hjalp|hjulpet|hjælper)( til)? (med|ved), assistere[rtd]e? (ved|med|i), (del|medlem) af, (?<=^ |var |som )en af, sad med`);
-const SHARES_CREDIT =
-  anyOf(`help\\S*, assist\\S*, support\\S*, contribut\\S*, input, feedback, comment\\S*, suggest\\S*, advis\\S*, review\\S*, forslag, participat\\S*, involved, part, member, one of,
-  team, group, together, alongside, colleagues?, co, join\\S*, shadow\\S*, worked, experience\\S*, served, sat, attended, we,
-  hj[æau]lp\\S*, bist[oå]\\S*, \\S*støtte\\S*, bidr[ao]g\\S*, delt[ao]g\\S*, medvirk\\S*, (var|været|er|være|jeg) med, del af,
-  en af, medlem, sammen, (sam)?arbejde[rtd]?e?, \\S*erfaring, indg[iå]\\S*, sad, siddet, vi, involveret, medansvar\\S*`);
+  (hjalp|hjulpet|hjælper)( til)? (med|ved), assistere[rtd]e? (ved|med|i), (del|medlem) af,
+  (?<=^ |var |som )en af, sad med`);
+const SHARES_CREDIT = anyOf(`help\\S*, assist\\S*, support\\S*, contribut\\S*, input, feedback, comment\\S*,
+  suggest\\S*, advis\\S*, review\\S*, forslag, participat\\S*, involved, part, member, one of, team, group,
+  together, alongside, colleagues?, co, join\\S*, shadow\\S*, worked, experience\\S*, served, sat, attended,
+  we, hj[æau]lp\\S*, bist[oå]\\S*, \\S*støtte\\S*, bidr[ao]g\\S*, delt[ao]g\\S*, medvirk\\S*,
+  (var|været|er|være|jeg) med, del af, en af, medlem, sammen, (sam)?arbejde[rtd]?e?, \\S*erfaring,
+  indg[iå]\\S*, sad, siddet, vi, involveret, medansvar\\S*`);
 const BEFORE_THE_WORK = anyOf('with, in, on, to, med, ved, i');
 const OWN_SIDE = anyOf(
-  '(the|our|my) (team|company|firm|department|unit|kitchen|shop|store|school|ward|site|office)',
+  `(the|our|my) (team|company|firm|department|unit|kitchen|shop|store|school|ward|site|office)`,
 );
 const VERBS_AFTER_HELP = wordSet('plan organise design train test migrate install coordinate lead recruit');
 

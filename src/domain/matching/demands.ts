@@ -25,8 +25,8 @@ const OPENS_DEMAND = wordSet(`du har er kan taler behersker gerne helst mindst m
 const CONTINUES_DEMAND = wordSet('or eller fx feks eg such');
 const WITH = wordSet('with med');
 /** What follows is a preference or an explanation: "in sales, ideally from retail". */
-const AFTERTHOUGHT = anyOf(`gerne, helst, eventuelt, evt, fortrinsvis, især, da, fordi, idet, hvor,
-  ideally, preferably, particularly, perhaps, as (we|you), since, because, where`);
+const AFTERTHOUGHT = anyOf(`gerne, helst, eventuelt, evt, fortrinsvis, især, da, fordi, idet, hvor, ideally,
+  preferably, particularly, perhaps, as (we|you), since, because, where`);
 const SEVERAL_YEARS = anyOf('(several|many|multiple|flere|mange|nogle) (years|års?), (fler|mange)årig');
 const SEVERAL = 3;
 const AGE = anyOf('old, aged?, gammel, fyldt, alderen, børn, children, årige?, left, tilbage');

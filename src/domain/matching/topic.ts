@@ -18,9 +18,8 @@ export interface Topic {
   isPractice: boolean;
 }
 
-const EXAMPLES = anyOf(
-  'fx, feks, eksempelvis, for eksempel, såsom, eg, such as, for (example|instance), like',
-);
+const EXAMPLES = anyOf(`fx, feks, eksempelvis, for eksempel, såsom, eg, such as, for (example|instance),
+  like`);
 const INCLUDING = wordSet('including incl herunder inkl bla');
 const OR = wordSet('or eller');
 const PREPOSITIONS = wordSet('of in on for to af i på til');
@@ -30,6 +29,7 @@ const MAKERS = wordSet(
 const CLIENTS = wordSet('citizen patient resident');
 const PRACTICE = /experience|erfaring/;
 const LEVEL = wordSet('level niveau trin');
+const GRADES = ['expert', 'good'];
 const HIGHEST_LEVEL = 8;
 /** Adverbs and participles that the vocabulary lacks are prose, and name no trade. */
 const PROSE = /(ly|ble|ous|ful|vis|igt|ed|ende|erede|eret|ste)$/;
@@ -42,22 +42,24 @@ export function isProperName(term: Term): boolean {
   return term.isName && (term.ids.length === 0 || term.kind === 'tool');
 }
 
-/** A name is asked for whole, with its grade or number: "ITIL Expert", "ISO 9001", "Level 3" or a higher one. */
-function asAsked(term: Term, before: Term | undefined): Term {
-  if (term.kind === 'figure' && term.gap === ' ' && before && (before.isName || LEVEL.has(before.lower))) {
-    const higher = LEVEL.has(before.lower)
-      ? range(HIGHEST_LEVEL + 1).filter((level) => level > Number(term.text))
-      : [];
-    return { ...term, kind: 'subject', isName: true, keys: [...term.keys, ...higher.map(String)] };
+/** A name is asked for whole, with its grade or number: "ITIL Expert", "ISO 9001", "5-axis", "Level 3" or higher. */
+function asAsked(term: Term, at: number, terms: Term[]): Term {
+  const [before, next] = [term.gap === ' ' ? terms[at - 1] : undefined, terms[at + 1]];
+  if (term.kind === 'figure') {
+    const isLevel = LEVEL.has(before?.lower ?? '');
+    const higher = isLevel ? range(HIGHEST_LEVEL + 1).filter((level) => level > Number(term.text)) : [];
+    const isPartOfName = isLevel || before?.isName || (next?.gap === '-' && isSpecific(next));
+    return isPartOfName
+      ? { ...term, kind: 'subject', isName: true, keys: [...term.keys, ...higher.map(String)] }
+      : term;
   }
-  if (
+  const isGrade =
     term.kind === 'framing' &&
     term.isName &&
     before &&
     isProperName(before) &&
-    !mentions(term, 'experience')
-  )
-    return { ...term, kind: 'subject', ids: [], keys: term.keys.slice(-1) };
+    GRADES.some((id) => mentions(term, id));
+  if (isGrade) return { ...term, kind: 'subject', ids: [], keys: term.keys.slice(term.ids.length) };
   return isProperName(term) && term.kind === 'subject' ? { ...term, parts: [] } : term;
 }
 
@@ -124,7 +126,7 @@ function splitAtAside(terms: Term[]): [Term[], Term[]] {
 
 /** What a demand is about. For a credential that is its field, without the words for the paper itself. */
 export function readTopic(written: Term[], isField: boolean): Topic {
-  const terms = written.map((term, at) => asAsked(term, written[at - 1]));
+  const terms = written.map(asAsked);
   const examples = splitAround(terms, EXAMPLES);
   const [head, aside] = examples ? [examples.before, examples.after] : splitAtAside(terms);
   // A name in brackets says which one is meant: "PLCs (Siemens)".

@@ -1,31 +1,34 @@
 import { isConjunction, opensClause, splitAround, splitBefore, spoken } from './clauses';
-import { isSpecific, type Term } from './terms';
+import { isSpecific, mentions, type Term } from './terms';
 import { anyOf } from './wordSet';
 
 /** `denied` is what someone lacks, has lost or only hopes for. `pending` is under way. */
 type Hedge = 'denied' | 'pending';
 
-export const NEGATION =
-  anyOf(`not(?! only| just| least), cannot, never, neither, yet to, except, apart from, other than, bortset fra, undtagen, på nær, lack(s|ing)?,
-  ikke(?! kun| blot| bare| mindst), aldrig, hverken, no(?! \\d| more| less| fewer), none, ingen, intet,
-  (?<!og )mangler,
+export const NEGATION = anyOf(`not(?! only| just| least), cannot, never, neither, yet to, except, apart from,
+  other than, bortset fra, undtagen, på nær, lack(s|ing)?, ikke(?! kun| blot| bare| mindst), aldrig, hverken,
+  no(?! \\d| more| less| fewer), none, ingen, intet, (?<!og )mangler,
   (without|uden)(?=( \\S+){0,2} \\S*(experience|responsib|licen|certifi|qualif|degree|erfaring|ansvar|bevis|uddannelse|kort))`);
-const LAPSED =
-  anyOf(`expired, ran out(?! of), lapsed, revoked, out of date, dropped out, left (before|without), (left|quit) after \\S+ (terms?|semesters?), unfinished,
-  incomplete, failed (the|my), udløbet, udløb, frakendt, afbrudt, afbrød, droppede ud, sprang fra, dumpede, uafsluttet,
+const LAPSED = anyOf(`expired, ran out(?! of), lapsed, revoked, out of date, dropped out,
+  left (before|without), (left|quit) after \\S+ (terms?|semesters?), unfinished, incomplete, failed (the|my),
+  udløbet, udløb, frakendt, afbrudt, afbrød, droppede ud, sprang fra, dumpede, uafsluttet,
   stoppede (før|inden)`);
 const HOPED =
   anyOf(`(plan|plans|planning|hope|hoping|want|intend|aim|aiming|keen|eager|would like|would love) to,
-  (?<!how )to learn, considering, thinking (of|about), interested in, curious about, only (read|seen|watched|heard), by name, in theory, af navn, i teorien,
-  read about, (planlægger|regner med) at, planer om, håber, overvejer, vil gerne, ønsker at, drømmer om,
+  (?<!how )to learn, considering, thinking (of|about), interested in, curious about,
+  only (read|seen|watched|heard), (?<=only )by name, in theory, af navn, i teorien, read about,
+  (planlægger|regner med) at, planer om, håber, overvejer, vil gerne, ønsker at, drømmer om,
   kunne godt tænke, interesseret i, nysgerrig på, kun (læst|set|hørt), læst om`);
-const UNDER_WAY =
-  anyOf(`studying, (working|work) towards?, in progress, taking \\S+ (\\S+ )?(now|at the moment), tager(?=( \\S+){1,3} (i øjeblikket|lige nu|for tiden)), (halfway|partway|midway) through, halvvejs, midt i (min|en|et), under way, underway, enrolled, signed up,
-  booked (for|on|onto), applied for, awaiting, waiting (for|list), pending, expected(?! to [^fgc]), expect to, due (in|to (start|be|take|sit)), next (month|year|spring|summer|autumn), næste (måned|år), til (foråret|sommer|efteråret),
-  (currently|am|i'm|still|now|started) (learning|taking|completing|doing), training (to be|as|for), (?<=^ )learning,
-  (?<!(sætte|satte|sat|kom|komme|kommet) )i gang med, igangværende, under uddannelse, studerer, læser (til|på|hd|nu|en),
-  er ved at, ved at (lære|tage|læse|uddanne), tilmeldt, (søgt|ansøgt) om, afventer, venter på, venteliste, forvente[rst],
-  skal (på|til|starte|tage|op), går op til, will (take|sit|start|begin|finish|graduate), about to`);
+const UNDER_WAY = anyOf(`studying, (working|work) towards?, in progress,
+  taking \\S+ (\\S+ )?(now|at the moment), tager(?=( \\S+){1,3} (i øjeblikket|lige nu|for tiden)),
+  (halfway|partway|midway) through, halvvejs, midt i (min|en|et), under way, underway, enrolled, signed up,
+  booked (for|on|onto), applied for, awaiting, waiting (for|list), pending, expected(?! to [^fgc]),
+  expect to, due (in|to (start|be|take|sit)), next (month|year|spring|summer|autumn), næste (måned|år),
+  til (foråret|sommer|efteråret), (currently|am|i'm|still|now|started) (learning|taking|completing|doing),
+  training (to be|as|for), (?<=^ )learning, (?<!(sætte|satte|sat|kom|komme|kommet) )i gang med, igangværende,
+  under uddannelse, studerer, læser (til|på|hd|nu|en), er ved at, (?<=^ )ved at (lære|tage|læse|uddanne),
+  tilmeldt, (søgt|ansøgt) om, afventer, venter på, venteliste, forvente[rst], skal (på|til|starte|tage|op),
+  går op til, will (take|sit|start|begin|finish|graduate), about to`);
 const MARKERS: [RegExp, Hedge][] = [
   [LAPSED, 'denied'],
   [UNDER_WAY, 'pending'],
@@ -36,9 +39,9 @@ const MARKERS: [RegExp, Hedge][] = [
 /** "Customers who had not paid" denies nothing about the writer. */
 const ABOUT_OTHERS = anyOf('(who|that|which|so|if|when|why|der|som|så|hvis|når|hvorfor|at)(?! i | jeg )');
 /** A remark such as "not yet finished" or "expired in 2022" is about what was named before it. */
-const STATUS =
-  anyOf(`yet, it, any, one, myself, finish\\S*, complet\\S*, renew\\S*, pass\\S*, graduat\\S*, valid, sat, taken, started,
-  endnu, det, den, selv, færdig\\S*, afslut\\S*, gennemført\\S*, forny\\S*, best[åo]\\S*, gyldig\\S*`);
+const STATUS = anyOf(`yet, it, any, one, myself, finish\\S*, complet\\S*, renew\\S*, pass\\S*, graduat\\S*,
+  valid, sat, taken, started, endnu, det, den, selv, færdig\\S*, afslut\\S*, gennemført\\S*, forny\\S*,
+  best[åo]\\S*, gyldig\\S*`);
 /** "Removed expired stock" says nothing about the writer's papers. */
 const ATTRIBUTE = /^(expired|lapsed|incomplete|unfinished)$/;
 const REMARK_REACH = 3;
@@ -61,20 +64,18 @@ function subjectOfRemark(earlier: Term[][]): Term[] {
 /** The marker's clause from the marker on, or all of it and what it remarks on where nothing follows. */
 function scopeOf(marker: RegExp, clause: Term[], earlier: Term[][]): Term[] {
   const { before = [], found = [], after = [] } = splitAround(clause, marker) ?? {};
-  const isAboutOthers =
-    marker === LAPSED
-      ? before.length > 0 &&
-        found.length === 1 &&
-        ATTRIBUTE.test(found[0]?.lower ?? '') &&
-        namesSomething(after.slice(0, 1))
-      : ABOUT_OTHERS.test(spoken(before.slice(-4)));
-  if (isAboutOthers) return [];
+  const isAttribute =
+    before.length > 0 && ATTRIBUTE.test(found[0]?.lower ?? '') && namesSomething(after.slice(0, 1));
+  if (marker === LAPSED ? isAttribute : ABOUT_OTHERS.test(spoken(before.slice(-4)))) return [];
   if (namesSomething(after)) return [...found, ...after];
   const joint = before.findLastIndex(isConjunction);
   if (joint >= 0 && !namesSomething(before.slice(joint)) && !STATUS.test(spoken(after)))
     return clause.slice(joint);
+  const isBareDenial =
+    before.length === 0 && after.every((term) => mentions(term, 'experience') || mentions(term, 'knowledge'));
   const refersBack =
-    !namesSomething(before) && (marker === LAPSED || marker === UNDER_WAY || STATUS.test(spoken(clause)));
+    !namesSomething(before) &&
+    (marker === LAPSED || marker === UNDER_WAY || STATUS.test(spoken(clause)) || isBareDenial);
   return refersBack ? [...subjectOfRemark(earlier), ...clause] : clause;
 }
 

@@ -18,6 +18,8 @@ const INSIDE_PHRASE = new Set([' ', '-', '/', '- ', "' ", '’ ']);
 const ACRONYM = /^[A-ZÆØÅ]{2,}s?$/;
 /** In capitals these are stressed words, while "MIG" and "ER" are acronyms. */
 const STRESSED = wordSet('and or not no must all both have you og eller ikke skal både har du');
+/** 5S, 3D and 3PL, but not 3M or 5K, which may be amounts. */
+const NUMBERED_NAME = /^\d(?![MK]$)[A-Z]{1,2}$/;
 const LONGEST_ACRONYM = 5;
 const WITHOUT_OWN_SENSE: Meaning['kind'][] = ['function', 'figure', 'framing'];
 /** Names that only their capitals tell from everyday words. */
@@ -37,6 +39,7 @@ function meaningOfWord({ text, lower }: Word, language: Language): Meaning {
   if (cased) return { ...meaningOf(cased, 'en'), parts: [] };
   const isAcronym = ACRONYM.test(text) && !STRESSED.has(lower);
   if (!isAcronym && FUNCTION_WORDS[language].has(lower)) return plain(lower, 'function');
+  if (NUMBERED_NAME.test(text)) return plain(lower, 'tool');
   if (numberWordValue(lower, language) !== null || /^\d/.test(lower)) return plain(lower, 'figure');
   if (isAcronym) {
     // An acronym is no inflection: "SAS" is not the plural of "SA".

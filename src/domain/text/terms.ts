@@ -13,26 +13,29 @@ export interface Term extends Word, Meaning {
 
 const NAME_SHAPE = /.[A-ZÆØÅ]|^[A-Za-z]+\d|[#+]$/;
 const LONG_WORD_IN_CAPITALS = /[A-ZÆØÅ]{7}/;
+const LONGEST_OBJECT = 6;
 const ARTICLES = wordSet('a an the en et');
 const PEOPLE = wordSet('people others folk personer');
 
-/** "Managed five engineers" is leadership, and "managed the calendar" is not. */
-function markLeadership(terms: Term[]): void {
-  terms.forEach((term, index) => {
-    if (!term.ids.includes('manage') && !term.ids.includes('responsible')) return;
-    const ahead = terms.slice(index + 1, index + 7);
-    const stop = ahead.findIndex(
-      (next, at) =>
-        /[,.;:]/.test(next.gap) || (next.kind === 'function' && at > 0 && !ARTICLES.has(next.lower)),
-    );
-    const object = (stop < 0 ? ahead : ahead.slice(0, stop)).filter(isContent).pop();
-    if (
-      !object ||
-      !(object.kind === 'occupation' || PEOPLE.has(object.lower) || implies(headOf(object), 'staff'))
-    )
-      return;
-    terms[index] = { ...term, kind: 'subject', ids: ['lead'], keys: [conceptKey('lead')] };
-  });
+/** What a verb acts on: the last word before the next pause or preposition. */
+function objectOf(at: number, terms: Term[]): Term | undefined {
+  const ahead = terms.slice(at + 1, at + 1 + LONGEST_OBJECT);
+  const end = ahead.findIndex(
+    ({ gap, kind, lower }, index) =>
+      /[,.;:]/.test(gap) || (kind === 'function' && index > 0 && !ARTICLES.has(lower)),
+  );
+  return (end < 0 ? ahead : ahead.slice(0, end)).findLast(isContent);
+}
+
+/** "Managed five engineers" and "management experience" are leadership, and "stock management" is not. */
+function isLeadership({ ids, lower }: Term, at: number, terms: Term[]): boolean {
+  if (!ids.includes('manage') && !ids.includes('responsible')) return false;
+  const before = terms[at - 1];
+  if (lower === 'management' && terms[at + 1]?.lower === 'experience') return !before || !isContent(before);
+  const object = objectOf(at, terms);
+  return (
+    !!object && (object.kind === 'occupation' || PEOPLE.has(object.lower) || implies(headOf(object), 'staff'))
+  );
 }
 
 export function readTerms(written: string, language: Language): Term[] {
@@ -52,8 +55,11 @@ export function readTerms(written: string, language: Language): Term[] {
     const lower = length > 1 ? form : word.lower;
     terms.push({ text, lower, start, end, gap, opensSentence, form, kind, ids, keys, parts, isName });
   }
-  markLeadership(terms);
-  return terms;
+  return terms.map((term, at) =>
+    isLeadership(term, at, terms)
+      ? { ...term, kind: 'subject', ids: ['lead'], keys: [conceptKey('lead')] }
+      : term,
+  );
 }
 
 /** Says something of its own, if only as generally as "handle" or "system". */

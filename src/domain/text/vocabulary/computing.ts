@@ -44,7 +44,7 @@ migrate = migrere, konvertere
 configure = konfigurere
 version control, source control = versionsstyring, versionskontrol
 test = test, teste, afprøve
-unit test, automated test, test automation, tdd, test driven = unittest, testautomatisering, automatiseret test > test
+unit test, automated test, test automation, tdd, test driven = unittest, testautomatisering, automatiseret test, automatisere test > test
 cybersecurity, cyber security, information security, infosec = cybersikkerhed, informationssikkerhed > security
 access, permission, authentication = adgang, rettighed
 backup = backup, sikkerhedskopi
@@ -56,7 +56,7 @@ ui, user interface = brugerflade, brugergrænseflade > design
 accessibility, wcag, a11y = tilgængelighed
 prototype, wireframe, mockup = prototype
 specification, spec, user story = kravspecifikation, specifikation
-agile = agil
+agile, sprint = agil
 scale, scalable, scalability = skalere, skalerbar
 latency, response time, load time = svartid
 search = søgning
@@ -166,4 +166,10 @@ jenkins > ci cd
 linux, unix, ubuntu, debian, rhel
 vmware > virtualisation
 active directory, entra, entra id
+cypress > unit test
+playwright > unit test
+selenium > unit test
+jest > unit test
+pytest > unit test
+junit > unit test
 `;

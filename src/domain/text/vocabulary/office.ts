@@ -1,6 +1,6 @@
 export const MANAGEMENT = `
-lead, led, leadership, headed, heading, supervise, supervision, supervisory, oversee, oversaw, overseen, directed, spearhead, chaired, in charge, management experience, managerial, reported to me, reporting to me, under me = lede, ledelse, ledende, ledelsesmæssig, i spidsen, lederskab, refererede til mig, under mig > responsible
-line management, people management, staff management, line manager, line managed, direct report = personaleansvar, personaleledelse, personaleleder, medarbejderansvar > lead, staff
+lead, led, leadership, headed, heading, supervise, supervision, supervisory, oversee, oversaw, overseen, directed, spearhead, chaired, in charge, managerial, reported to me, reporting to me, under me = lede, ledelse, ledende, ledelsesmæssig, i spidsen, lederskab, refererede til mig, under mig > responsible
+line management, people management, staff management, line managed, direct report = personaleansvar, personaleledelse, personaleleder, medarbejderansvar > lead, staff
 senior, sr, principal = senior, chefkonsulent
 junior, jr = junior
 staff, employee, personnel, worker, workforce, colleague, coworker, headcount, starter, new hire = medarbejder, ansat, ansatte, personale, kollega, kolleger, mand, årsværk

@@ -31,7 +31,7 @@ brain injury = hjerneskade > neurology
 hospice = hospice > palliative
 neonatal, newborn = neonatal, nyfødt > paediatric
 gynaecology, gynecology = gynækologi, gynækologisk
-breastfeeding = amning
+breastfeeding = amning, amme
 eye, ophthalmology, optical = øjen, øjne, optik
 hearing, audiology = hørelse, audiologi
 trauma = traume
@@ -147,4 +147,5 @@ roofer = tagdækker > roof
 glazier = glarmester > glass
 scaffolder = stilladsarbejder, stilladsmontør > scaffold
 tailor, seamstress = skrædder, syerske > textile
+line manager > manager, line management
 `;

@@ -17,6 +17,7 @@ da | Jeg har kørekort til lastbil. | Kørekort B og C
 da | Erfaring med træfældning og stubfræsning. | Fældede træer og fræsede stubbe. | Opgaverne er træfældning og stubfræsning.
 en | Administered PostgreSQL databases and Office 365 accounts. | Admin of Postgres DBs and O365 accounts.
 en | Handled Swedish customers. | Handled customers in Sweden.
+da | Kontaktede nye kunder og øgede salget. | Øgede salget ved at tage kontakt til nye kunder.
 da | Halverede ventetiden. | Ventetiden faldt fra 8 til 4 minutter.
 en | Cut overdue invoices from DKK 2.4 million to DKK 1.1 million. | Forfaldne fakturaer faldt fra 2,4 til 1,1 mio. kr.
 en | I have been a paramedic for more than eight years. | Paramedic, Medivan, Mar 2018 - present

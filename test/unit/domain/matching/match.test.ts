@@ -18,6 +18,8 @@ const CASES = {
     Mindst otte års erfaring som bogholder
     A bachelor's degree in business administration
     Gyldigt kørekort
+    Payroll management experience
+    AAT Level 2 or above
     Fluent written and spoken Danish
     A Scandinavian language`,
   partial: `Erfaring med moms og told
@@ -36,6 +38,9 @@ const CASES = {
     Kørekort til lastbil
     Gyldigt førstehjælpsbevis
     ITIL Expert certification
+    AAT Level 4
+    Du taler fransk
+    Erfaring med marketing
     Du taler tysk
     Experience with Salesforce`,
   personal: `Du er struktureret og har et godt humør
