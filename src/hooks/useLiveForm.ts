@@ -1,5 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useForm, type Control, type FieldValues, type Resolver } from 'react-hook-form';
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+} from 'react-hook-form';
 
 interface Options<Values extends FieldValues, Output> {
   /** As stored. Fields that the user has not typed in follow them. */
@@ -16,47 +23,51 @@ interface LiveForm<Values extends FieldValues, Output> {
   finish: () => Promise<boolean>;
 }
 
-/** A form that is saved at each keystroke. */
+/** A form of text fields that is saved at each keystroke. */
 export function useLiveForm<Values extends FieldValues, Output = Values>({
   values,
   revision = 0,
   resolver,
   onType,
 }: Options<Values, Output>): LiveForm<Values, Output> {
-  const { control, subscribe, reset, trigger, getValues } = useForm<Values, unknown, Output>({
-    values,
+  const { control, subscribe, trigger, getValues, setValue, clearErrors } = useForm<Values, unknown, Output>({
+    defaultValues: values as DefaultValues<Values>,
     resolver,
     mode: 'onTouched',
-    resetOptions: { keepDirtyValues: true, keepErrors: true, keepTouched: true },
   });
+  const typedFields = useRef(new Set<string>());
 
-  const hasTyped = useRef(false);
-  const report = useEffectEvent((typed: Values) => {
-    hasTyped.current = true;
-    onType(typed);
-  });
+  const report = useEffectEvent(onType);
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: (change) => {
-          if (change.type === 'change') report(change.values);
+        callback: ({ type, name, values: typed }) => {
+          if (type !== 'change' || !name) return;
+          typedFields.current.add(name);
+          report(typed);
         },
       }),
     [subscribe],
   );
 
-  const startAfresh = useEffectEvent(() => {
-    hasTyped.current = false;
-    reset(values, { keepDirtyValues: false, keepErrors: false });
-  });
   useEffect(() => {
-    if (revision > 0) startAfresh();
-  }, [revision]);
+    if (revision === 0) return;
+    typedFields.current.clear();
+    clearErrors();
+  }, [revision, clearErrors]);
 
-  function finish(): Promise<boolean> {
+  // The form's own `values` option would reset, and so render, every field at each keystroke.
+  useEffect(() => {
+    for (const name of Object.keys(values) as FieldPath<Values>[]) {
+      if (!typedFields.current.has(name) && getValues(name) !== values[name]) setValue(name, values[name]);
+    }
+  }, [values, revision, getValues, setValue]);
+
+  async function finish(): Promise<boolean> {
+    if (typedFields.current.size === 0) return true;
     // Another device's version may have replaced the typed fields since the last keystroke.
-    if (hasTyped.current) onType(getValues());
+    onType(getValues());
     return trigger(undefined, { shouldFocus: true });
   }
 

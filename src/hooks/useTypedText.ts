@@ -11,7 +11,7 @@ interface Spell {
   previous: string;
 }
 
-interface TypedText {
+export interface TypedText {
   value: string;
   onChangeText: (text: string) => void;
   onBlur: () => void;

@@ -56,13 +56,14 @@ test('a CV shows where each line came from, and goes back to own words with a ta
 });
 
 test('every part of a CV can be edited, moved, removed and added', async ({ page }) => {
-  const { stored } = await openDraft(page, tracedCv);
+  const { user, stored } = await openDraft(page, tracedCv);
 
   await button(page, 'Own a portfolio').click();
   await tap(page, 'Move up');
   await tap(page, 'Remove');
   await expect(button(page, 'Own a portfolio')).toHaveCount(0);
   await button(page, 'Undo').click();
+  await expect(button(page, 'Own a portfolio')).toBeVisible();
   await button(page, '3 not used').first().click();
   await button(page, 'Bring in: Mentored two new colleagues').click();
   await button(page, 'Add line').nth(2).click();
@@ -89,7 +90,13 @@ test('every part of a CV can be edited, moved, removed and added', async ({ page
   await field(page, 'Interest').fill('Chess');
   await tap(page, 'Done');
   await button(page, 'Tom Adeyemi').click();
-  await field(page, 'Phone').fill('+45 00 00 00 01');
+  await field(page, 'Phone').fill('+45 00 00');
+  await expect.poll(async () => (await stored()).content.contact.phone).toBe('+45 00 00');
+  const elsewhere = await stored();
+  Object.assign(elsewhere.content.contact, { phone: '', location: 'Odense' });
+  await storeRecords(user.uid, 'documents', [{ ...elsewhere, updatedAt: elsewhere.updatedAt + 1 }]);
+  await expect(field(page, 'Town or address')).toHaveValue('Odense');
+  await page.keyboard.type(' 00 01');
 
   // With no Save, and the sheet still open.
   await page.reload();
@@ -97,7 +104,7 @@ test('every part of a CV can be edited, moved, removed and added', async ({ page
   await expect
     .poll(async () => (await stored()).content)
     .toMatchObject({
-      contact: { phone: '+45 00 00 00 01' },
+      contact: { phone: '+45 00 00 00 01', location: 'Odense' },
       skills: [{}, {}, { label: 'SQL', origin: 'copied' }],
       interests: [{ label: 'Chess', origin: 'user' }],
       experience: [

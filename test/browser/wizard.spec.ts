@@ -85,6 +85,9 @@ test('acceptance 3 and acceptance 8: a CV costs 0.5 and leaves out the switched-
     await button(page, 'Back').click();
     await button(page, 'Tailor CV').click();
     await expect(page.getByRole('switch', { checked: false })).toHaveText([/Links/, /Interests/]);
+    await next(page, 1);
+    await page.goBack();
+    await expect(button(page, 'Tailor CV')).toBeVisible();
   });
 });
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { httpsCallable } from 'firebase/functions';
+import { DeviceEventEmitter } from 'react-native';
 import { SAMPLE_PROFILES } from '../../dev/logins/profiles';
 import { newDocument } from '../../src/domain/generation/newDocument';
 import { profileFromDraft } from '../../src/domain/profile/fullProfile';
@@ -96,4 +97,16 @@ test('with no network a line shows its source, and a keystroke is in storage at 
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(stored.join()).toContain('Kept nine in ten');
   expect(await screen.findByText('Edited by you')).toBeOnTheScreen();
+});
+
+test('above the keyboard a letter keeps only its page indicator and Save', async () => {
+  await openApp('/editor/draft-1', { records: { documents: [draftOf(tracedLetter(PROFILE))] } });
+  await button('Export PDF');
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300, height: 300 } }));
+  expect(screen.queryByText('Export PDF')).toBeNull();
+  expect(screen.getByText('Fits on one page')).toBeOnTheScreen();
+  await press('Save');
+  expect(await screen.findByText(/Saved on this device/)).toBeOnTheScreen();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByText('Export PDF')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../hooks/useDraft';
 import { layout, SECTION_GAP } from '../../styles/metrics';
 import type { JobPosting } from '../../types/job';
@@ -9,12 +9,12 @@ import { PageIndicator } from '../preview/PageIndicator';
 import { PreviewModal } from '../preview/PreviewModal';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';
+import { DraftActions } from './DraftActions';
 import { ExportedNotice } from './ExportedNotice';
 import { JobHeading } from './JobHeading';
 import { MatchingLetter } from './MatchingLetter';
 import { OrderSheet, type Order } from './OrderSheet';
 import { PaneTabs, type Pane } from './PaneTabs';
-import { SaveButton } from './SaveButton';
 
 interface Props {
   draft: Draft;
@@ -42,10 +42,7 @@ export function DraftFrame({ draft, job, children, evidence, status, unsaved }: 
   // A sheet would cover Consent and Credits, which it leads to.
   const focused = useIsFocused();
 
-  function preview(): void {
-    Keyboard.dismiss();
-    setPreviewing(true);
-  }
+  const preview = useCallback(() => setPreviewing(true), []);
 
   function onExported(): void {
     setPreviewing(false);
@@ -60,20 +57,7 @@ export function DraftFrame({ draft, job, children, evidence, status, unsaved }: 
       title={t(`common:documentTypes.${draft.type}`)}
       actions={<Button mode="text" label={t('regenerate.action')} onPress={() => setOrder('regenerate')} />}
       scrollToTopOn={exports}
-      footer={
-        <>
-          {status && <View style={styles.status}>{status}</View>}
-          <SaveButton disabled={unsaved} />
-          <Button
-            grow
-            mode="filled"
-            icon="export-variant"
-            label={t('exportPdf')}
-            disabled={unsaved}
-            onPress={preview}
-          />
-        </>
-      }
+      footer={<DraftActions status={status} disabled={unsaved} onExport={preview} />}
     >
       <View style={layout.stack}>
         <JobHeading job={job}>
@@ -100,7 +84,6 @@ export function DraftFrame({ draft, job, children, evidence, status, unsaved }: 
 }
 
 const styles = StyleSheet.create({
-  status: { width: '100%' },
   pane: { gap: SECTION_GAP, marginTop: 4 },
   hidden: { display: 'none' },
 });

@@ -96,3 +96,15 @@ export function movePart<Part extends Traced>(list: CvList<Part>, id: string, st
     );
   };
 }
+
+/** Makes an edit to an entry's lines bring the entry back from `earlier`, should another device have removed it. */
+export function withinEntry(
+  { section, entryId }: LinePlace,
+  earlier: CvContent,
+  edit: Edit<CvContent>,
+): Edit<CvContent> {
+  if (entryId === undefined) return edit;
+  const index = earlier[section].findIndex(({ id }) => id === entryId);
+  const entry = earlier[section][index];
+  return entry ? (cv) => edit(addPart(entryList(section), entry, index)(cv)) : edit;
+}

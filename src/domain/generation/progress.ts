@@ -1,7 +1,7 @@
 import { meanBy } from 'es-toolkit';
 import { PROGRESS_PARTS, type Progress, type ProgressPart } from '../../types/document';
 
-export type Stage = NonNullable<Progress[ProgressPart]>;
+type Stage = NonNullable<Progress[ProgressPart]>;
 
 const SHARE_DONE: Record<Stage, number> = { writing: 0.15, checking: 0.65, mending: 0.8, done: 1 };
 

@@ -15,7 +15,7 @@ export const wizard: typeof english = {
     theme: { title: 'Tema', hint: 'Du kan skifte det senere, uden at det koster noget.' },
     confirm: {
       title: 'Bekræft',
-      hint: 'Hver linje tjekkes mod din profil, og du læser det hele, før det sendes.',
+      hint: 'Hver linje tjekkes mod din profil, og du kan rette i det hele, før du eksporterer.',
     },
   },
   emptySection: 'Intet i din profil endnu',

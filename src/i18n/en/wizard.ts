@@ -13,7 +13,7 @@ export const wizard = {
     theme: { title: 'Theme', hint: 'You can change it later at no cost.' },
     confirm: {
       title: 'Confirm',
-      hint: 'Every line is checked against your profile, and you read it before it is sent.',
+      hint: 'Every line is checked against your profile, and you can edit it all before you export.',
     },
   },
   emptySection: 'Nothing in your profile yet',

@@ -1,8 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useDraft, type Draft } from '../../../hooks/useDraft';
 import { useFullProfile } from '../../../hooks/useProfile';
 import type { CvContent } from '../../../types/content';
 import type { JobPosting } from '../../../types/job';
+import { Deferred } from '../Deferred';
 import { DraftFrame } from '../DraftFrame';
 import { BeforeAndAfter } from '../evidence/BeforeAndAfter';
 import { CvBlocks } from './CvBlocks';
@@ -18,7 +19,7 @@ function OpenSheet({ opened, cv }: { opened: Opened; cv: CvContent }): ReactElem
   return 'entry' in opened ? <EntrySheet cv={cv} {...opened} /> : <ItemSheet cv={cv} {...opened} />;
 }
 
-export function CvEditor({ draft, job }: { draft: Draft<CvContent>; job: JobPosting }): ReactElement {
+function CvEditing({ draft, children }: { draft: Draft<CvContent>; children: ReactNode }): ReactElement {
   const { content: cv, language } = draft;
   const { sources, omissions } = cv;
   const profile = useFullProfile();
@@ -30,6 +31,16 @@ export function CvEditor({ draft, job }: { draft: Draft<CvContent>; job: JobPost
   );
   return (
     <CvEditingContext value={editing}>
+      <Deferred>{children}</Deferred>
+      {opened && <OpenSheet opened={opened} cv={cv} />}
+    </CvEditingContext>
+  );
+}
+
+export function CvEditor({ draft, job }: { draft: Draft<CvContent>; job: JobPosting }): ReactElement {
+  const { content: cv, language } = draft;
+  return (
+    <CvEditing draft={draft}>
       <DraftFrame
         draft={draft}
         job={job}
@@ -37,7 +48,6 @@ export function CvEditor({ draft, job }: { draft: Draft<CvContent>; job: JobPost
       >
         <CvBlocks cv={cv} job={job} />
       </DraftFrame>
-      {opened && <OpenSheet opened={opened} cv={cv} />}
-    </CvEditingContext>
+    </CvEditing>
   );
 }

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { entryFields, entryForm, entryValues } from '../../../domain/editing/forms';
+import type { z } from 'zod';
+import { entryFields, entryForm, entryValues, type EntryValues } from '../../../domain/editing/forms';
 import { entryList } from '../../../domain/editing/lists';
 import { ownFields, profileEntries } from '../../../domain/editing/profileParts';
 import { WORDING } from '../../../domain/pages/wording';
@@ -19,8 +21,30 @@ const LABELS = {
   education: { title: 'education.degree', organisation: 'education.institution' },
 } as const;
 
-export function EntrySheet({ cv, section, entry }: OpenEntry & { cv: CvContent }): ReactElement {
+interface FieldsProps {
+  control: Control<EntryValues, unknown, z.output<typeof entryForm>>;
+  section: OpenEntry['section'];
+  isNew: boolean;
+}
+
+const EntryFields = memo(function EntryFields({ control, section, isNew }: FieldsProps): ReactElement {
   const { t } = useTranslation('profile');
+  return (
+    <>
+      {' '}
+      <FormField control={control} name="title" label={t(LABELS[section].title)} autoFocus={isNew} />
+      <FormField
+        control={control}
+        name="organisation"
+        label={t(LABELS[section].organisation)}
+        autoCapitalize="words"
+      />
+      <PeriodFields control={control} />
+    </>
+  );
+});
+
+export function EntrySheet({ cv, section, entry }: OpenEntry & { cv: CvContent }): ReactElement {
   const { apply, material } = useCvEditing();
   const editing = useCvPart(cv, entryList(section), entry, apply);
   const { part } = editing;
@@ -43,19 +67,7 @@ export function EntrySheet({ cv, section, entry }: OpenEntry & { cv: CvContent }
       onOwnWords={own ? () => editing.replace(own.fields, own.source) : undefined}
       mayClose={finish}
     >
-      <FormField
-        control={control}
-        name="title"
-        label={t(LABELS[section].title)}
-        autoFocus={entry.title === ''}
-      />
-      <FormField
-        control={control}
-        name="organisation"
-        label={t(LABELS[section].organisation)}
-        autoCapitalize="words"
-      />
-      <PeriodFields control={control} />
+      <EntryFields control={control} section={section} isNew={editing.isNew} />
     </PartSheet>
   );
 }

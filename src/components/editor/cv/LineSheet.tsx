@@ -1,18 +1,29 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { lineList } from '../../../domain/editing/lists';
+import { lineList, withinEntry } from '../../../domain/editing/lists';
 import { ownLine } from '../../../domain/editing/ownWords';
 import { WORDING } from '../../../domain/pages/wording';
 import { useCvPart } from '../../../hooks/useCvPart';
+import { useTypedText } from '../../../hooks/useTypedText';
 import type { CvContent } from '../../../types/content';
-import { TypedField } from '../TypedField';
+import { Field, type FieldProps } from '../../shared/Field';
 import { useCvEditing, type OpenLine } from './cvEditing';
 import { PartSheet } from './PartSheet';
+
+interface TypedFieldProps extends FieldProps {
+  stored: string;
+  onSave: (text: string) => void;
+}
+
+function TypedField({ stored, onSave, ...field }: TypedFieldProps): ReactElement {
+  return <Field {...field} {...useTypedText(stored, onSave)} />;
+}
 
 export function LineSheet({ cv, place, line }: OpenLine & { cv: CvContent }): ReactElement {
   const { t } = useTranslation('editor');
   const { apply, material } = useCvEditing();
-  const editing = useCvPart(cv, lineList(place), line, apply);
+  const [asOpened] = useState(cv);
+  const editing = useCvPart(cv, lineList(place), line, (edit) => apply(withinEntry(place, asOpened, edit)));
   const { part } = editing;
   const own = ownLine(part, place.section, cv.sources);
   return (

@@ -7,6 +7,7 @@ import type { Traced } from '../../../types/content';
 import { Button } from '../../shared/Button';
 import { IconAction } from '../../shared/IconAction';
 import { Sheet } from '../../shared/Sheet';
+import { Deferred } from '../Deferred';
 import { Evidence } from '../evidence/Evidence';
 import { useCvEditing } from './cvEditing';
 
@@ -43,7 +44,7 @@ export function PartSheet<Part extends Traced>({
 
   async function close(): Promise<void> {
     if (isBlank && isInCv) remove(editing.isNew ? null : editing.restore);
-    else if (isBlank || !mayClose || (await mayClose())) open(null);
+    else if (!mayClose || (await mayClose())) open(null);
   }
 
   return (
@@ -52,40 +53,44 @@ export function PartSheet<Part extends Traced>({
       onClose={close}
       footer={
         <>
-          <View style={styles.tools}>
-            <IconAction
-              icon="arrow-up"
-              label={t('cv.moveUp')}
-              disabled={index <= 0}
-              onPress={() => editing.move(-1)}
-            />
-            <IconAction
-              icon="arrow-down"
-              label={t('cv.moveDown')}
-              disabled={!isInCv || index === count - 1}
-              onPress={() => editing.move(1)}
-            />
-            <IconAction
-              icon="undo"
-              label={t('cv.restore')}
-              disabled={!editing.isChanged}
-              onPress={editing.restore}
-            />
-            <IconAction
-              icon="trash-can-outline"
-              label={t('cv.remove')}
-              disabled={!isInCv}
-              onPress={() => remove(editing.putBack)}
-            />
-          </View>
+          <Deferred>
+            <View style={styles.tools}>
+              <IconAction
+                icon="arrow-up"
+                label={t('cv.moveUp')}
+                disabled={index <= 0}
+                onPress={() => editing.move(-1)}
+              />
+              <IconAction
+                icon="arrow-down"
+                label={t('cv.moveDown')}
+                disabled={!isInCv || index === count - 1}
+                onPress={() => editing.move(1)}
+              />
+              <IconAction
+                icon="undo"
+                label={t('cv.restore')}
+                disabled={!editing.isChanged}
+                onPress={editing.restore}
+              />
+              <IconAction
+                icon="trash-can-outline"
+                label={t('cv.remove')}
+                disabled={!isInCv}
+                onPress={() => remove(editing.putBack)}
+              />
+            </View>
+          </Deferred>
           <Button grow mode="filled" label={t('common:done')} onPress={close} />
         </>
       }
     >
       {children}
-      {(!editing.isNew || onOwnWords) && (
-        <Evidence part={part} sources={material.sources} onOwnWords={onOwnWords} />
-      )}
+      <Deferred>
+        {(!editing.isNew || onOwnWords) && (
+          <Evidence part={part} sources={material.sources} onOwnWords={onOwnWords} />
+        )}
+      </Deferred>
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { senderForm, withSender } from '../../../domain/editing/forms';
 import { useLiveForm } from '../../../hooks/useLiveForm';
@@ -7,6 +7,8 @@ import type { Contact } from '../../../types/profile';
 import { ContactFields } from '../../profile/ContactFields';
 import { DetailsSheet } from '../DetailsSheet';
 import { useCvEditing } from './cvEditing';
+
+const SenderFields = memo(ContactFields);
 
 export function SenderSheet({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function SenderSheet({ contact }: { contact: Contact }): ReactElement {
   });
   return (
     <DetailsSheet title={t('sections.contact')} forms={[sender]} onClose={() => open(null)}>
-      <ContactFields control={sender.control} />
+      <SenderFields control={sender.control} />
     </DetailsSheet>
   );
 }

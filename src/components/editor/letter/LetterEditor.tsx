@@ -13,13 +13,13 @@ import type { JobPosting } from '../../../types/job';
 import { LIMITS } from '../../../types/limits';
 import { DocumentCoverage } from '../../match/DocumentCoverage';
 import { PageIndicator } from '../../preview/PageIndicator';
-import { Field } from '../../shared/Field';
 import { Hint } from '../../shared/Hint';
 import { Notice } from '../../shared/Notice';
 import { Panel } from '../../shared/Panel';
 import { Row } from '../../shared/Row';
+import { Deferred } from '../Deferred';
 import { DraftFrame } from '../DraftFrame';
-import { TypedField } from '../TypedField';
+import { LetterFields, LetterTyping } from './LetterFields';
 import { LetterheadSheet } from './LetterheadSheet';
 import { LetterSources } from './LetterSources';
 
@@ -28,6 +28,9 @@ export function LetterEditor({ draft, job }: { draft: Draft<LetterContent>; job:
   const language = useLanguage();
   const letter = draft.content;
   const apply = useDraft(draft);
+  const headline = useTypedText(letter.headline, (text) =>
+    apply((latest) => ({ ...latest, headline: text })),
+  );
   const body = useTypedText(
     letter.body,
     (text) => apply((latest) => ({ ...latest, body: text })),
@@ -52,38 +55,37 @@ export function LetterEditor({ draft, job }: { draft: Draft<LetterContent>; job:
   );
 
   return (
-    <>
-      <DraftFrame
-        draft={draft}
-        job={job}
-        status={status}
-        unsaved={tooLong}
-        evidence={<LetterSources letter={letter} adText={job.rawText} apply={apply} />}
-      >
-        <View style={layout.stack}>
-          <TypedField
-            label={t('letter.headline')}
-            lines={1}
-            submitBehavior="blurAndSubmit"
-            stored={letter.headline}
-            onSave={(headline) => apply((latest) => ({ ...latest, headline }))}
-          />
-          <Field label={t('letter.body')} lines={14} scrollEnabled={false} {...body} />
-          <DocumentCoverage job={job} content={letter} />
-          <Panel flush>
-            <Row
-              icon="card-account-mail-outline"
-              title={t('letter.details')}
-              description={[formatDay(letter.date, language), letter.target.company, letter.contact.fullName]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => setEditingHead(true)}
-            />
-          </Panel>
-        </View>
-      </DraftFrame>
+    <LetterTyping value={{ headline, body }}>
+      <Deferred>
+        <DraftFrame
+          draft={draft}
+          job={job}
+          status={status}
+          unsaved={tooLong}
+          evidence={<LetterSources letter={letter} adText={job.rawText} apply={apply} />}
+        >
+          <View style={layout.stack}>
+            <LetterFields />
+            <DocumentCoverage job={job} content={letter} />
+            <Panel flush>
+              <Row
+                icon="card-account-mail-outline"
+                title={t('letter.details')}
+                description={[
+                  formatDay(letter.date, language),
+                  letter.target.company,
+                  letter.contact.fullName,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+                onPress={() => setEditingHead(true)}
+              />
+            </Panel>
+          </View>
+        </DraftFrame>
+      </Deferred>
       {editingHead && <LetterheadSheet letter={letter} apply={apply} onClose={() => setEditingHead(false)} />}
-    </>
+    </LetterTyping>
   );
 }
 

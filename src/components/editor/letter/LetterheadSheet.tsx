@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   recipientForm,
@@ -17,6 +17,8 @@ import { ContactFields } from '../../profile/ContactFields';
 import { DateField } from '../../shared/DateField';
 import { FormField } from '../../shared/FormField';
 import { DetailsSheet } from '../DetailsSheet';
+
+const SenderFields = memo(ContactFields);
 
 interface Props {
   letter: LetterContent;
@@ -52,7 +54,7 @@ export function LetterheadSheet({ letter, apply, onClose }: Props): ReactElement
         label={t('letter.contactPerson')}
         autoCapitalize="words"
       />
-      <ContactFields control={sender.control} />
+      <SenderFields control={sender.control} />
     </DetailsSheet>
   );
 }

@@ -11,6 +11,7 @@ import {
   lineList,
   movePart,
   removePart,
+  withinEntry,
   type LinePlace,
 } from '../../../../src/domain/editing/lists';
 import { ownLine } from '../../../../src/domain/editing/ownWords';
@@ -51,6 +52,13 @@ test('typing follows a line that another device has moved, and brings back one t
   const texts = (cv: CvContent) => bullets.read(typing(cv)).map(({ text }) => text);
   expect(texts(movePart(bullets, first.id, 1)(CV))).toEqual([second.text, 'Mine', third.text]);
   expect(texts(removePart(bullets, first.id)(CV))).toEqual([second.text, third.text, 'Mine']);
+});
+
+test('typing in a job that another device has removed brings the job back', () => {
+  const typing = withinEntry(LATEST_JOB, CV, changePart(bullets, first, { text: 'Mine' }));
+  const typed = typing(removePart(entryList('experience'), LATEST_JOB.entryId)(CV));
+  expect(typed).toEqual(typing(CV));
+  expect(bullets.read(typed)[0].text).toBe('Mine');
 });
 
 test('parts that an edit leaves alone keep their identity', () => {
