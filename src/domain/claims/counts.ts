@@ -21,7 +21,7 @@ export const LEEWAY: Record<Figure['bound'], [number, number]> = {
 /** Four weeks are a month, and a share that is worked out is rounded. */
 const CONVERSION_SLACK = 0.085;
 export const ROUNDING_SLACK = 0.03;
-const FROM = /(from|fra) (\W|[A-Z]{3} )?$/;
+const FROM = /(from|fra) (\W|[A-Z]{3} |e[nt] )?$/;
 
 export function countsIn({ text, language, terms }: Omit<Passage, 'wording'>): Count[] {
   let next = 0;
@@ -35,7 +35,9 @@ export function countsIn({ text, language, terms }: Omit<Passage, 'wording'>): C
     return {
       ...figure,
       counted,
-      isStartingPoint: FROM.test(text.slice(Math.max(figure.start - 'from DKK '.length, 0), figure.start)),
+      isStartingPoint:
+        !figure.isIncidental &&
+        FROM.test(text.slice(Math.max(figure.start - 'from DKK '.length, 0), figure.start)),
     };
   });
 }

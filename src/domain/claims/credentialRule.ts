@@ -1,7 +1,7 @@
 import { splitBefore, splitPhrases, spoken } from '../text/clauses';
 import { CAR, isAboutDriving, licenceCategories } from '../text/licences';
 import type { Meaning } from '../text/meaning';
-import { isProfession } from '../text/roles';
+import { isOwnRole, isProfession } from '../text/roles';
 import { headOf, isSpecific, type Term } from '../text/terms';
 import { hasConcept, support, wordingOf, type Wording } from '../text/wording';
 import { anyOf, wordSet } from '../text/wordSet';
@@ -25,13 +25,16 @@ const FIRST_DEGREES = ['degree', 'diploma', 'bachelor'];
 const A_PASS = anyOf('\\S*kort, card, ticket, passed, bestået, bestod, papir');
 /** A credential before a noun, and a plain verb at the start of a line: "Registered new patients". */
 const ALSO_VERBS = wordSet('registered qualified educated authorised licensed uddannede mastered mastering');
+const APPROVED = wordSet('registreret godkendt approved');
 const BEFORE_ADJECTIVE = wordSet("a an am i'm fully newly");
 const BEFORE_FIELD = wordSet('in i of as som til to');
 const PAST_TENSE = /(ed|ede|te)$/;
 
 function credentialOf(term: Term, phrase: Term[]): string | undefined {
-  if (term.kind !== 'credential' || term.lower === 'education') return undefined;
   const at = phrase.indexOf(term);
+  if (APPROVED.has(term.lower) && phrase[at + 1]?.kind === 'occupation' && isOwnRole(phrase.slice(at + 1), 0))
+    return 'authorisation';
+  if (term.kind !== 'credential' || term.lower === 'education') return undefined;
   const describesPerson =
     phrase.slice(at + 1, at + 4).some(({ kind }) => kind === 'occupation') ||
     BEFORE_FIELD.has(phrase[at + 1]?.lower ?? '') ||
@@ -80,7 +83,10 @@ export function checkCredentials(reading: Reading): Finding[] {
     .flatMap(({ terms }) => splitBefore(terms, (term) => term.opensSentence))
     .map((terms) => ({ terms, wording: wordingOf(terms) }));
   const isCited = (meaning: Meaning): boolean => support(meaning, reading.cited) > 0;
-  return splitPhrases(reading.claimed).flatMap((phrase) =>
+  const claims = splitPhrases(reading.claimed).filter((phrase) =>
+    phrase.some((term) => credentialOf(term, phrase)),
+  );
+  return claims.flatMap((phrase) =>
     phrase.flatMap((term) => {
       const credential = credentialOf(term, phrase);
       if (!credential) return [];
@@ -92,7 +98,9 @@ export function checkCredentials(reading: Reading): Finding[] {
       );
       // A field that the sources lack altogether may be a translation or a synonym that the vocabulary lacks.
       const field = fieldOf(term, phrase).filter(
-        (meaning) => isCited(meaning) || (meaning.ids.length > 0 && !reading.isTranslated),
+        (meaning) =>
+          isCited(meaning) ||
+          ((meaning.ids.length > 0 || claims.length > papers.length) && !reading.isTranslated),
       );
       const isBacked = papers.some((paper) =>
         credential === 'driving licence'

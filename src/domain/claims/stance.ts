@@ -47,6 +47,7 @@ function stanceOfSelf(sentence: Term[], at: number): Stance {
 /** The company's name is a claim only where it reads as a place where the applicant has worked. */
 function isWorkplace(sentence: Term[], at: number, language: Language): boolean {
   const words = spoken(sentence);
+  if (cues.EMPLOYED_ME.test(words)) return true;
   if (
     !cues.WORKED_AT[language].has(sentence[at - 1]?.lower ?? '') ||
     cues.FITS.test(words) ||

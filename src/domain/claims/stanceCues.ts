@@ -39,6 +39,7 @@ export const OWN_RECORD = wordSet('experience knowledge expert year');
 export const WITHIN_ASIDE = wordSet('and og of af from fra');
 
 export const WORKED_AT = { en: wordSet('at for from and with'), da: wordSet('hos på for fra og i ved') };
+export const EMPLOYED_ME = anyOf('(employed|hired|promoted) me, (ansatte|forfremmede) mig');
 export const THE_VACANCY = anyOf(`(this|the) (role|position|vacancy|ad|advert|posting), this (job|post),
   the (job|post) (of|as|at|with), stillingen, jobbet, rollen, opslaget, (denne|dette) (stilling|rolle|job)`);
 export const FITS = anyOf(`fits?, match(es)?, relevant, suits?, prepared me, useful, needs?, asks?, bring,

@@ -44,7 +44,7 @@ export function isProperName(term: Term): boolean {
 
 /** A name is asked for whole, with its grade or number: "ITIL Expert", "ISO 9001", "5-axis", "Level 3" or higher. */
 function asAsked(term: Term, at: number, terms: Term[]): Term {
-  const [before, next] = [term.gap === ' ' ? terms[at - 1] : undefined, terms[at + 1]];
+  const [before, next] = [term.gap === ' ' || term.gap === '-' ? terms[at - 1] : undefined, terms[at + 1]];
   if (term.kind === 'figure') {
     const isLevel = LEVEL.has(before?.lower ?? '');
     const higher = isLevel ? range(HIGHEST_LEVEL + 1).filter((level) => level > Number(term.text)) : [];

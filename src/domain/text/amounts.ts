@@ -1,6 +1,6 @@
 import type { Language } from '../../types/common';
 import { numberWordValue, ordinalValue } from './numberWords';
-import { UNITS, type Unit } from './units';
+import { unitOf, UNITS, type Unit } from './units';
 import type { Word } from './words';
 import { wordSet } from './wordSet';
 
@@ -120,7 +120,7 @@ function halfAmount(words: Word[], language: Language): Amount | null {
   const whole = words[length]?.lower ?? '';
   const scale = numberWordValue(whole, language);
   if (scale) return { value: scale / 2, length: length + 1 };
-  return UNITS.has(whole) ? { value: 0.5, length } : null;
+  return unitOf(whole, language) ? { value: 0.5, length } : null;
 }
 
 /** A number with what may follow it: "two and a half", "a year and a half", "two thirds". */
@@ -128,7 +128,7 @@ function countedAmount(words: Word[], language: Language): Amount | null {
   const { value, length = 0 } = cardinal(words, language) ?? {};
   if (value === undefined) return null;
   const after = words.slice(length).map(({ lower }) => lower);
-  const unit = UNITS.get(after[0] ?? '');
+  const unit = unitOf(after[0] ?? '', language);
   const half = AND_A_HALF.exec(after.slice(unit ? 1 : 0).join(' '))?.[0].split(' ');
   if (half) return { value: value + 0.5, length: length + half.length + (unit ? 1 : 0), unit };
   const denominator = valueIn(FRACTIONS, after[0]);

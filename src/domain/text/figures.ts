@@ -1,6 +1,6 @@
 import type { Language } from '../../types/common';
 import { readAmount, valueIn, type Amount, type Bound } from './amounts';
-import { frequencyOf, UNITS, type Unit } from './units';
+import { frequencyOf, unitOf, UNITS, type Unit } from './units';
 import { readWords, type Word } from './words';
 import { wordSet } from './wordSet';
 
@@ -52,7 +52,7 @@ function periodFrom(words: Word[], start: number, step: 1 | -1): number | null {
 
 function unitNamedBy(word: Word | undefined, language: Language): Unit | undefined {
   if (!word || !BEFORE_UNIT.test(word.gap) || word.opensSentence) return undefined;
-  return UNITS.get(word.lower === 'time' && language === 'da' ? 'hour' : word.lower);
+  return unitOf(word.lower, language);
 }
 
 function figureAt(

@@ -15,7 +15,7 @@ const LAPSED = anyOf(`expired, ran out(?! of), lapsed, revoked, out of date, dro
   stoppede (før|inden)`);
 const HOPED =
   anyOf(`(plan|plans|planning|hope|hoping|want|intend|aim|aiming|keen|eager|would like|would love) to,
-  (?<!how )to learn, considering, thinking (of|about), interested in, curious about,
+  (?<!how )to learn, considering, my (aim|goal|plan|ambition|dream) is, (mit mål|min plan|min drøm) er, thinking (of|about), interested in, curious about,
   only (read|seen|watched|heard), (?<=only )by name, in theory, af navn, i teorien, read about,
   (planlægger|regner med) at, planer om, håber, overvejer, vil gerne, ønsker at, drømmer om,
   kunne godt tænke, interesseret i, nysgerrig på, kun (læst|set|hørt), læst om`);

@@ -1,3 +1,5 @@
+import type { Language } from '../../types/common';
+
 export interface Unit {
   /** Only figures of one dimension can be compared. */
   dimension: string;
@@ -44,6 +46,11 @@ export const UNITS = new Map(
     names.split(' ').map((name): [string, Unit] => [name, { dimension, size }]),
   ),
 );
+
+/** Danish "time" is an hour, and English "time" is no unit. */
+export function unitOf(word: string, language: Language): Unit | undefined {
+  return UNITS.get(word === 'time' && language === 'da' ? 'hour' : word);
+}
 
 const FREQUENCIES: [RegExp, number][] = [
   [/^hourly$/, 3_600],

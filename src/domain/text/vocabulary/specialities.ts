@@ -148,4 +148,5 @@ glazier = glarmester > glass
 scaffolder = stilladsarbejder, stilladsmontør > scaffold
 tailor, seamstress = skrædder, syerske > textile
 line manager > manager, line management
+general manager, managing director = daglig leder, administrerende direktør > manager
 `;

@@ -18,6 +18,7 @@ da | Erfaring med træfældning og stubfræsning. | Fældede træer og fræsede 
 en | Administered PostgreSQL databases and Office 365 accounts. | Admin of Postgres DBs and O365 accounts.
 en | Handled Swedish customers. | Handled customers in Sweden.
 da | Kontaktede nye kunder og øgede salget. | Øgede salget ved at tage kontakt til nye kunder.
+da | Sænkede leveringstiden fra 6 til 2 måneder. | Leveringstiden gik fra et halvt år til to måneder.
 da | Halverede ventetiden. | Ventetiden faldt fra 8 til 4 minutter.
 en | Cut overdue invoices from DKK 2.4 million to DKK 1.1 million. | Forfaldne fakturaer faldt fra 2,4 til 1,1 mio. kr.
 en | I have been a paramedic for more than eight years. | Paramedic, Medivan, Mar 2018 - present
@@ -51,6 +52,8 @@ en | Holmfirth Dairy hired me as a driver. | Driver at Ashby Milk.`,
   credential: `
 da | Jeg har både hygiejnebevis og førstehjælpsbevis. | Hygiejnebevis, 2024
 da | Jeg har kørekort til bus. | Kørekort B og C
+en | I have a BA in History and a falconry qualification. | BA History
+da | Godkendt installatør. | Installatør i fem år.
 en | I hold a PhD in chemistry. | MSc Chemistry
 en | Award-winning wedding photographer. | Photographed weddings.`,
   rank: `
@@ -65,6 +68,7 @@ da | Koordinerer 6 kolleger og har personaleansvar. | Fordeler opgaver mellem 6 
 da | Jeg har erfaring med udbud. | Udbud har jeg aldrig prøvet.
 da | Jeg har dansk autorisation som læge. | Har søgt om dansk autorisation som læge.
 en | I hold a first aid certificate. | First aid certificate (ran out in 2021).
+en | I have taught physics. | My goal is to teach physics.
 en | I have experience with payroll. | Did everything in accounts except payroll.`,
   moved: `
 da | Passede 60 heste på Askgård. | Passede heste på Askgård. | | Malkede 60 køer på Lundgård.
@@ -73,6 +77,7 @@ en | Handled payroll and invoicing at Harlow. | Invoicing at Harlow. | | Payroll
   from_ad: `
 da | Rettede buler med induktionsvarmer. | Rettede buler. | Vi bruger induktionsvarmer.
 en | Opened accounts and sold insurance. | Opened accounts. | You will sell insurance.
+en | Norvik hired me as a driver. | Driver at Ashby Milk.
 en | At Norvik I ran the post room. | Ran the post room at Castell.
 en | I would like to bring my Revit skills to Norvik. | Drafter. | We use Revit.`,
 };

@@ -54,6 +54,7 @@ export const BOOKKEEPER = profileFromDraft(
       { kind: 'language', label: 'Tysk', detail: 'lidt' },
       { kind: 'language', label: 'Fransk', detail: 'ingen' },
       { kind: 'certificate', label: 'AAT Level 3' },
+      { kind: 'certificate', label: 'MB-800' },
     ],
   },
   'user',

@@ -39,6 +39,7 @@ const CASES = {
     Gyldigt førstehjælpsbevis
     ITIL Expert certification
     AAT Level 4
+    MB-310 certification
     Du taler fransk
     Erfaring med marketing
     Du taler tysk

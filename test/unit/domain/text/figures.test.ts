@@ -70,6 +70,7 @@ test.each<[string, Language, object[]]>([
   ['DKK 2.5m', 'en', [{ value: 2.5e6, unit: { dimension: 'kroner' } }]],
   ['40 m', 'en', [{ value: 40, unit: { dimension: 'length' } }]],
   ['fra 2,5 til 1,5 mio. kr.', 'da', [{ value: 2.5e6, unit: { dimension: 'kroner' } }, { value: 1.5e6 }]],
+  ['halv time', 'da', [{ value: 0.5, unit: { size: 3_600 } }]],
   ['to et halvt år', 'da', [{ value: 2.5, unit: { dimension: 'time' } }]],
   ['a year and a half', 'en', [{ value: 1.5, unit: { dimension: 'time' } }]],
   ['nine out of ten', 'en', [{ value: 90, unit: { dimension: 'percent' } }]],
