@@ -5,7 +5,6 @@ import {
   type CollectionReference,
   type DocumentReference,
   type Query,
-  type Transaction,
 } from 'firebase-admin/firestore';
 import { sha256Hex } from '../../../src/domain/hash';
 import {
