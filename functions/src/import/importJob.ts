@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { findLink, linkSpellings } from '../../../src/domain/postings/link';
 import { newJob } from '../../../src/domain/postings/newJob';
@@ -23,38 +23,48 @@ async function findJob(
   return found && parseRecord('jobs', found.data());
 }
 
-async function countImports(uid: string, day: string, transaction?: Transaction): Promise<number> {
-  return (await readRecord(uid, 'importLog', day, transaction))?.count ?? 0;
-}
-
 /** Counts the attempt before the page is fetched, and gives the day that it belongs to. */
-function beginAttempt(uid: string, utcOffset: number): Promise<string> {
+async function beginAttempt(uid: string, utcOffset: number): Promise<string> {
   const reference = userCollection(uid, 'server').doc('importDay');
-  return userTransaction(uid, async (transaction) => {
-    const last = (await transaction.get(reference)).data() as ImportDay | undefined;
-    const current = currentImportDay(last, utcOffset, Date.now());
-    if ((await countImports(uid, current.day)) >= DAILY_IMPORT_LIMIT) throw new Refusal('limit_reached');
-    if (current.fetches >= DAILY_FETCH_LIMIT) throw new Refusal('rate_limited');
-    transaction.set(reference, { ...current, fetches: current.fetches + 1 });
-    return current.day;
-  });
+  const { day } = await userTransaction(
+    uid,
+    async (transaction, [stored]) => {
+      const last = stored?.data() as ImportDay | undefined;
+      const current = currentImportDay(last, utcOffset, Date.now());
+      if (current !== last) transaction.set(reference, current);
+      return current;
+    },
+    [reference],
+  );
+  if (((await readRecord(uid, 'importLog', day))?.count ?? 0) >= DAILY_IMPORT_LIMIT)
+    throw new Refusal('limit_reached');
+  // Counted first and checked after, so that simultaneous calls need not queue for it.
+  await reference.update({ fetches: FieldValue.increment(1) });
+  if ((await reference.get()).get('fetches') > DAILY_FETCH_LIMIT) throw new Refusal('rate_limited');
+  return day;
 }
 
 function saveWithinLimit(job: JobPosting, link: string, day: string): Promise<AddedJob> {
   const uid = job.userId;
-  return userTransaction(uid, async (transaction) => {
-    // Every import writes the day's log, so while it is held no other can slip a duplicate in.
-    const count = await countImports(uid, day, transaction);
-    const existing =
-      (await findJob(uid, 'textHash', [job.textHash])) ??
-      (await findJob(uid, 'sourceUrl', linkSpellings(link)));
-    if (existing) return { job: existing, duplicate: true };
-    if (count >= DAILY_IMPORT_LIMIT) throw new Refusal('limit_reached');
-    const log = { id: day, userId: uid, day, count: count + 1 };
-    transaction.set(userCollection(uid, 'importLog').doc(day), synced(log));
-    transaction.create(userCollection(uid, 'jobs').doc(job.id), synced(job));
-    return { job, duplicate: false };
-  });
+  const log = userCollection(uid, 'importLog').doc(day);
+  return userTransaction(
+    uid,
+    async (transaction, [logged]) => {
+      // Every import writes the day's log, so while it is held no other can slip a duplicate in.
+      const [sameText, sameLink] = await Promise.all([
+        findJob(uid, 'textHash', [job.textHash]),
+        findJob(uid, 'sourceUrl', linkSpellings(link)),
+      ]);
+      const existing = sameText ?? sameLink;
+      if (existing) return { job: existing, duplicate: true };
+      const count = Number(logged?.get('count') ?? 0) + 1;
+      if (count > DAILY_IMPORT_LIMIT) throw new Refusal('limit_reached');
+      transaction.set(log, synced({ id: day, userId: uid, day, count }));
+      transaction.create(userCollection(uid, 'jobs').doc(job.id), synced(job));
+      return { job, duplicate: false };
+    },
+    [log],
+  );
 }
 
 export async function importJob(

@@ -37,7 +37,7 @@ export function AdTextField<Values extends FieldValues, Output>({
       hint={t('fields.textLength', { length, min, max })}
       error={useFormError(fieldState.error?.message)}
       lines={7}
-      contentStyle={styles.area}
+      style={styles.area}
       value={value}
       onChangeText={onChange ?? setValue}
       onBlur={onBlur}
@@ -47,5 +47,5 @@ export function AdTextField<Values extends FieldValues, Output>({
 
 // A box that grew with a whole ad would push the other fields far out of sight.
 const styles = StyleSheet.create({
-  area: { height: 180, lineHeight: 22, paddingTop: 12, paddingBottom: 12 },
+  area: { height: 180 },
 });

@@ -10,7 +10,7 @@ const QUALIFICATION = containing(`
   dansk, engelsk, tysk, skriftlig~, bachelor~, kandidatgrad, cand, experienced?, degree, diploma, master's,
   msc, bsc, ph\\.?d, education, knowledge~, understanding, skills?, skilled, abilit~, able to, capable,
   proficien~, fluen~, familiar~, expertise, background, track record, licen[cs]e, certifi~, qualifi~,
-  competenc~, command of, comfortable, english, danish, german, eye for, attention to, \\d\\+? years`);
+  competenc~, command of, comfortable, english, danish, german, eye for, attention to, (?:\\d\\+?|one|two|three|four|five|several|few) years?`);
 
 const TRAIT = containing(`
   selvstændig~, struktureret, fleksibel(?! arbejds), ansvarsbevidst, ansvarsfuld, ~stabil, engageret,
@@ -42,8 +42,9 @@ const DEMAND = containing(`
   ser vi gerne, kræve[rs], påkrævet, forudsætte[rs],
   (?:et|en) (?:~ )?(?:krav|fordel|plus|must|forudsætning|betingelse|selvfølge), tæller positivt,
   foretrække[rs]?, er nødvendig~, forventes(?! (?:afholdt|besat)), ønskelig~, vægtes,
-  (?:vigtigt|afgørende|nødvendigt),? at du, we(?: ~)? (?:expect|imagine|require|seek|need|prefer),
-  looking for, seeking, required, requires, essential(?! (?:to|for) our), (?:is|are) expected,
+  (?:vigtigt|afgørende|nødvendigt|for os|regner med|pris på),? at du,
+  (?:important|crucial|vital|to us) that you, we(?: ~)? (?:expect|imagine|require|seek|need|prefer),
+  looking for, seeking, someone (?:with|who), required, requires, essential(?! (?:to|for) our), (?:is|are) expected,
   helpful(?=\\.?$), appreciated, mandatory, preferred, desirable, beneficial, advantageous,
   an? (?:~ )?(?:advantage|plus|must|asset|requirement|prerequisite)`);
 
@@ -84,6 +85,7 @@ const OFFER = containing(`
   (?:opportunit~|chance) to, salary, pay range, compensation (?:package|range)`);
 
 const ABOUT_EMPLOYER = startingWith(`vi, vores, hos, we, our, at [^ ]+,`);
+const THAT_YOU_HAVE = containing(`at du (?:~ )?(?:er|har), that you (?:~ )?(?:are|have)`);
 const COMPANY_FACT = containing(`
   \\d+\\+? (?:~ )?(?:medarbejdere|ansatte|kolleg~|employees|colleagues|countries|lande), førende, grundlagt,
   founded, headquarter~`);
@@ -107,7 +109,10 @@ export function statesRequirement(text: string): boolean {
   if (OPENS_AS_REQUIREMENT.test(text)) return true;
   if (DEMAND.test(text)) return QUALIFICATION.test(text) || APPLICANT_HAS.test(text);
   return (
-    APPLICANT_HAS.test(text) && namesQuality(text) && !FUTURE_DUTY.test(text) && !ABOUT_EMPLOYER.test(text)
+    APPLICANT_HAS.test(text) &&
+    namesQuality(text) &&
+    !FUTURE_DUTY.test(text) &&
+    (!ABOUT_EMPLOYER.test(text) || THAT_YOU_HAVE.test(text))
   );
 }
 

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import { countWords, exactly } from './phrases';
 
 /** Where the ad ends and a site's other ads begin. */
@@ -6,18 +7,20 @@ export const END_OF_AD = exactly(`
   people also viewed, andre (?:har også set|kiggede også på|så også),
   you (?:may|might) also (?:like|be interested in)`);
 
-const AD_WORDING = /erfaring|uddanne|opgaver|vi søger|forventer|experience|skills|responsib|looking for/i;
-const SHORTEST_PARAGRAPH = 200;
-const LINES_THAT_MAKE_AN_AD = 2;
+const SHORTEST_SENTENCE_WORDS = 6;
+const SHORTEST_AD_WORDS = 30;
+const SMALLEST_SHARE_OF_PAGE = 0.25;
 
 /** How many of a page's lines come before its other ads. The same heading in a menu above the ad ends nothing. */
 export function countOwnLines(lines: string[]): number {
-  let adLines = 0;
-  const end = lines.findIndex((line) => {
-    if (adLines >= LINES_THAT_MAKE_AN_AD) return END_OF_AD.test(line);
-    const mayBeAd = line.length >= SHORTEST_PARAGRAPH || (countWords(line) > 3 && AD_WORDING.test(line));
-    if (mayBeAd && !/cookie/i.test(line)) adLines++;
-    return false;
+  const prose = lines
+    .map((line) => (/cookie/i.test(line) ? 0 : countWords(line)))
+    .map((words) => (words < SHORTEST_SENTENCE_WORDS ? 0 : words));
+  const enough = Math.max(SHORTEST_AD_WORDS, sum(prose) * SMALLEST_SHARE_OF_PAGE);
+  let before = 0;
+  const end = lines.findIndex((line, index) => {
+    before += prose[index] ?? 0;
+    return before >= enough && END_OF_AD.test(line);
   });
   return end < 0 ? lines.length : end;
 }

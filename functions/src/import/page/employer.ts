@@ -8,12 +8,13 @@ import {
 import type { AdLine } from '../../../../src/domain/postings/lines';
 import type { Clue } from './employerClues';
 import type { Outline } from './outline';
-import { isMiddleman, isSiteName } from './siteNames';
+import { isMiddleman, isSiteName, seemsABoard } from './siteNames';
 
 interface Ad {
   title: string;
   text: string;
   lines: AdLine[];
+  pageLines: AdLine[];
 }
 
 const SHARED_LABELS = new Set(
@@ -47,8 +48,8 @@ function abbreviates(short: string, name: string): boolean {
   );
 }
 
-/** The name with most evidence, or none. A site's own name counts only if the ad uses it, which rules out boards. */
-export function chooseEmployer(page: Outline, clues: Clue[], { title, text, lines }: Ad): string {
+/** The name with most evidence, or none. A site's own name needs the ad's support, which rules out boards. */
+export function chooseEmployer(page: Outline, clues: Clue[], { title, text, lines, pageLines }: Ad): string {
   const wording = companyKey(text.replace(title, ''));
   const inText = [
     ...rankCompanies(lines)
@@ -62,9 +63,13 @@ export function chooseEmployer(page: Outline, clues: Clue[], { title, text, line
     !inText.some((other) => areRelated(companyKey(other.name), companyKey(name)));
   const isPlausible = ({ name, weight }: Clue): boolean => {
     if (weight >= OUTRIGHT) return true;
-    return wording.includes(companyKey(name))
-      ? !isPlace(name)
-      : !isSiteName(name, page) && !title.includes(name);
+    if (wording.includes(companyKey(name))) return !isPlace(name);
+    if (!isSiteName(name, page)) return !title.includes(name);
+    const rivals = [...inText, ...clues.filter((clue) => clue.name && clue.weight >= OUTRIGHT)];
+    return (
+      !seemsABoard(name, pageLines) &&
+      rivals.every((rival) => rival.weight < 1 || areRelated(companyKey(rival.name), companyKey(name)))
+    );
   };
 
   const candidates = [...clues.filter(isPlausible), ...inText]

@@ -81,7 +81,7 @@ export function readPage(fetched: FetchedPage, today: string): JobAd {
   const failure = isDeclaredAd ? null : contentFailure(page, { ...main, title, text, requirements });
   if (failure) throw new Refusal(failure);
 
-  const company = statedCompany || chooseEmployer(page, clues, { title, text, lines });
+  const company = statedCompany || chooseEmployer(page, clues, { title, text, lines, pageLines: facts });
   const listedUntil = daySchema.safeParse(posting?.validThrough.slice(0, 10)).data;
   return {
     title,

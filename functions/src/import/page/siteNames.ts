@@ -1,5 +1,6 @@
 import { deburr } from 'es-toolkit';
 import { companyKey } from '../../../../src/domain/postings/company';
+import type { AdLine } from '../../../../src/domain/postings/lines';
 import type { Outline } from './outline';
 
 /** Job boards and recruiting systems, which put their own name where the employer's belongs. */
@@ -14,6 +15,16 @@ const MIDDLEMAN = new RegExp(
 
 export function isMiddleman(name: string): boolean {
   return MIDDLEMAN.test(companyKey(name));
+}
+
+const BOARD_NAME =
+  /job|career|karriere|stilling|vacanc|work|remote|recruit|rekrutter|talent|hir(?:e|ing)|vikar/i;
+const BOARD_MENU =
+  /^(?:for (?:employers|arbejdsgivere|virksomheder)|post a job|(?:opret|indryk) (?:job)?annonce)/i;
+
+/** Whether a site that we don't know seems to carry other employers' ads. */
+export function seemsABoard(name: string, pageLines: AdLine[]): boolean {
+  return BOARD_NAME.test(name) || pageLines.some(({ text }) => BOARD_MENU.test(text));
 }
 
 /** Whether this is the name of the site itself, which may be a board or the employer. */

@@ -133,6 +133,11 @@ describe('requirements', () => {
       ['Holder orden'],
     ],
     ['no offer worded as a wish', 'Du har mulighed for:\n- efteruddannelse\n- erfaring med ledelse', []],
+    [
+      'wishes that open with the employer',
+      'Vi sætter pris på, at du er mødestabil.',
+      ['Vi sætter pris på, at du er mødestabil.'],
+    ],
     ['subheadings', 'Requirements\nBackend:\n- Go\n- Postgres\nPerks:\n- A laptop', ['Go', 'Postgres']],
     [
       'a run-in heading',

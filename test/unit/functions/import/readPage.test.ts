@@ -142,6 +142,18 @@ describe('the company', () => {
       `<h1>Skibssmed</h1><p class="location-and-company"><b>Nordværft A/S</b> <b>Søby</b></p>${named}<p>Nordværft A/S</p>`,
       'Nordværft A/S',
     ],
+    [
+      'the site, where it is no board and names no other',
+      'Skibssmed - Nordværft',
+      `<meta property="og:site_name" content="Nordværft">${AD}`,
+      'Nordværft',
+    ],
+    [
+      'not a paper that sells ads',
+      'Skibssmed - Øposten',
+      `<meta property="og:site_name" content="Øposten"><nav>Opret annonce</nav>${AD}`,
+      '',
+    ],
     ['labelled', 'Skibssmed | Jobtorvet', `<aside>Arbejdsgiver: Nordværft</aside>${AD}`, 'Nordværft'],
     [
       "in the tab's title, beside a town",
