@@ -72,6 +72,44 @@ export const HTML_LAYOUTS = {
       'body{font-family:serif}',
     ),
 
+  'employers in the margin': (person) =>
+    page(
+      top(person) +
+        history(person, (entry) =>
+          beside(
+            '220px 1fr',
+            lines([`<b>${entry.organisation}</b>`, entry.period, entry.town]),
+            `<b>${entry.title}</b>${lines(entry.points.map((point) => `• ${point}`))}`,
+          ),
+        ) +
+        abilities(person),
+    ),
+
+  'narrow table cells': (person) =>
+    page(
+      top(person) +
+        history(
+          person,
+          (entry) =>
+            beside('150px 150px 175px', entry.period, entry.organisation, entry.title) + list(entry.points),
+        ) +
+        abilities(person),
+      'body{font-family:serif}',
+    ),
+
+  'spaced-out titles and slashes': (person) =>
+    page(
+      top(person) +
+        history(
+          person,
+          (entry) =>
+            lines([`<b>${entry.title}</b>`, `${entry.organisation} / ${entry.town} / ${entry.period}`]) +
+            list(entry.points),
+        ) +
+        abilities(person),
+      'b,h1{letter-spacing:.13em}',
+    ),
+
   'headings in the margin': (person) => {
     const section = (name: string, body: string): string => beside('150px 1fr', `<h2>${name}</h2>`, body);
     return page(

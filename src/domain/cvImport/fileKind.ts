@@ -11,6 +11,7 @@ const OLD_OFFICE = '\xD0\xCF\x11\xE0';
 /** A Word file with a password is wrapped in the old Office container, under this name in UTF-16. */
 const ENCRYPTED_PACKAGE = [...'EncryptedPackage'].join('\0');
 const MARKUP = /^(?:\{\\rtf|\s*<(?:!doctype|html|\?xml))/i;
+const LONE_TABLE = /^\W{0,4}(?:first|company|school) name"?[,;]/i;
 const UTF_16 = /^(?:\xFF\xFE|\xFE\xFF)/;
 const ZIP_ENCRYPTED_FLAG = 1;
 
@@ -33,6 +34,6 @@ export function fileKind(bytes: Uint8Array): FileKind {
     throw new Refusal(strFromU8(bytes, true).includes(ENCRYPTED_PACKAGE) ? 'password' : 'old_word');
   if (PICTURE.test(start)) throw new Refusal('picture');
   if (UTF_16.test(start)) throw new Refusal('not_utf8');
-  if (MARKUP.test(start) || start.includes('\0')) throw new Refusal('unsupported');
+  if (MARKUP.test(start) || LONE_TABLE.test(start) || start.includes('\0')) throw new Refusal('unsupported');
   return 'text';
 }

@@ -8,6 +8,8 @@ import { isInOrder } from '../dates/period';
 import { withoutCpr } from './cpr';
 import { fold, hasContent } from './text/words';
 
+const CONTROLS = /\p{Cc}+/gu;
+const CONTROLS_BUT_LINE_END = /[^\P{Cc}\n]+/gu;
 const WEB_ADDRESS = /^https?:\/\/[^\s/:]+\.\S+$/i;
 
 /** Makes any reader's result fit to store: no CPR number, and every value within its limit. What does not fit becomes unplaced text. */
@@ -15,7 +17,9 @@ export function finishReading({ draft, unplaced }: CvReading): CvReading {
   const overflow: string[] = [];
 
   function fit(raw: string, limit: number): string {
-    const text = withoutCpr(raw).trim();
+    const text = withoutCpr(
+      raw.replace(limit === LIMITS.name ? CONTROLS : CONTROLS_BUT_LINE_END, ' '),
+    ).trim();
     if (text.length <= limit) return text;
     const end = Math.max(text.lastIndexOf(' ', limit), 0);
     overflow.push(`… ${text.slice(end).trim()}`);

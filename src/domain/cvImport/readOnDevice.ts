@@ -10,10 +10,15 @@ import { readPastedText } from './formats/pastedText';
 export type Reading = CvReading & { text?: string };
 
 const JSON_START = /^(?:\{|\[\s*[{"\]])/;
+const JSON_RESUME_KEY = /"basics": ?\{/;
 
 export function readText(text: string): Reading {
   const trimmed = text.trim();
-  return JSON_START.test(trimmed) ? readJsonResume(trimmed) : readPastedText(trimmed);
+  if (JSON_START.test(trimmed)) return readJsonResume(trimmed);
+  // JSON that is copied from a page or a chat comes with a fence or a line around it.
+  if (JSON_RESUME_KEY.test(trimmed))
+    return readJsonResume(trimmed.slice(trimmed.indexOf('{'), trimmed.lastIndexOf('}') + 1));
+  return readPastedText(trimmed);
 }
 
 /** Reads the light formats here. Null for PDF and Word, whose readers are on the server. */

@@ -1,4 +1,4 @@
-import { countBy, maxBy, partition, sortBy } from 'es-toolkit';
+import { countBy, maxBy, partition, sortBy, windowed } from 'es-toolkit';
 import { EMAIL } from '../../../../src/domain/cvImport/text/addresses';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
 import { findPeriod, isDuration } from '../../../../src/domain/cvImport/text/periods';
@@ -46,11 +46,19 @@ function share<Item>(items: readonly Item[], test: (item: Item) => boolean): num
   return items.filter(test).length / Math.max(items.length, 1);
 }
 
-/** How often the file's drawing order changes side. A table changes on every row, true columns once or twice. */
-function crossings({ left, right }: Split): number {
-  const onLeft = new Set(left);
-  const sides = sortBy([...left, ...right], ['order']).map((span) => onLeft.has(span));
-  return sides.filter((side, index) => index > 0 && side !== sides[index - 1]).length;
+/** The steps at which the file's drawing order changes side. A table changes on every row, true columns once or twice. */
+function crossings({ left, right }: Split): Marked[][] {
+  const onLeft = new Set<Marked | undefined>(left);
+  return windowed(sortBy([...left, ...right], ['order']), 2).filter(
+    ([from, to]) => onLeft.has(from) !== onLeft.has(to),
+  );
+}
+
+/** Whether dates are drawn together with the text beside them on the other side. */
+function isTiedByDates(split: Split): boolean {
+  return (
+    crossings(split).filter((step) => step.some(({ date }) => date) && rowsOf(step).length === 1).length >= 2
+  );
 }
 
 /** Two texts side by side, and not one text with its dates, labels or headings in a margin. */
@@ -58,15 +66,17 @@ function areColumns(split: Split): boolean {
   const [few = [], many = []] = sortBy([split.left, split.right], ['length']);
   const bodies = [few, many].map((side) => side.filter((span) => !span.heading));
   const [rows = 0, otherRows = 0] = bodies.map((body) => rowsOf(body).length);
-  if (Math.min(rows, otherRows) < (split.hasHeadings ? 1 : MIN_COLUMN_ROWS)) return false;
+  if (Math.min(rows, otherRows) < (split.hasHeadings ? 1 : MIN_COLUMN_ROWS) || isTiedByDates(split))
+    return false;
   const dates = Math.max(...bodies.map((body) => share(body, (span) => span.date)));
   const isBeside = (span: Marked): boolean =>
     many.some((other) => Math.abs(other.y - span.y) < span.size * 0.25);
-  const isDrawnByRow = crossings(split) > Math.max(3, rows / 2);
+  const isDrawnByRow = crossings(split).length > Math.max(3, rows / 2);
   if (split.hasHeadings)
     return dates <= MAX_DATES.headed && !(isDrawnByRow && share(bodies[0] ?? [], isBeside) > 0.75);
   const holdsContact = few.some((span) => EMAIL.test(span.text)) && many.some((span) => span.heading);
-  return dates <= MAX_DATES.unheaded && (!isDrawnByRow || (holdsContact && !few.some((span) => span.date)));
+  const isDrawnApart = few.some((span) => span.heading) ? !isDrawnByRow : crossings(split).length <= 1;
+  return dates <= MAX_DATES.unheaded && (isDrawnApart || (holdsContact && !few.some((span) => span.date)));
 }
 
 /** Leaves out the rows at either end that belong to full-width text, with no more than a date or a town on the right. */
@@ -124,7 +134,8 @@ function cut(spans: Marked[], place: Block['place'], depth: number): Block[] {
   const splits = gutters.flatMap((x) => splitsAt(rows, x)).filter(areColumns);
   const best = maxBy(
     splits,
-    (split) => (split.left.length + split.right.length) * (split.hasHeadings ? 2 : 1) - crossings(split),
+    (split) =>
+      (split.left.length + split.right.length) * (split.hasHeadings ? 2 : 1) - crossings(split).length,
   );
   if (!best) return [{ spans, place }];
   const inside = new Set([...best.left, ...best.right]);

@@ -22,15 +22,6 @@ const UNNAMED_LIGATURES: [RegExp, string][] = [
 ];
 const MEANINGFUL_MARK = /[\d•·∙◦●■∗⋄|&+/,.:–—-]/;
 
-/** "K O N TA K T" is one word in wide tracking. */
-function withoutTracking(text: string): string {
-  const pieces = text.trim().split(/ +/);
-  const singles = pieces.filter((piece) => piece.length === 1).length;
-  const isTracked =
-    pieces.length >= 3 && singles >= pieces.length * 0.6 && pieces.every((piece) => piece.length <= 3);
-  return isTracked && !/\S,|\|/.test(text) ? text.replace(/(?<=\S) (?=\S)/g, '') : text;
-}
-
 /** Undoes what typesetting does to letters. TeX draws an accent as a glyph of its own, before its letter. */
 export function mendLetters(text: string): string {
   const named = text
@@ -62,6 +53,5 @@ export function wordBoxes(boxes: readonly Box[]): Box[] {
     .filter(
       ({ text, left, right, size }) =>
         !/^[\p{L}-]{6,}$/u.test(text) || right - left > size * 1.3 || right === left,
-    )
-    .map((box) => ({ ...box, text: withoutTracking(box.text) }));
+    );
 }

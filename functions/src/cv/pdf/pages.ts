@@ -1,7 +1,8 @@
-import { getDocumentProxy } from 'unpdf';
+import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { LIMITS } from '../../../../src/types/limits';
 import { Refusal } from '../../../../src/types/refusal';
 import type { Box } from './spans';
+import { isTracked, untracker } from './tracking';
 
 export interface Page {
   boxes: Box[];
@@ -12,6 +13,28 @@ export interface Page {
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 
+type PdfPage = Awaited<ReturnType<PdfDocument['getPage']>>;
+
+// pdf.js trims its font data with this method, which Node has only from version 21.
+if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
+  // eslint-disable-next-line no-extend-native
+  Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
+    value(this: ArrayBuffer, length: number): ArrayBuffer {
+      return this.slice(0, length);
+    },
+  });
+}
+
+async function withoutTracking(boxes: Box[], page: PdfPage): Promise<Box[]> {
+  if (!boxes.some(({ text }) => isTracked(text))) return boxes;
+  const [{ OPS }, { fnArray, argsArray }] = await Promise.all([getResolvedPDFJS(), page.getOperatorList()]);
+  const glyphs: ({ unicode: string } | number)[] = fnArray.flatMap((operator, index) =>
+    operator === OPS.showText ? argsArray[index][0] : [],
+  );
+  const untrack = untracker(glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)).join(''));
+  return boxes.map((box) => (isTracked(box.text) ? { ...box, text: untrack(box.text) } : box));
+}
+
 async function readPage(pdf: PdfDocument, number: number): Promise<Page> {
   const page = await pdf.getPage(number);
   const viewport = page.getViewport({ scale: 1 });
@@ -21,19 +44,21 @@ async function readPage(pdf: PdfDocument, number: number): Promise<Page> {
     const [, , skew = 0, scale = 0, x = 0, y = 0]: number[] = item.transform;
     const [left = 0, top = 0]: number[] = viewport.convertToViewportPoint(x, y);
     const size = Math.round(Math.hypot(skew, scale) * 2) / 2 || 1;
-    // A soft hyphen that was drawn is a hyphen.
-    const text = item.str.replaceAll('\u00AD', '-');
-    return [{ text, left, right: left + item.width, y: top, size, font: item.fontName, order }];
+    return [{ text: item.str, left, right: left + item.width, y: top, size, font: item.fontName, order }];
   });
   const annotations: { url?: string }[] = await page.getAnnotations();
-  return { boxes, height: viewport.height, links: annotations.flatMap(({ url }) => url ?? []) };
+  return {
+    boxes: await withoutTracking(boxes, page),
+    height: viewport.height,
+    links: annotations.flatMap(({ url }) => url ?? []),
+  };
 }
 
 export async function readPages(bytes: Uint8Array): Promise<Page[]> {
   let pdf: PdfDocument | undefined;
   try {
-    // pdf.js takes over the buffer that it is given, and its warnings can quote the file.
-    pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+    // pdf.js takes over the buffer that it is given, and its warnings can quote the file. No picture is decoded.
+    pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0, maxImageSize: 1 });
     if (pdf.numPages > LIMITS.cvPages) throw new Refusal('too_many_pages');
     const pages: Page[] = [];
     let characters = 0;

@@ -1,7 +1,7 @@
 import { groupBy, maxBy, sumBy } from 'es-toolkit';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
 import { cellOf, lineOf, tidy, type Cell, type Line } from '../../../../src/domain/cvImport/text/line';
-import { isBrokenPeriod } from '../../../../src/domain/cvImport/text/periods';
+import { isBrokenPeriod, isPeriod } from '../../../../src/domain/cvImport/text/periods';
 import { joinWrapped } from '../../../../src/domain/cvImport/text/wrapping';
 import { rowsOf, styleOf, type Span } from './spans';
 import { continuesAddress, continuesHeading, continuesText, type Paragraph } from './wraps';
@@ -10,13 +10,15 @@ import { continuesAddress, continuesHeading, continuesText, type Paragraph } fro
 const PLAIN_LEADING = 1.2;
 const MAX_LEADING = 1.85;
 const MAX_INDENT = 4;
+const USUAL_GUTTER = 2;
 
 const LONGEST_PERIOD = 60;
+const MIN_TABLE_CELLS = 3;
 
 /** The right margin for a span: where the longest line that starts about there ends, short of anything beside it. */
 function edgeOf(span: Span, beside: Span | undefined, spans: readonly Span[]): number {
   const edge = spans.reduce((far, other) => (other.left < span.right ? Math.max(far, other.right) : far), 0);
-  return beside ? Math.min(edge, beside.left - span.size) : edge;
+  return beside ? Math.min(edge, beside.left - span.size * USUAL_GUTTER) : edge;
 }
 
 /** For each style, the tightest spacing between two lines, which is that of a paragraph's own lines. */
@@ -24,7 +26,9 @@ function leadingsOf(rows: Span[][]): Map<string, number> {
   const leadings = new Map<string, number>();
   for (const [index, row] of rows.entries()) {
     for (const span of row) {
-      const above = rows[index - 1]?.find((other) => other.size === span.size && other.right > span.left);
+      const above = rows[index - 1]?.find(
+        (other) => other.size === span.size && other.right > span.left && other.left < span.right,
+      );
       const spacing = above ? (span.y - above.y) / span.size : 0;
       if (spacing >= 1)
         leadings.set(styleOf(span), Math.min(spacing, leadings.get(styleOf(span)) ?? MAX_LEADING));
@@ -82,14 +86,30 @@ export function linesOf(spans: readonly Span[]): Line[] {
   for (const row of rows) {
     const { y = 0, size = 1 } = row[0] ?? {};
     open = open.filter(({ last }) => y - last.y <= 2 * MAX_LEADING * last.size);
+    const isDated = row.some(({ text }) => isPeriod(text));
+    if (isDated && !open.some(({ last }) => row.some(({ text }) => isBrokenPeriod(last.text, text)))) {
+      open = open.filter(({ inTable }) => !inTable);
+    }
     const paragraphs = row.flatMap((span, index): Paragraph[] => {
       if (wrapOnto(open, span)) return [];
+      const inTable = isDated && row.length >= MIN_TABLE_CELLS;
+      const column =
+        inTable && index === row.length - 1
+          ? spans.filter(({ left }) => Math.abs(left - span.left) < 1)
+          : spans;
       const look = {
         leading: leadings.get(styleOf(span)) ?? PLAIN_LEADING,
         standsOut: styleOf(span) !== bodyStyle,
       };
       return [
-        { first: span, last: span, runs: [...span.runs], edge: edgeOf(span, row[index + 1], spans), ...look },
+        {
+          first: span,
+          last: span,
+          runs: [...span.runs],
+          edge: edgeOf(span, row[index + 1], column),
+          inTable,
+          ...look,
+        },
       ];
     });
     laidOut.push({

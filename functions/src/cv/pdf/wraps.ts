@@ -1,7 +1,7 @@
 import { EMAIL } from '../../../../src/domain/cvImport/text/addresses';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
 import { findPeriod, isPeriod } from '../../../../src/domain/cvImport/text/periods';
-import { DEGREE, ORGANISATION, TITLE } from '../../../../src/domain/cvImport/text/vocabulary';
+import { DEGREE, LEGAL_FORM, ORGANISATION, TITLE } from '../../../../src/domain/cvImport/text/vocabulary';
 import { wordsOf } from '../../../../src/domain/cvImport/text/words';
 import { styleOf, type Span } from './spans';
 
@@ -16,6 +16,8 @@ export interface Paragraph {
   leading: number;
   /** Set in another style than the running text. */
   standsOut: boolean;
+  /** One of several narrow cells beside a period, where even a name of two words wraps. */
+  inTable: boolean;
 }
 
 const LEADS_ON =
@@ -27,6 +29,8 @@ const LABELLED = /^[^:]{1,30}: /;
 /** In characters. A line this long is running text, even where a wider one stands in its column. */
 const LONG_LINE = 50;
 const MIN_WORDS_IN_PROSE = 5;
+/** Browsers round each baseline to a pixel. */
+const LEADING_TOLERANCE = 0.1;
 
 /** Whether the next line's first word would not have fitted on the paragraph's last. */
 function isFull({ last, edge }: Paragraph, next: Span): boolean {
@@ -73,11 +77,12 @@ function areTwoNames(one: string, other: string): boolean {
 }
 
 /** A full line and then a capital letter: only the spacing and the words can tell. */
-function continuesWithCapital({ last, leading, standsOut }: Paragraph, next: Span): boolean {
-  const isTight = (next.y - last.y) / next.size < leading + 0.06;
+function continuesWithCapital({ last, leading, standsOut, inTable }: Paragraph, next: Span): boolean {
+  const isTight = (next.y - last.y) / next.size < leading + LEADING_TOLERANCE;
   const isFinished = /[.!?:]$| [·|•] /.test(last.text) || LABELLED.test(next.text);
   if (!isTight || isFinished || [last, next].some(({ text }) => findPeriod(text)?.isRange)) return false;
   const [words = 0, nextWords = 0] = [last, next].map(({ text }) => wordsOf(text).length);
+  if (inTable) return !areTwoNames(last.text, next.text);
   if (words > 1 && nextWords === 1 && ORGANISATION.test(next.text))
     return !ORGANISATION.test(last.text) && !DEGREE.test(last.text);
   if (last.text.length <= LONG_LINE && areTwoNames(last.text, next.text)) return false;
@@ -89,6 +94,7 @@ function continuesWithCapital({ last, leading, standsOut }: Paragraph, next: Spa
 export function continuesText(above: Paragraph, next: Span): boolean {
   if (cannotContinue(above, next)) return false;
   const { first, last } = above;
+  if (LEGAL_FORM.test(next.text)) return true;
   const startsSmall = STARTS_SMALL.test(next.text);
   const isUnfinished = UNFINISHED.test(last.text);
   const sameFont = next.font === last.lastFont;
@@ -99,7 +105,11 @@ export function continuesText(above: Paragraph, next: Span): boolean {
   if (isUnfinished && (sameFont || !last.text.endsWith(','))) return hangs || isFull(above, next);
   if (ADDRESS.test(next.text.split(' ')[0] ?? '')) return false;
   if (startsSmall)
-    return (hangs && last.text.length > LONG_LINE) || (isFull(above, next) && last.text.includes(' '));
+    return (
+      (hangs && last.text.length > LONG_LINE) ||
+      (isFull(above, next) && (above.inTable || last.text.includes(' ')))
+    );
+  const isLastWord = /^\S+\.$/.test(next.text) && last.text.length > LONG_LINE && !last.text.endsWith('.');
   const isAligned = hangs || Math.abs(next.left - first.left) < 1;
-  return sameFont && isAligned && isFull(above, next) && continuesWithCapital(above, next);
+  return sameFont && isAligned && (isLastWord || (isFull(above, next) && continuesWithCapital(above, next)));
 }

@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import type { CvReading } from '../../../types/callables/readCv';
 import type { Period } from '../../../types/common';
 import type { ExperienceFields, ItemFields, ItemKind } from '../../../types/profile';
+import { Refusal } from '../../../types/refusal';
 import { finishReading } from '../finish';
 import { findWebAddress, linkItem, withScheme } from '../text/addresses';
 import { leftOver } from '../text/found';
@@ -16,11 +17,20 @@ import { unpack } from './archive';
 export const LINKEDIN_TABLE =
   /(?:^|\/)(Profile|Positions|Education|Skills|Languages|Certifications|Courses|Projects|Volunteering|Honors|Publications|Email Addresses|PhoneNumbers)\.csv$/i;
 
+const KNOWN_COLUMN =
+  /(?:^|[,;\t|])[" ]*(?:(?:first |company |school )?name|title|email address|number)[" ]*(?:[,;\t|]|$)/i;
+
 /** Gives the first of the named columns that has a value. */
 type CsvRow = (...columns: string[]) => string;
 
 function rowsOf(bytes: Uint8Array): CsvRow[] {
-  const { data } = Papa.parse<Record<string, string | undefined>>(strFromU8(bytes), {
+  const lines = strFromU8(bytes)
+    .trim()
+    .split(/\r\n?|\n/);
+  // Some tables open with notes.
+  const header = lines.findIndex((line) => KNOWN_COLUMN.test(line));
+  if (header < 0 && lines.length > 1) throw new Refusal('damaged');
+  const { data } = Papa.parse<Record<string, string | undefined>>(lines.slice(header).join('\n'), {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: (header) => header.trim().toLowerCase(),

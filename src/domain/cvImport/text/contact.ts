@@ -27,16 +27,15 @@ const HEADLINE_LABEL =
   /^(?:title|titel|stilling|desired employment[^:]*|occupational field|job applied for): /i;
 const STREET =
   /^\p{L}[\p{L}. ]{0,40}(?:vej|gade|all[eé]|boulevard|plads|vænget?|parken|stræde|torv|bakken|toften) \d|^\d+ [\p{L} ]{2,40} (?:street|st|road|rd|avenue|ave|lane|drive)\b/iu;
+const OTHER_LABEL = /^(?:født|fødselsdato|alder|date of birth|nationality|nationalitet|sprog|kørekort)$/i;
+const POSTCODE = /^(?:dk-)?\d{4} /i;
 const SEPARATOR = / ?[|•·] ?| [—–/-] /;
 const MAX_HEADLINE_WORDS = 14;
 
 /** A table sets a label and its value in two cells. */
 function phrasesOf(texts: string[]): string[] {
   const [label = '', value] = texts;
-  const isLabel =
-    label.endsWith(':') ||
-    PLACE_LABEL.test(`${label}:`) ||
-    /^(?:født|fødselsdato|date of birth|nationality|nationalitet|sprog|kørekort)$/i.test(label);
+  const isLabel = label.endsWith(':') || PLACE_LABEL.test(`${label}:`) || OTHER_LABEL.test(label);
   return isLabel && texts.length === 2 && wordsOf(label).length <= 3
     ? [`${trimMarks(label)}: ${value}`]
     : texts;
@@ -70,35 +69,47 @@ function isAddress(text: string): boolean {
   );
 }
 
-function placePhrase(phrase: string, followsName: boolean, reading: ContactReading): void {
-  const { profile, items, unplaced } = reading;
-  const hasChannel = EMAIL.test(phrase) || findPhone(phrase) !== null;
-  if (!hasChannel && wordsOf(phrase).length > MAX_HEADLINE_WORDS && phrase.split(SEPARATOR).length < 3) {
-    profile.summary = `${profile.summary}\n${phrase}`.trim();
-    return;
+/** Takes the address out of a line's parts, and gives back the rest. Beside a phone number, a bare name is a town. */
+function takeLocation(parts: string[], hasChannel: boolean, { profile }: ContactReading): string[] {
+  const mayBeBare = hasChannel && !parts.some(isAddress);
+  const rest: string[] = [];
+  for (const part of parts) {
+    const fits = profile.location
+      ? STREET.test(profile.location) && POSTCODE.test(part)
+      : isAddress(part) || (mayBeBare && couldBeTown(part) && /^\p{Lu}\p{L}/u.test(part));
+    if (fits) profile.location = trimMarks(`${profile.location}, ${part.replace(PLACE_LABEL, '')}`);
+    else rest.push(part);
   }
-  const labelled = readLabelledItems(phrase);
-  if (labelled.length > 0) return void items.push(...labelled);
+  return rest;
+}
+
+function saysMoreThanLabels(text: string): boolean {
+  return hasContent(text.replace(CHANNEL_LABELS, '').replace(DOCUMENT_TITLE, ''));
+}
+
+function placeParts(phrase: string, followsName: boolean, reading: ContactReading): void {
   const rest = takeChannels(phrase, reading);
-  const parts = rest
-    .split(SEPARATOR)
-    .map(trimMarks)
-    .filter((part) => hasContent(part.replace(CHANNEL_LABELS, '').replace(DOCUMENT_TITLE, '')));
-  const others = parts.filter((part) => {
-    const completesStreet = STREET.test(profile.location) && /^(?:dk-)?\d{4} /i.test(part);
-    const isTown = hasChannel && couldBeTown(part) && /^\p{Lu}/u.test(part) && !parts.some(isAddress);
-    if ((profile.location && !completesStreet) || !(isAddress(part) || isTown)) return true;
-    profile.location = trimMarks(`${profile.location}, ${part.replace(PLACE_LABEL, '')}`);
-    return false;
-  });
-  const text = rest === phrase && others.length === parts.length ? phrase : others.join(' | ');
+  const parts = rest.split(SEPARATOR).map(trimMarks).filter(saysMoreThanLabels);
+  const others = takeLocation(parts, isContactLine(phrase), reading);
   if (others.length === 0) return;
-  const isHeadline =
-    HEADLINE_LABEL.test(text) ||
-    (!/[:@]|\d{4}/.test(text) &&
-      (TITLE.test(text) || (followsName && rest === phrase && wordsOf(text).length > 1)));
-  if (isHeadline && !profile.headline) profile.headline = text.replace(HEADLINE_LABEL, '');
-  else unplaced.push(text);
+  const isUntouched = rest === phrase && others.length === parts.length;
+  const text = isUntouched ? phrase : others.join(' | ');
+  const describes = TITLE.test(text) || (followsName && isUntouched && !/^\p{Ll}\S*$/u.test(text));
+  const isHeadline = HEADLINE_LABEL.test(text) || (describes && !/[:@]|\d{3}/.test(text));
+  if (isHeadline && !reading.profile.headline) reading.profile.headline = text.replace(HEADLINE_LABEL, '');
+  else reading.unplaced.push(text);
+}
+
+function isContactLine(text: string): boolean {
+  return EMAIL.test(text) || findPhone(text) !== null;
+}
+
+function placePhrase(phrase: string, followsName: boolean, reading: ContactReading): void {
+  const isProse = wordsOf(phrase).length > MAX_HEADLINE_WORDS && phrase.split(SEPARATOR).length < 3;
+  const labelled = readLabelledItems(phrase);
+  if (labelled.length > 0) reading.items.push(...labelled);
+  else if (isProse && !isContactLine(phrase)) reading.profile.summary += `\n${phrase}`;
+  else placeParts(phrase, followsName, reading);
 }
 
 /** Reads what stands above the first heading or under "Contact". `elsewhere` is searched for an address that is not there. */
@@ -106,14 +117,8 @@ export function readContact(lines: readonly Line[], elsewhere: readonly Line[]):
   const emailLine = [...lines, ...elsewhere].map(textOf).find((text) => EMAIL.test(text)) ?? '';
   const email = EMAIL.exec(emailLine)?.[0] ?? '';
   const { name, remains } = findName(lines, email);
-  const fullName =
-    name ||
-    findName(
-      elsewhere.filter((line) => isTitleSize(line, elsewhere)),
-      email,
-    ).name;
   const reading: ContactReading = {
-    profile: { fullName, email, phone: '', location: '', headline: '', summary: '' },
+    profile: { fullName: name, email, phone: '', location: '', headline: '', summary: '' },
     items: [],
     unplaced: [],
   };
@@ -125,9 +130,4 @@ export function readContact(lines: readonly Line[], elsewhere: readonly Line[]):
   }
   reading.profile.phone ||= findPhone(emailLine) ?? '';
   return reading;
-}
-
-function isTitleSize(line: Line, lines: readonly Line[]): boolean {
-  const sizeOf = (other?: Line): number => other?.cells[0]?.size ?? 0;
-  return sizeOf(line) > 1.5 * sizeOf(lines[Math.floor(lines.length / 2)]);
 }

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { withDottedNames } from './dottedEntries';
 import { groupRows, type RowGroup } from './entryGroups';
+import { segmentsOf, withHeadingsSettled } from './entryHeadings';
 import { nameEntry, type Lexicon } from './entryNames';
 import { rowsOf, type Row, type Segment } from './entryRows';
 import type { Line } from './line';
@@ -23,25 +24,12 @@ export interface Entry {
   isExact: boolean;
 }
 
-function segmentsOf({ heading }: RowGroup): Segment[] {
-  return heading.flatMap((row) => row.segments);
-}
-
 /** Only headings that read the same whichever order is assumed have a say. */
 function usualOrder(groups: RowGroup[], lexicon: Lexicon): number {
   const votes = sumBy(groups.slice(0, 12), (group) =>
     sumBy([1, -1], (assumed) => nameEntry(segmentsOf(group), lexicon, assumed).order),
   );
   return votes < 0 ? -1 : 1;
-}
-
-/** A long title can read as prose, which cuts the organisation under it off from the heading. */
-function withStrayOrganisation(group: RowGroup, lexicon: Lexicon): RowGroup {
-  const stray = group.details
-    .slice(0, 2)
-    .find((row) => !row.period && row.segments.some(({ text }) => lexicon.organisation.test(text)));
-  if (!stray || nameEntry(segmentsOf(group), lexicon, 0).organisation) return group;
-  return { heading: [...group.heading, stray], details: group.details.filter((row) => row !== stray) };
 }
 
 /** A dash parts two fields more often than not, but what is left over after one belongs to the title. */
@@ -78,7 +66,7 @@ function entryOf(group: RowGroup, lexicon: Lexicon, order: number): Entry {
 }
 
 export function readEntries(lines: readonly Line[], lexicon: Lexicon): Entry[] {
-  const groups = groupRows(rowsOf(lines), lexicon).map((group) => withStrayOrganisation(group, lexicon));
+  const groups = withHeadingsSettled(groupRows(rowsOf(lines), lexicon), lexicon);
   const order = usualOrder(groups, lexicon);
   return withDottedNames(
     groups.map((group) => entryOf(group, lexicon, order)),

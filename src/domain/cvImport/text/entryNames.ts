@@ -29,6 +29,7 @@ export interface Naming {
 
 const MAX_SEGMENTS = 6;
 const EMPLOYED_AS = /^(?:ansat|arbejde[rt]|arbejdede|worked|working|employed) (?:som|as) (?:an? )?/i;
+const OWNERS_NAME = /^(?: (?:\p{Lu}\S*|&))+$/u;
 const AT = /^(?:at|hos|ved|@) /i;
 /** Where one segment may hold both names, and how much each joint speaks for cutting there. */
 const JOINTS = [
@@ -45,6 +46,7 @@ const DOUBTS: [RegExp, number][] = [
   [/\bgpa\b|https?:|www\.|\S@|^\P{L}*$/iu, 4],
   [LEGAL_FORM, 4],
   [/: /, 2.5],
+  [/(?: \p{Ll}+){5}/u, 1],
   [/^\d|\d\d/, 0.8],
 ];
 const PLACE_DOUBT = { yes: 5, maybe: 0.7, no: 0 };
@@ -70,7 +72,13 @@ function organisationScore(text: string, lexicon: Lexicon): number {
   const [first = ''] = text.split(', ');
   const known =
     AT.test(text) || lexicon.organisation.test(first) ? 2.5 : lexicon.organisation.test(text) ? 2 : 0;
-  return known - (lexicon.title.test(first) ? 2 : 0) - doubt(text);
+  const title = lexicon.title.exec(first);
+  // A small firm often goes by its owner's trade and name: "Murermester Ole Holm".
+  const isFirm =
+    title?.index === 0 &&
+    OWNERS_NAME.test(first.slice(title[0].length)) &&
+    !lexicon.title.test(first.slice(title[0].length));
+  return known - (title ? (isFirm ? 0.7 : 2) : 0) - doubt(text);
 }
 
 function* cuts(segment: Segment, lexicon: Lexicon): Generator<Naming> {

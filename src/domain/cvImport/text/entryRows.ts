@@ -1,10 +1,11 @@
-import { partition } from 'es-toolkit';
+import { dropRightWhile, partition, takeRightWhile } from 'es-toolkit';
 import { splitSentences } from '../../text/sentences';
 import { withoutLabel, type Label } from './labels';
-import { cellOf, textOf, type Cell, type Line } from './line';
+import { cellOf, CLEAR_GAP, textOf, type Cell, type Line } from './line';
 import { isBrokenPeriod, isDuration, isPeriod, type FoundPeriod } from './periods';
 import { datingPeriod, endsSentence, fieldsOf, isProse, isTitle } from './phrases';
-import { trimMarks } from './words';
+import { couldBeTown, placeLikelihood } from './places';
+import { trimMarks, wordsOf } from './words';
 
 /** A piece of an entry's heading that may be its title, its organisation, a place or something else. */
 export interface Segment {
@@ -26,6 +27,8 @@ export interface Row {
   gap: number;
 }
 
+const RECENT_ROWS = 5;
+
 function detailRow({ text, bullet, indented, style }: Cell, gap: number): Row {
   return { text, segments: [], period: null, bullet, indented, style, gap };
 }
@@ -39,11 +42,16 @@ function headingRows(cells: Cell[], dated: Cell | undefined, gap: number, name?:
   for (const cell of cells) {
     const period = cell === dated ? datingPeriod(cell.text) : null;
     row.period ??= period;
+    const usesSlashes =
+      cell.text.includes(` / ${period?.written}`) || cell.text.includes(`${period?.written} / `);
     for (const [side, words] of (period ? [period.before, period.after] : [cell.text]).entries()) {
       const [heading = '', ...sentences] =
-        isProse(words) || endsSentence(words) ? splitSentences(words) : [words];
-      const [prose, parts] = partition(fieldsOf(heading, cell.runs), (part) =>
-        isProse(part.replace(/\.$/, '')),
+        isProse(words) || (endsSentence(words) && wordsOf(words).length > 3)
+          ? splitSentences(words)
+          : [words];
+      const [prose, parts] = partition(
+        fieldsOf(usesSlashes ? heading.replaceAll(' / ', ' | ') : heading, cell.runs),
+        (part) => isProse(part.replace(/\.$/, '')),
       );
       for (const part of parts) {
         const trailing = row.segments.length > 0 || side > 0;
@@ -88,11 +96,28 @@ function datedCell(cells: Cell[], below: Cell | undefined, bulletsMayHead: boole
   return cells.find((cell) => isPeriod(cell.text)) ?? cells.find(dates);
 }
 
+/** A date under the details of an entry that has none yet, or a town under a date in the margin. */
+function continuesMargin(text: string, above: Row[], hasMargin: boolean): boolean {
+  if (!isPeriod(text)) return hasMargin && (couldBeTown(text) || placeLikelihood(text) !== 'no');
+  const recent = above.slice(-RECENT_ROWS);
+  const heading = takeRightWhile(
+    dropRightWhile(recent, (row) => !isHeading(row)),
+    isHeading,
+  );
+  return (
+    !above[0]?.period &&
+    heading.length > 0 &&
+    heading.at(-1) !== recent.at(-1) &&
+    heading.every((row) => !row.period)
+  );
+}
+
 export function rowsOf(lines: readonly Line[]): Row[] {
   const opening = lines[0]?.cells[0];
   // Some CVs set each entry as a bullet. Then a bullet with a period is a heading, not an achievement.
   const bulletsMayHead = !!opening?.bullet;
   const rows: Row[] = [];
+  let hasMargin: boolean = false;
   for (const [index, line] of withStackedDatesJoined(lines).entries()) {
     const { cells: all, name } = withoutLabel(line);
     const cells = all.filter((cell) => !isDuration(cell.text));
@@ -104,9 +129,15 @@ export function rowsOf(lines: readonly Line[]): Row[] {
       return !dated && isProse(cell.text);
     });
     const headings = heads.length > 0 ? headingRows(heads, dated, line.gap, name) : [];
-    // A date or town in the margin beside a bullet belongs to the heading above.
-    const isMarginal = heads.length > 0 && (dated ? details[0] === cells[0] : details.length > 0);
+    // A date or town in the margin beside the details belongs to the heading above them.
+    const isBesideDetail = dated ? details[0] === cells[0] : details.length > 0;
+    const isUnderMargin: boolean =
+      line.gap < CLEAR_GAP && cells.length === 1 && continuesMargin(textOf(line), rows, hasMargin);
+    const isMarginal = heads.length > 0 && (isBesideDetail || isUnderMargin);
     rows.splice(isMarginal ? rows.findLastIndex(isHeading) + 1 : rows.length, 0, ...headings);
+    hasMargin =
+      isUnderMargin ||
+      (cells.length > 1 && heads[0] === cells[0] && cells.some((cell) => cell.bullet || isProse(cell.text)));
     rows.push(...details.map((cell) => detailRow(cell, line.gap)));
   }
   return rows;

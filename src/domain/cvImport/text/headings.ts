@@ -20,12 +20,12 @@ const SUBJECTS: [SectionKind, string][] = [
     'experience',
     `experiences? employments? (?:work|career|job|professional)(?:history|background) positions(?:held)? internships appointments
     volunteering volunt(?:eer|ary)work (?:erhvervs|arbejds|job|ledelses|undervisnings)?erfaring(?:er)? ansættelse(?:r|shistorik|sforhold)?
-    beskæftigelse karriereforløb frivilligtarbejde (?:studie|fritids)jobs? praktik(?:ophold|forløb|ker) stillinger jobhistorik`,
+    beskæftigelser? erhvervs(?:mæssig)?(?:baggrund|forløb) karriereforløb frivilligtarbejde (?:studie|fritids)jobs? praktik(?:ophold|forløb|ker) stillinger jobhistorik`,
   ],
   [
     'education',
     `educations? (?:academic|educational)(?:background|history|qualifications?) academics studies schooling degrees
-    uddannelse(?:r|sbaggrund|sforløb)? skolegang`,
+    uddannelse(?:r|s(?:mæssig)?baggrund|sforløb|shistorik)? skolegang`,
   ],
   [
     'skill',
@@ -100,8 +100,12 @@ export function subjectOf(text: string): SectionKind | null {
 
 /** The section that a text names, if it is a heading and nothing more. */
 export function headingKind(text: string): SectionKind | null {
-  if (text.length > MAX_HEADING_LETTERS * 2 || /\d\d\d|@/.test(text)) return null;
+  if (text.length > MAX_HEADING_LETTERS * 2 || /\d\d\d|@| (?:and|og|of)$/i.test(text)) return null;
   const letters = lettersOf(text);
   if (Object.hasOwn(ALONE, letters)) return ALONE[letters] ?? null;
   return letters.length <= MAX_HEADING_LETTERS && WHOLE_HEADING.test(letters) ? subjectOf(text) : null;
+}
+
+export function isHistory(kind: SectionKind): boolean {
+  return kind === 'experience' || kind === 'education';
 }

@@ -31,7 +31,11 @@ function allText(entry: Entry): string[] {
 
 function covers({ period }: Entry, inner: Entry): boolean {
   const start = inner.period?.startDate ?? '';
-  return !period || ((period.startDate ?? '') <= start && (!period.endDate || start < period.endDate));
+  return (
+    !period ||
+    ((period.startDate ?? '') <= start &&
+      (!period.endDate || start < period.endDate || (period.isRange && !inner.organisation)))
+  );
 }
 
 export function readJobs(lines: readonly Line[]): Found<ExperienceFields> {
@@ -44,7 +48,7 @@ export function readJobs(lines: readonly Line[]): Found<ExperienceFields> {
       sharedEmployer && entry.titleAlone ? [entry.titleAlone, ''] : [entry.title, entry.organisation];
     const next = entries[index + 1];
     const onlyName = title && organisation ? '' : title || organisation;
-    if (onlyName && !TITLE.test(title) && next?.titleAlone && (!next.organisation || covers(entry, next))) {
+    if (onlyName && !TITLE.test(title) && next?.titleAlone && covers(entry, next)) {
       // An employer that heads several roles.
       sharedEmployer = onlyName;
       found.unplaced.push(...leftOver(onlyName, allText(entry).slice(1)));
@@ -58,7 +62,7 @@ export function readJobs(lines: readonly Line[]): Found<ExperienceFields> {
       found.unplaced.push(
         ...leftOver(name || title, [rest, ...entry.extras, ...links.map(({ text }) => text)]),
       );
-    } else found.unplaced.push(...leftOver(organisation, allText(entry)));
+    } else found.unplaced.push(...leftOver('', [organisation, ...allText(entry)]));
   }
   return found;
 }
@@ -79,7 +83,7 @@ export function readEducation(lines: readonly Line[]): Found<EducationFields> {
     const title = entry.title || (listedDegree?.text ?? '');
     const isNamed = DEGREE.test(title) || SCHOOL.test(organisation) || (title && organisation);
     if (!isNamed && !(period && (title || organisation))) {
-      found.unplaced.push(...leftOver(organisation, allText(entry)));
+      found.unplaced.push(...leftOver('', [organisation, ...allText(entry)]));
       continue;
     }
     if (organisation) sharedSchool = entry.leadsWithOrganisation ? organisation : '';

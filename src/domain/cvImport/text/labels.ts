@@ -6,15 +6,16 @@ const label = (words: string): RegExp => new RegExp(`^(?:${alternatives(words)})
 const LABELS = {
   title:
     label(`(?:job_)?title position role designation occupation(?:_or_position_held)? degree (?:title_of_)?qualification(?:_awarded)?
-    stilling(?:sbetegnelse)? (?:job)?titel rolle uddannelse grad`),
+    (?:\\p{L}+_eller_)?stilling(?:sbetegnelse)? uddannelsens\\S*_betegnelse (?:job)?titel rolle uddannelse grad`),
   organisation:
     label(`company employer organi[sz]ation institution school name_and_(?:address|type)_of_[\\p{L}_]{1,60}
-    virksomhed arbejds(?:giver|plads|sted) firma skole uddannelses(?:sted|institution)`),
+    virksomhed arbejds(?:giver|plads|sted) firma skole uddannelses(?:sted|institution) \\p{L}+s_navn_og_(?:adresse|type)`),
   place: label('location city sted by lokation'),
   period: label('dates? period years? duration periode år(?:stal)? dato tidsrum'),
   detail:
     label(`(?:main_activities_and_|key_)?responsibilities (?:key_)?achievements(?:/tasks)? duties tasks description
-    (?:primære_)?(?:arbejds)?opgaver ansvar(?:sområder)? resultater beskrivelse`),
+    type_of_business_or_sector virksomhedstype_eller_sektor principal_subjects[^:]{0,40}
+    (?:primære_|vigtigste_)?(?:arbejds)?opgaver(?:_og_ansvar\\p{L}*)? ansvar(?:sområder)? resultater beskrivelse`),
 };
 export type Label = keyof typeof LABELS;
 

@@ -33,6 +33,7 @@ const NUMBERING = /^(?:\d{1,2}[.)]?|[IVX]{1,4}\.)$/;
 const WORD_SYMBOL_BULLETS = /[\uF0A7\uF0B7\uF0D8\uF0FC\uF076]/g;
 const INVISIBLE = /[\u00AD\u200B-\u200F\u2060\uFE0F\uFEFF]/g;
 const ICONS = /[\p{Co}\p{Cc}\uFFFD\u{1F300}-\u{1F6FF}]|(?![©®™▪▫▶✔☑★♦])\p{Extended_Pictographic}/gu;
+const LEADERS = /(?:\. ?){5,}|_{4,}/g;
 const LIGATURES = /[\uFB00-\uFB06]/g;
 
 /** Plain letters and single spaces. */
@@ -42,6 +43,7 @@ export function tidy(text: string): string {
     .replace(INVISIBLE, '')
     .replace(ICONS, ' ')
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))
+    .replace(LEADERS, ' ')
     .replace(/[‐‑‒−]/g, '-')
     .replace(/[●▪■◆♦⋄◦∙⋅]/g, '•')
     .replace(/\s+/g, ' ')

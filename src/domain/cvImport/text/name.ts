@@ -14,9 +14,9 @@ export interface FoundName {
 export const DOCUMENT_TITLE =
   /(?<!\p{L})(?:curriculum vitae|c\.?v\.?|r[eé]sum[eé]|europass)(?: (?:for|of|af))?(?!\p{L})/giu;
 const NAME_LABEL =
-  /^(?:(?:full |fulde )?(?:name|navn)|(?:first ?name|surname)(?:\(s\))? ?\/ ?(?:first ?name|surname)(?:\(s\))?)(?::| |$)/i;
+  /^(?:(?:full |fulde )?(?:name|navn)|(?:(?:first ?name|surname|fornavn|efternavn)(?:\([se]\))?(?: ?\/ ?)?){2})(?::| |$)/i;
 const NAME_WORD = /^["“(]?\p{L}[\p{L}.'’-]*["”)]?$/u;
-const SEPARATOR = /[|•·,—:]| [–-] /;
+const SEPARATOR = /[|•·,—:]| [–-] | (?=(?:[BM]\.?Sc|Ph\.?D|MBA)\b)/;
 const MAX_NAME_WORDS = 6;
 const MAX_LINES = 80;
 

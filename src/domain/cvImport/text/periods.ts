@@ -52,7 +52,7 @@ const LONE = new RegExp(
   `${OPEN}(?:(?:${EXPECTED}|grad(?:uat(?:ed|ion)(?: date)?:?|\\.)|class of|afsluttet|dimitteret) )?(${POINT})${CLOSE}(?: \\(${EXPECTED}\\))?`,
   'iu',
 );
-const BLANK = `(?:(?:${NAMED}|month|måned|mm)[ /,]{1,2})?(?:(?:19|20)xx|xxxx|yyyy|åååå|year|årstal)`;
+const BLANK = `(?:(?:${NAMED}|month|måned|mmm?)[ /,]{1,2})?(?:(?:19|20)xx|xxxx|yyyy|åååå|year|årstal)`;
 const BLANK_RANGE = new RegExp(`${OPEN}${BLANK} ?[-–—]{1,2} ?(?:${BLANK}|${ONGOING})${CLOSE}`, 'iu');
 const SPAN = '\\d{1,2}\\+? ?(?:years?|yrs?|months?|mos?|år|måned(?:er)?|mdr?)\\.?';
 const DURATION = new RegExp(

@@ -44,7 +44,7 @@ export function datingPeriod(text: string): FoundPeriod | null {
   if (!period?.before) return period;
   if (isProse(period.before)) return null;
   if (period.isRange) return RUNS_IN.test(period.written) && !opensWithName(period.before) ? null : period;
-  const isSetOff = /^ ?[,|(•·–—-]/.test(text.slice(period.before.length));
+  const isSetOff = /^ ?[,|/(•·–—-]/.test(text.slice(period.before.length));
   return isSetOff || (!period.after && opensWithName(period.before)) ? period : null;
 }
 
@@ -54,5 +54,8 @@ export function fieldsOf(text: string, runs: string[]): string[] {
     const seam = `${runs[index]?.split(' ').at(-1)} ${run.split(' ')[0]}`;
     return marked.replace(seam, () => seam.replace(' ', ' | '));
   }, text);
-  return cut.split(SEPARATOR).map(trimMarks).filter(hasContent);
+  return cut
+    .split(SEPARATOR)
+    .map((field) => trimMarks(field).replace(/^\(([^()]+)\)$/, '$1'))
+    .filter(hasContent);
 }

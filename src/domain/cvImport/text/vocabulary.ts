@@ -37,7 +37,7 @@ export const SCHOOL = anyWord(SCHOOLS);
 
 export const ORGANISATION = anyWord(`${LEGAL_FORMS} ${SCHOOLS}
   company corporation limited group holdings? partners associates solutions technologies industries enterprises ventures
-  labs? laborator(?:y|ies) studios? agency foundation association organi[sz]ation society council ministry authority
+  labs? laborator(?:y|ies) studios? agency foundation association organi[sz]ation society council government ministry authority
   clinic centre hotel restaurant caf[eé] museum library church army navy self-employed region forsvaret
   ${endings(`kommune hospital(?:et)? sygehus(?:et)? cent(?:er|ret) hjem(?:met)? klinik(?:ken)? apotek(?:et)? bank(?:en)? styrelsen?
   ministeriet forening(?:en)? forbund(?:et)? fond(?:en)? gruppen huset firma(?:et)? bureau(?:et)? bibliotek(?:et)?

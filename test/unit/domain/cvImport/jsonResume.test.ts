@@ -86,6 +86,10 @@ it('reads the field names from before version 1, and returns what has no place',
   expect(unplaced).toEqual(['Søkroen: one day', 'Åløkke: 3.5', 'Årets ret · Madklubben']);
 });
 
+it('reads JSON that was copied with its code fence', () => {
+  expect(readText(`\`\`\`json\n${toJsonResume(UNUSUAL)}\`\`\``).draft).toEqual(UNUSUAL);
+});
+
 it('stores no address that is not a web address', () => {
   const { items } = readText(
     JSON.stringify({ basics: { profiles: [{ network: 'Blog', url: 'javascript:alert(1.5)' }] } }),

@@ -14,7 +14,7 @@ const EXPORT = {
   'Education.csv':
     'School Name,Start Date,End Date,Notes,Degree Name,Activities\nÅløkke,2011,2015,,Gastronom,Elevråd\n',
   'Skills.csv': 'Name\nMenuplanlægning\nHygiejne; egenkontrol\n',
-  'Languages.csv': 'Name,Proficiency\nTysk,Elementary proficiency\n',
+  'Languages.csv': 'Notes:\r\nSome rows may be missing.\n\nName,Proficiency\r\nTysk,Elementary proficiency\n',
   'messages.csv': 'FROM,CONTENT\nHans,A private message\n',
 };
 

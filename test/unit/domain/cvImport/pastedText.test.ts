@@ -17,6 +17,7 @@ describe('jobs', () => {
     'Bogholder\nFyns Autolak A/S · Fuldtid\n2012 – 2018 · 6 år\nBolbro, Region Syddanmark, Danmark',
     '### **Bogholder** @ Fyns Autolak A/S\n*2012 – 2018* | Odense',
     'Bogholder\nØkonomiafdelingen, Fyns Autolak A/S\n2012 -\n2018',
+    'Periode\t2012 - 2018\nArbejdsområde eller stilling\tBogholder\nVigtigste arbejdsopgaver\tLøn\nArbejdsgivers navn og adresse\tFyns Autolak A/S, Storegade 1, Bolbro',
     'Arbejdsgiver: Fyns Autolak A/S\nStilling: Bogholder\nPeriode: 2012 til 2018\nArbejdsopgaver:\nLøn',
   ])('reads %j', (text) => {
     expect(jobsOf('Erfaring', text)).toEqual([['Bogholder', 'Fyns Autolak A/S', '2012', '2018']]);
@@ -38,6 +39,26 @@ describe('jobs', () => {
       ['Manager, Supply Chain', 'Larkfield', '2019', null],
       ['Analyst', 'Larkfield', '2015', '2019'],
       ['Cashier', 'Corner Shop', '2012', '2015'],
+    ]);
+  });
+
+  it.each(['Morgenhold, kasse.', 'Nye rutiner i hele huset', 'Kasse'])(
+    'does not take the detail %j for an employer',
+    (detail) => {
+      const jobs = jobsOf(
+        'Erfaring',
+        '2019: Tjener, Kringlen',
+        detail,
+        '2018: Kok, Søkroen',
+        '2017: Bud, Fragtfugl',
+      );
+      expect(jobs[0]).toEqual(['Tjener', 'Kringlen', '2019', '2019']);
+    },
+  );
+
+  it("reads a firm that goes by its owner's trade", () => {
+    expect(jobsOf('Erfaring', '2019: Lærling, Murermester Ole Holm')).toEqual([
+      ['Lærling', 'Murermester Ole Holm', '2019', '2019'],
     ]);
   });
 

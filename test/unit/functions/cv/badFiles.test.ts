@@ -61,6 +61,12 @@ it.each<[string, ReadCvFailure, () => Uint8Array | Promise<Uint8Array>]>([
   ['other JSON', 'not_json_resume', () => strToU8('{"name": "lapel"}')],
   ['JSON Resume with the wrong shapes', 'not_json_resume', () => strToU8('{"work": "plenty"}')],
   ['a spreadsheet', 'unsupported', () => zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })],
+  ['one table from a LinkedIn export', 'unsupported', () => strToU8('Company Name,Title\nSøkroen,Kok')],
+  [
+    'a LinkedIn table with no header',
+    'damaged',
+    () => zipSync({ 'Positions.csv': strToU8('Søkroen,Kok\nCafé Ø,Kok') }),
+  ],
   ['rich text', 'unsupported', () => strToU8('{\\rtf1\\ansi CV}')],
   ['text in an old encoding', 'not_utf8', () => latin1('Søren Bæk')],
   ['a file over 5 MB', 'too_large', () => new Uint8Array(LIMITS.cvFileBytes + 1)],
