@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 import { MONTH_PATTERN, monthNumber } from '../dates/months';
 import { WORD_END } from './phrases';
 
-export interface DayMention {
+interface DayMention {
   day: string;
   hasYear: boolean;
   start: number;

@@ -41,6 +41,7 @@ function ownPosting(page: Outline, pageTitle: string): Posting | undefined {
 
 function fullerText(stated: string, shown: string): string {
   if (stated.length < LIMITS.adMin) return shown;
+  if (shown.length <= stated.length) return stated;
   const known = oneLine(stated);
   const leftOut = shown
     .split('\n')
@@ -48,10 +49,7 @@ function fullerText(stated: string, shown: string): string {
       (line) =>
         (line.length >= SHORTEST_PARAGRAPH || line.startsWith('•')) && !known.includes(line.slice(2, 50)),
     );
-  return sumBy(leftOut, (line) => line.length) > stated.length * SHARE_LEFT_OUT &&
-    shown.length > stated.length
-    ? shown
-    : stated;
+  return sumBy(leftOut, (line) => line.length) > stated.length * SHARE_LEFT_OUT ? shown : stated;
 }
 
 /** The job ad on a fetched page. Throws a Refusal that says why, if the page is anything else. */

@@ -114,12 +114,7 @@ export function findPostings(page: Outline): Posting[] {
 
 /** The description, followed by those other properties that it does not already hold. */
 export function postingText({ description }: Posting): string {
-  return description
-    .map(fieldToText)
-    .reduce(
-      (text, part) =>
-        oneLine(text).includes(oneLine(part)) || !part.includes(' ') ? text : `${text}\n\n${part}`,
-      '',
-    )
-    .trim();
+  const [main = '', ...others] = description.map(fieldToText);
+  const additions = others.filter((part) => part.includes(' ') && !oneLine(main).includes(oneLine(part)));
+  return [main, ...new Set(additions)].join('\n\n').trim();
 }
