@@ -41,7 +41,7 @@ test('a Word file is reviewed, corrected and saved, and a second import adds not
   await checkbox(page, 'Social- og sundhedshjælper').click();
   await expectAccessible(page);
   await button(page, 'Correct Afdelingssygeplejerske').click();
-  await page.getByLabel('Employer').fill('Ravnsø Hospital');
+  await page.getByRole('textbox', { name: 'Employer' }).fill('Ravnsø Hospital');
   await expectAccessible(page);
   // Closing the sheet keeps the correction.
   await page.keyboard.press('Escape');
@@ -97,6 +97,10 @@ test('"Read it with AI" says what is sent, and waits for consent', async ({ page
   await expect(shown(page, /phone numbers and CPR numbers are taken out first/)).toBeVisible();
   await expect(button(page, 'Read it with AI')).toBeHidden();
 
+  await button(page, 'Correct Kok').click();
+  await button(page, 'Swap role and employer').click();
+  await button(page, 'Done').click();
+
   await button(page, 'Review consent').click();
   await button(page, 'Agree').click();
   await button(page, 'Read it with AI').click();
@@ -104,7 +108,7 @@ test('"Read it with AI" says what is sent, and waits for consent', async ({ page
   await expect(checkbox(page, /Kok.*Søkroen.*Aug 2019 - present/)).toBeChecked();
 
   await button(page, 'Use the first reading').click();
-  await expect(button(page, 'Read it with AI')).toBeVisible();
+  await expect(button(page, 'Correct Søkroen')).toBeVisible();
 });
 
 test('the JSON Resume export holds the whole profile', async ({ page }) => {

@@ -20,6 +20,7 @@ import { ItemFields } from '../profile/ItemFields';
 import { FormField } from '../shared/FormField';
 import { sectionOf } from './describeProposal';
 import { FormSheet } from './FormSheet';
+import { SwapNames } from './SwapNames';
 
 interface Props {
   proposal: Proposal;
@@ -68,7 +69,12 @@ export function CorrectionSheet({ proposal, draft, onChange, onClose }: Props): 
           values={experienceValues(value, language)}
           onDone={onDone}
         >
-          {(control) => <ExperienceFields control={control} />}
+          {(control) => (
+            <>
+              <SwapNames control={control} />
+              <ExperienceFields control={control} />
+            </>
+          )}
         </FormSheet>
       );
     case 'education':

@@ -40,6 +40,7 @@ export const cvImport: typeof english = {
     correct: 'Ret {{name}}',
     achievements_one: '{{count}} resultat',
     achievements_other: '{{count}} resultater',
+    swap: 'Byt stilling og arbejdsgiver',
     incomplete: 'Der mangler noget',
   },
   fields: {

@@ -36,6 +36,7 @@ export const cvImport = {
     correct: 'Correct {{name}}',
     achievements_one: '{{count}} achievement',
     achievements_other: '{{count}} achievements',
+    swap: 'Swap role and employer',
     incomplete: 'Something is missing',
   },
   fields: {

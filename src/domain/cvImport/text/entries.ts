@@ -2,11 +2,12 @@ import { sumBy } from 'es-toolkit';
 import { withDottedNames } from './dottedEntries';
 import { groupRows, type RowGroup } from './entryGroups';
 import { segmentsOf, withHeadingsSettled } from './entryHeadings';
-import { nameEntry, type Lexicon } from './entryNames';
+import { nameEntry } from './entryNames';
 import { rowsOf, type Row, type Segment } from './entryRows';
 import type { Line } from './line';
 import type { FoundPeriod } from './periods';
 import { placeLikelihood } from './places';
+import type { Lexicon } from './vocabulary';
 
 /** A job or an education as the CV gives it. */
 export interface Entry {
@@ -24,12 +25,14 @@ export interface Entry {
   isExact: boolean;
 }
 
-/** Only headings that read the same whichever order is assumed have a say. */
+const FORCED_ORDER = 2.5;
+const MAX_VOTERS = 12;
+
+/** The order in which the section's headings read best, taken together. No one heading can outvote the rest. */
 function usualOrder(groups: RowGroup[], lexicon: Lexicon): number {
-  const votes = sumBy(groups.slice(0, 12), (group) =>
-    sumBy([1, -1], (assumed) => nameEntry(segmentsOf(group), lexicon, assumed).order),
-  );
-  return votes < 0 ? -1 : 1;
+  const total = (order: number): number =>
+    sumBy(groups.slice(0, MAX_VOTERS), (group) => nameEntry(segmentsOf(group), lexicon, order).score);
+  return total(-FORCED_ORDER) > total(FORCED_ORDER) + 0.2 ? -1 : 1;
 }
 
 /** A dash parts two fields more often than not, but what is left over after one belongs to the title. */

@@ -1,7 +1,7 @@
-import type { Lexicon } from './entryNames';
 import { isHeading, type Row } from './entryRows';
 import { datedEntries, hasBothNames, mentions, namesEntry } from './entryStarts';
 import { CLEAR_GAP } from './line';
+import type { Lexicon } from './vocabulary';
 
 export interface RowGroup {
   heading: Row[];

@@ -1,9 +1,10 @@
 import { median } from 'es-toolkit';
 import type { RowGroup } from './entryGroups';
-import { nameEntry, type Lexicon } from './entryNames';
+import { nameEntry } from './entryNames';
 import type { Row, Segment } from './entryRows';
 import { hasBothNames } from './entryStarts';
 import { endsSentence } from './phrases';
+import type { Lexicon } from './vocabulary';
 
 /** Three words or more with a capital only in the first, as no name is written. */
 const LOWER_CASE_PHRASE = /^\p{Lu}\S*(?: \p{Ll}\S*){2,}$/u;

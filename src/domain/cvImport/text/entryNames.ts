@@ -1,21 +1,9 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import type { Segment } from './entryRows';
+import { AT, organisationScore, titleScore } from './nameScores';
 import { isKnownPlace, placeLikelihood } from './places';
-import { DEGREE, EMPLOYMENT_TYPE, LEGAL_FORM, ORGANISATION, SCHOOL, TITLE } from './vocabulary';
+import { EMPLOYMENT_TYPE, type Field, type Lexicon } from './vocabulary';
 import { wordsOf } from './words';
-
-type Field = NonNullable<Segment['labelled']>;
-
-/** The words that mark an entry's title and its organisation. */
-export interface Lexicon {
-  title: RegExp;
-  organisation: RegExp;
-  /** What a heading's only name is, where its words do not tell. */
-  loneName: Field;
-}
-
-export const JOB_WORDS: Lexicon = { title: TITLE, organisation: ORGANISATION, loneName: 'title' };
-export const EDUCATION_WORDS: Lexicon = { title: DEGREE, organisation: SCHOOL, loneName: 'organisation' };
 
 /** One way to read a heading. */
 export interface Naming {
@@ -29,8 +17,6 @@ export interface Naming {
 
 const MAX_SEGMENTS = 6;
 const EMPLOYED_AS = /^(?:ansat|arbejde[rt]|arbejdede|worked|working|employed) (?:som|as) (?:an? )?/i;
-const OWNERS_NAME = /^(?: (?:\p{Lu}\S*|&))+$/u;
-const AT = /^(?:at|hos|ved|@) /i;
 /** Where one segment may hold both names, and how much each joint speaks for cutting there. */
 const JOINTS = [
   { pattern: / (?:at|hos|@) /gi, weight: 1, titleFirst: true },
@@ -41,46 +27,6 @@ const JOINTS = [
   { pattern: / (?=\p{Lu})/gu, weight: -3.2, titleFirst: true },
 ];
 
-/** What speaks against a text being a name at all, and how much. */
-const DOUBTS: [RegExp, number][] = [
-  [/\bgpa\b|https?:|www\.|\S@|^\P{L}*$/iu, 4],
-  [LEGAL_FORM, 4],
-  [/: /, 2.5],
-  [/(?: \p{Ll}+){5}/u, 1],
-  [/^\d|\d\d/, 0.8],
-];
-const PLACE_DOUBT = { yes: 5, maybe: 0.7, no: 0 };
-
-function doubt(text: string): number {
-  const lowerCaseWords = wordsOf(text).filter((word) => /^\p{Ll}{4}/u.test(word)).length;
-  const marks = sumBy(DOUBTS, ([pattern, weight]) => (pattern.test(text) ? weight : 0));
-  return (
-    PLACE_DOUBT[placeLikelihood(text)] +
-    marks +
-    (/\p{Lu}/u.test(text) ? Math.min(lowerCaseWords * 0.3, 1.5) : 0)
-  );
-}
-
-function titleScore(text: string, lexicon: Lexicon): number {
-  const [first = '', ...rest] = text.split(/, |(?<=[ ,]\p{L}{5,20}|^\p{L}{5,20})\. /u);
-  const known = lexicon.title.test(first) ? 3 : lexicon.title.test(text) ? 1.5 : 0;
-  const foreign = lexicon.organisation.test(text) || AT.test(text) ? 2 : 0;
-  return known - foreign - rest.length * 0.3 - doubt(text);
-}
-
-function organisationScore(text: string, lexicon: Lexicon): number {
-  const [first = ''] = text.split(', ');
-  const known =
-    AT.test(text) || lexicon.organisation.test(first) ? 2.5 : lexicon.organisation.test(text) ? 2 : 0;
-  const title = lexicon.title.exec(first);
-  // A small firm often goes by its owner's trade and name: "Murermester Ole Holm".
-  const isFirm =
-    title?.index === 0 &&
-    OWNERS_NAME.test(first.slice(title[0].length)) &&
-    !lexicon.title.test(first.slice(title[0].length));
-  return known - (title ? (isFirm ? 0.7 : 2) : 0) - doubt(text);
-}
-
 function* cuts(segment: Segment, lexicon: Lexicon): Generator<Naming> {
   const { text } = segment;
   for (const { pattern, weight, titleFirst } of JOINTS) {
@@ -88,6 +34,14 @@ function* cuts(segment: Segment, lexicon: Lexicon): Generator<Naming> {
       const left = text.slice(0, joint.index);
       const right = text.slice(joint.index + joint[0].length, joint[0].includes('(') ? -1 : undefined);
       if (/\([^)]*$/.test(left) || (isKnownPlace(right) && !lexicon.title.test(right))) continue;
+      // In "Grundforløb 2, smed" the small letter shows that the name goes on.
+      if (
+        joint[0] === ', ' &&
+        /^\p{Lu}/u.test(left) &&
+        /^\p{Ll}+$/u.test(right) &&
+        !lexicon.title.test(right)
+      )
+        continue;
       if (joint[0] === ' ' && !lexicon.title.test(wordsOf(left).at(-1) ?? '')) continue;
       yield { title: left, organisation: right, used: [segment], order: 1, score: weight };
       if (!titleFirst) yield { title: right, organisation: left, used: [segment], order: -1, score: weight };
@@ -126,7 +80,7 @@ function* readings(segments: Segment[], lexicon: Lexicon): Generator<Naming> {
 
 /**
  * Picks the title and the organisation out of a heading. Earlier segments are likelier than later ones, and
- * `usualOrder`, from the section's other entries, settles a heading whose words give no hint.
+ * `usualOrder`, from the section's other entries, is the penalty for the other order: above 0 the title should stand first.
  */
 export function nameEntry(all: Segment[], lexicon: Lexicon, usualOrder: number): Naming {
   const mayName = ({ text, trailing }: Segment, index: number): boolean =>
@@ -142,7 +96,7 @@ export function nameEntry(all: Segment[], lexicon: Lexicon, usualOrder: number):
       naming.score +
       (naming.title ? titleScore(naming.title, lexicon) : 0) +
       (naming.organisation ? organisationScore(naming.organisation, lexicon) : 0) -
-      (naming.order * usualOrder < 0 ? 1 : 0) -
+      Math.max(-naming.order * usualOrder, 0) -
       (naming.used.some((segment) => segment === segments[0]) ? 0 : 1.2) -
       naming.used.reduce((sum, segment) => sum + lateness(segment), 0),
   }));

@@ -1,11 +1,10 @@
 import { dropRightWhile, partition, takeRightWhile } from 'es-toolkit';
-import { splitSentences } from '../../text/sentences';
 import { withoutLabel, type Label } from './labels';
 import { cellOf, CLEAR_GAP, textOf, type Cell, type Line } from './line';
 import { isBrokenPeriod, isDuration, isPeriod, type FoundPeriod } from './periods';
-import { datingPeriod, endsSentence, fieldsOf, isProse, isTitle } from './phrases';
+import { datingPeriod, endsSentence, fieldsOf, isProse, isTitle, splitRunOn } from './phrases';
 import { couldBeTown, placeLikelihood } from './places';
-import { trimMarks, wordsOf } from './words';
+import { trimMarks } from './words';
 
 /** A piece of an entry's heading that may be its title, its organisation, a place or something else. */
 export interface Segment {
@@ -45,10 +44,7 @@ function headingRows(cells: Cell[], dated: Cell | undefined, gap: number, name?:
     const usesSlashes =
       cell.text.includes(` / ${period?.written}`) || cell.text.includes(`${period?.written} / `);
     for (const [side, words] of (period ? [period.before, period.after] : [cell.text]).entries()) {
-      const [heading = '', ...sentences] =
-        isProse(words) || (endsSentence(words) && wordsOf(words).length > 3)
-          ? splitSentences(words)
-          : [words];
+      const [heading = '', ...sentences] = splitRunOn(words);
       const [prose, parts] = partition(
         fieldsOf(usesSlashes ? heading.replaceAll(' / ', ' | ') : heading, cell.runs),
         (part) => isProse(part.replace(/\.$/, '')),

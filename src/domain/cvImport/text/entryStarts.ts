@@ -1,8 +1,8 @@
 import { maxBy, range } from 'es-toolkit';
-import type { Lexicon } from './entryNames';
 import { isHeading, type Row } from './entryRows';
 import { CLEAR_GAP } from './line';
 import { placeLikelihood } from './places';
+import type { Lexicon } from './vocabulary';
 
 /** What the section's first entry shows of the others: its first row's style, and how many rows stand above its date. */
 interface Pattern {

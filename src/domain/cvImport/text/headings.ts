@@ -67,6 +67,7 @@ const QUALIFIERS = `and og of professional work(?:ing)? relevant related selecte
 const ALONE: Record<string, SectionKind> = {
   work: 'experience',
   career: 'experience',
+  job: 'experience',
   jobs: 'experience',
   volunteer: 'experience',
   arbejde: 'experience',

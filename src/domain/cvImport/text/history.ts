@@ -2,11 +2,10 @@ import { compact, partition } from 'es-toolkit';
 import type { EducationFields, ExperienceFields } from '../../../types/profile';
 import { findWebAddress } from './addresses';
 import { readEntries, type Entry } from './entries';
-import { EDUCATION_WORDS, JOB_WORDS } from './entryNames';
 import { leftOver, type Found } from './found';
 import type { Cell, Line } from './line';
 import { placeLikelihood, splitOffPlace } from './places';
-import { DEGREE, SCHOOL, TITLE } from './vocabulary';
+import { DEGREE, EDUCATION_WORDS, JOB_WORDS, SCHOOL, TITLE } from './vocabulary';
 import { wordsOf } from './words';
 
 /** Bullets are achievements. Where there are none, indented paragraphs are, or else several plain ones. */

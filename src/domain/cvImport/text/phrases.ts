@@ -1,3 +1,4 @@
+import { splitSentences } from '../../text/sentences';
 import { findPeriod, type FoundPeriod } from './periods';
 import { DEGREE, LEGAL_FORM, ORGANISATION, TITLE } from './vocabulary';
 import { hasContent, trimMarks, wordsOf } from './words';
@@ -29,6 +30,14 @@ export function isProse(text: string): boolean {
   if (longest <= 3) return false;
   if (!opensWithName(text)) return endsSentence(text) || longest > MAX_PHRASE_WORDS;
   return longest > (endsSentence(text) ? Math.min(phrases.length * 2 + 1, MAX_PHRASE_WORDS) : MAX_NAME_WORDS);
+}
+
+/** A heading and any sentences that run on after it. "M. Sc. Physics" and "Netto, Ry. Butikschef" stay whole. */
+export function splitRunOn(text: string): string[] {
+  const sentences = splitSentences(text);
+  const [first = '', second = ''] = sentences;
+  const runsOn = first.includes(', ') && wordsOf(second).length >= 3 && !opensWithName(second);
+  return runsOn || isProse(text) || (endsSentence(text) && wordsOf(text).length > 3) ? sentences : [text];
 }
 
 export function isTitle(text: string): boolean {

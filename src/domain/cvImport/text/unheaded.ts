@@ -1,10 +1,9 @@
 import { readEntries } from './entries';
-import { JOB_WORDS } from './entryNames';
 import { headingKind } from './headings';
 import { textOf, type Line } from './line';
 import { findPeriod } from './periods';
 import type { Section } from './sections';
-import { DEGREE, SCHOOL, TITLE } from './vocabulary';
+import { DEGREE, JOB_WORDS, SCHOOL, TITLE } from './vocabulary';
 
 const MAX_LINES_ABOVE_DATE = 2;
 

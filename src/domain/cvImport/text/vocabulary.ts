@@ -13,7 +13,7 @@ export const TITLE = anyWord(`
   instructor trainer coach mentor nurse physician doctor surgeon dentist pharmacist therapist midwife paramedic caregiver
   accountant auditor bookkeeper controller clerk secretary receptionist representative agent advis[eo]r counsell?or
   technician mechanic electrician plumber carpenter welder operator driver worker labou?rer foreman handler picker
-  cashier barista bartender waiter waitress server cook baker host hostess cleaner attendant guard aide volunteer member
+  cashier barista bartender waiter waitress server cook baker host hostess cleaner porter attendant guard aide volunteer member
   writer copywriter editor journalist reporter producer photographer artist animator illustrator translator librarian
   programmer tester strategist planner buyer recruiter lawyer attorney solicitor paralegal counsel inspector salesperson
   freelancer contractor postdoc expert generalist marketer organi[sz]er ambassador treasurer chair captain scrum_master
@@ -23,8 +23,8 @@ export const TITLE = anyWord(`
   sælger ekspedient bogholder revisor økonom jurist advokat fuldmægtig behandler chauffør fører operatør montør mekaniker
   elektriker tømrer snedker murer maler smed svend mester formand arbejder kok tjener bager slagter frisør gartner
   planlægger indkøber disponent speditør redaktør grafiker supporter laborant psykolog træner stifter indehaver betjent
-  portør vagt bud administrator receptionist analytiker bibliotekar farmaceut farmakonom inspektør opvasker`)}
-  ejer medejer frivillig selvstændig`);
+  portør vagt bud administrator receptionist analytiker bibliotekar farmaceut farmakonom inspektør opvasker omdeler`)}
+  ejer pedel praktik medejer frivillig selvstændig`);
 
 const LEGAL_FORMS =
   'a/s aps i/s p/s k/s ivs amba a\\.m\\.b\\.a inc llc llp ltd plc gmbh ag ab oy bv s\\.?a s\\.?r\\.?l pvt corp co(?!-)';
@@ -66,3 +66,16 @@ export const LANGUAGE_NAME = anyWord(`
   dansk engelsk tysk fransk spansk italiensk portugisisk hollandsk nederlandsk svensk norsk finsk islandsk færøsk
   grønlandsk polsk tjekkisk ungarsk rumænsk bulgarsk græsk tyrkisk russisk ukrainsk litauisk serbisk kroatisk bosnisk
   albansk arabisk hebraisk persisk kurdisk somalisk kinesisk japansk koreansk vietnamesisk tegnsprog sign_language`);
+
+export type Field = 'title' | 'organisation';
+
+/** The words that mark an entry's title and its organisation. */
+export interface Lexicon {
+  title: RegExp;
+  organisation: RegExp;
+  /** What a heading's only name is, where its words do not tell. */
+  loneName: Field;
+}
+
+export const JOB_WORDS: Lexicon = { title: TITLE, organisation: ORGANISATION, loneName: 'title' };
+export const EDUCATION_WORDS: Lexicon = { title: DEGREE, organisation: SCHOOL, loneName: 'organisation' };

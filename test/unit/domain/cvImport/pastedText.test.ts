@@ -62,6 +62,13 @@ describe('jobs', () => {
     ]);
   });
 
+  it('tells role from employer by their form where no word is known', () => {
+    expect(jobsOf('Job', '2019: Fragtfugl | Lager og pakkeri', '2018: Fjordlaks | Filetskærer')).toEqual([
+      ['Lager og pakkeri', 'Fragtfugl', '2019', '2019'],
+      ['Filetskærer', 'Fjordlaks', '2018', '2018'],
+    ]);
+  });
+
   it('reads jobs that have no dates', () => {
     expect(
       jobsOf(
