@@ -1,7 +1,8 @@
 import { namesCompany } from '../../../functions/src/tailoring/checks/company';
-import { countWords, stockPhrasesIn } from '../../../functions/src/tailoring/checks/wording';
+import { stockPhrasesIn } from '../../../functions/src/tailoring/checks/wording';
 import { splitParts } from '../../../functions/src/tailoring/material/evidence';
 import { detectLanguage } from '../../../src/domain/text/language';
+import { countWords } from '../../../src/domain/text/sentences';
 import { cite, piecesOf, ranked, statementsOf, type Asked, type Job, type Piece } from './material';
 
 const QUOTE_WORDS = { least: 7, most: 32 };

@@ -1,8 +1,9 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
+import { tidy } from '../../../src/domain/text/sentences';
 import type { Omission } from '../../../src/types/content';
 import { joinParts } from './material/evidence';
-import { ownParts, tidy, type Fact } from './material/facts';
+import { ownParts, type Fact } from './material/facts';
 
 /** Where a line is to stand, and what is asked of it there. */
 export interface Place extends Pick<Omission, 'section' | 'entryId'> {

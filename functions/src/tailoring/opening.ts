@@ -1,8 +1,8 @@
+import { tidy } from '../../../src/domain/text/sentences';
 import type { Line } from '../../../src/types/content';
 import type { Brief } from './brief';
 import { namesCompany, spokenName } from './checks/company';
 import { sourcesOf, type Draft } from './draft';
-import { tidy } from './material/facts';
 
 /** Marks the sentence that is to say why this employer: the best placed to, or else the first. */
 export function markOpening(paragraph: Draft[], { job }: Brief): Draft[] {

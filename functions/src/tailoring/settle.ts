@@ -1,3 +1,4 @@
+import { asSentence } from '../../../src/domain/text/sentences';
 import type { Line, Omission } from '../../../src/types/content';
 import type { Brief } from './brief';
 import { namesCompany } from './checks/company';
@@ -10,13 +11,8 @@ interface PlacedLine {
   line: Line;
 }
 
-const SENTENCE_END = /[.!?…]["'”’»)]*$/;
 const POINTS_BACK =
   /^(there|here|that|those|it|they|(before|after) that|her|dér|derfor|sådan|den|det|dem|dette|disse) /i;
-
-function asSentence(text: string): string {
-  return SENTENCE_END.test(text) ? text : `${text.replace(/[,;:]$/, '')}.`;
-}
 
 function canStandIn(fact: Fact, place: Place, { isPrivate }: Brief): boolean {
   const isProse = fact.kind === 'statement' && (fact.section === 'summary' || fact.section === 'experience');

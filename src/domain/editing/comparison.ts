@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
-import type { CvContent, CvEntry, CvItem, Line, Source, Traced } from '../../types/content';
+import type { CvContent, CvEntry, Line, Source, Traced } from '../../types/content';
 import { CV_SECTION_ORDER, type CvSection } from '../pages/sections';
+import { headingText, itemFact } from '../profile/facts';
 import { citedIds, citedSources, standingOf } from './evidence';
 
 /** A section, or one entry of it, as the profile had it and as the CV has it. */
@@ -13,23 +14,19 @@ export interface Comparison {
   unused: Source[];
 }
 
-function asLine({ id, sourceIds, origin }: Traced, texts: (string | null)[], separator: string): Line {
-  return { id, sourceIds, origin, text: texts.filter(Boolean).join(separator) };
+function asLine({ id, sourceIds, origin }: Traced, text: string): Line {
+  return { id, sourceIds, origin, text };
 }
 
 function entryLine(entry: CvEntry): Line {
-  return asLine(entry, [entry.title, entry.organisation], ', ');
-}
-
-function itemLine(item: CvItem): Line {
-  return asLine(item, [item.label, item.detail], ': ');
+  return asLine(entry, headingText([entry.title, entry.organisation]));
 }
 
 function linesOf(cv: CvContent, section: Exclude<CvSection, 'experience'>): Line[] {
   if (section === 'summary') return [...(cv.headline ? [cv.headline] : []), ...cv.summary];
   if (section === 'motivation') return cv.motivation;
   if (section === 'education') return cv.education.flatMap((entry) => [entryLine(entry), ...entry.lines]);
-  return cv[section].map(itemLine);
+  return cv[section].map((item) => asLine(item, itemFact(section, item).text));
 }
 
 export function compareSection(cv: CvContent, section: CvSection): Comparison[] {

@@ -1,20 +1,15 @@
 import { sortBy } from 'es-toolkit';
 import type { LetterContent, Line } from '../../types/content';
 import { LIMITS } from '../../types/limits';
-import { splitSentences } from '../text/sentences';
+import { countWords, endsSentence, splitSentences, tidy } from '../text/sentences';
 import type { Edit } from './lists';
-import { endsSentence } from './ownWords';
 
 const MOST_WORDS_IN_COURTESY = 8;
 /** The close and the name under it. */
 const CLOSING_ROWS = 2;
 
-function wordsOf(text: string): string[] {
-  return text.match(/\S+/g) ?? [];
-}
-
 export function letterWordCount({ headline, body }: Pick<LetterContent, 'headline' | 'body'>): number {
-  return wordsOf(`${headline} ${body}`).length;
+  return countWords(`${headline} ${body}`);
 }
 
 function typedLine(text: string): Line {
@@ -42,14 +37,11 @@ function traceRow(row: string, written: readonly Line[]): Line[] {
  */
 export function letterLines({ headline, body, lines }: LetterContent): Line[] {
   const longestFirst = sortBy(lines, [({ text }) => -text.length]);
-  const rows = body
-    .split('\n')
-    .map((row) => wordsOf(row).join(' '))
-    .filter(Boolean);
+  const rows = body.split('\n').map(tidy).filter(Boolean);
   const isCourtesy = (row: string, index: number): boolean =>
     (index === 0 || index >= rows.length - CLOSING_ROWS) &&
     !endsSentence(row) &&
-    wordsOf(row).length <= MOST_WORDS_IN_COURTESY;
+    countWords(row) <= MOST_WORDS_IN_COURTESY;
   return [
     ...lines.filter(({ text }) => text === headline.trim()).slice(0, 1),
     ...rows.flatMap((row, index) => (isCourtesy(row, index) ? [] : traceRow(row, longestFirst))),

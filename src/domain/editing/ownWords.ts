@@ -1,21 +1,14 @@
 import type { Line, Source } from '../../types/content';
+import { asSentence } from '../text/sentences';
 import { citedSources } from './evidence';
 import type { LinePlace } from './lists';
 
 type Setting = LinePlace['section'] | 'letter';
 
-const SENTENCE_END = /[.!?…]["'”’»)]{0,2}$/;
-
-export function endsSentence(text: string): boolean {
-  return SENTENCE_END.test(text);
-}
-
 /** In running text, and where several are joined, each statement needs its full stop. */
 export function asLineText(statements: readonly Source[], setting: Setting): string {
   const standsAlone = statements.length === 1 && ['headline', 'experience', 'education'].includes(setting);
-  return statements
-    .map(({ text }) => (standsAlone || endsSentence(text) ? text : `${text.replace(/[,;:]$/, '')}.`))
-    .join(' ');
+  return statements.map(({ text }) => (standsAlone ? text : asSentence(text))).join(' ');
 }
 
 /** The ad is not the user's, and a skill's name is no sentence. */

@@ -1,20 +1,17 @@
 import { pick, uniqBy } from 'es-toolkit';
 import type { Language } from '../../types/common';
-import {
-  ITEM_SECTIONS,
-  type CvContent,
-  type CvEntry,
-  type CvItem,
-  type ItemSection,
-  type Line,
-  type Source,
-  type Traced,
-} from '../../types/content';
+import type { CvContent, CvEntry, CvItem, ItemSection, Line, Source, Traced } from '../../types/content';
 import type { FullProfile } from '../../types/profile';
-import { formatPeriod } from '../dates/format';
 import { sha256Hex } from '../hash';
-import { redactCpr } from '../privacy/redact';
-import { splitSentences } from '../text/sentences';
+import {
+  entryHeading,
+  itemFact,
+  itemsIn,
+  jobStatements,
+  namesOf,
+  summaryStatements,
+  type ProfileFact,
+} from '../profile/facts';
 import type { Edit, EntrySection, LinePlace } from './lists';
 import { asLineText } from './ownWords';
 
@@ -30,19 +27,8 @@ export interface Material extends Pick<CvContent, 'sources' | 'omissions'> {
   language: Language;
 }
 
-function tidy(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
-}
-
-function joined(parts: (string | null | undefined)[], separator: string): string {
-  return parts
-    .map((part) => tidy(part ?? ''))
-    .filter(Boolean)
-    .join(separator);
-}
-
 /** The document's own source for a text, or a new one where the profile has changed since it was written. */
-function sourceFor(wanted: Omit<Source, 'id'>, { sources }: Material): Source {
+function sourceFor({ parts, ...wanted }: ProfileFact, { sources }: Material): Source {
   const { text, section, entryId, kind } = wanted;
   const known = sources.find(
     (source) =>
@@ -60,29 +46,17 @@ export function lineOffer(source: Source, { section }: LinePlace): Offer<Line> {
 }
 
 export function profileLines(place: LinePlace, material: Material): Offer<Line>[] {
-  const { profile, experience } = material.profile;
-  const job = experience.find(({ id }) => id === place.entryId);
+  const job = material.profile.experience.find(({ id }) => id === place.entryId);
   if (!job && place.section !== 'summary') return [];
-  const where = job
-    ? { section: 'experience' as const, entryId: job.id, label: joined([job.role, job.employer], ', ') }
-    : { section: 'summary' as const, entryId: null, label: null };
-  const texts = job
-    ? [...splitSentences(job.description), ...job.achievements]
-    : splitSentences(profile.summary);
-  return uniqBy(texts, tidy)
-    .map((text) => redactCpr(tidy(text)))
-    .filter(Boolean)
-    .map((text) => lineOffer(sourceFor({ ...where, text, kind: 'statement' }, material), place));
+  const facts = job ? jobStatements(job) : summaryStatements(material.profile);
+  return uniqBy(facts, ({ text }) => text).map((fact) => lineOffer(sourceFor(fact, material), place));
 }
 
 export function profileEntries(section: EntrySection, material: Material): Offer<CvEntry>[] {
   return material.profile[section].map((record) => {
     const { id, startDate = null, endDate = null } = record;
-    const [title, organisation] =
-      'role' in record ? [record.role, record.employer] : [record.degree, record.institution];
-    const label = joined([title, organisation], ', ');
-    const text = joined([label, formatPeriod(record, material.language)], ', ');
-    const source = sourceFor({ section, entryId: id, label, text, kind: 'heading' }, material);
+    const [title, organisation] = namesOf(record);
+    const source = sourceFor(entryHeading(record, material.language), material);
     return {
       part: {
         id,
@@ -100,13 +74,10 @@ export function profileEntries(section: EntrySection, material: Material): Offer
 }
 
 export function profileItems(section: ItemSection, material: Material): Offer<CvItem>[] {
-  return material.profile.items
-    .filter(({ kind }) => kind === ITEM_SECTIONS[section])
-    .map(({ id, label, detail = null, url = null }) => {
-      const text = joined([label, detail], ': ');
-      const source = sourceFor({ section, entryId: id, label, text, kind: 'statement' }, material);
-      return { part: { id, label, detail, url, sourceIds: [source.id], origin: 'copied' }, source };
-    });
+  return itemsIn(section, material.profile).map(({ id, label, detail = null, url = null }) => {
+    const source = sourceFor(itemFact(section, { id, label, detail }), material);
+    return { part: { id, label, detail, url, sourceIds: [source.id], origin: 'copied' }, source };
+  });
 }
 
 /** The change that puts an entry or an item back into the profile's words. Null where it is in them already. */

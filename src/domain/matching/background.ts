@@ -1,12 +1,12 @@
 import { once } from 'es-toolkit';
 import type { SectionKey } from '../../types/choices';
 import type { Language, Period } from '../../types/common';
-import { ITEM_SECTIONS, type ItemSection } from '../../types/content';
+import type { ItemSection } from '../../types/content';
 import type { FullProfile } from '../../types/profile';
+import { headingText, itemFact, itemsIn, jobStatements, summaryStatements } from '../profile/facts';
 import { opensClause, splitBefore } from '../text/clauses';
 import { hedgesIn } from '../text/hedges';
 import { likelyLanguage, readPassage, type Passage } from '../text/passage';
-import { splitSentences } from '../text/sentences';
 import { implies, type Term } from '../text/terms';
 import { unionOf, wordingOf, type Wording } from '../text/wording';
 import { tellingOfOthers } from './otherPeople';
@@ -101,7 +101,7 @@ export function readBackground(texts: EntryText[], today: string): Background {
     .slice(0, LANGUAGE_SAMPLE);
   const language = likelyLanguage(sample, 'en');
   const entries = texts.map((entry): Entry => {
-    const heading = [entry.title, entry.organisation].filter(Boolean).join(', ');
+    const heading = headingText([entry.title, entry.organisation]);
     const facts = [heading, ...entry.lines]
       .filter(Boolean)
       .map((text) => readFact(text, entry, language, heading))
@@ -125,11 +125,12 @@ export function itemText(
   section: ItemSection,
   item: { id: string; label: string; detail?: string | null },
 ): EntryText {
-  return { section, id: item.id, lines: [[item.label, item.detail].filter(Boolean).join(': ')] };
+  return { section, id: item.id, lines: [itemFact(section, item).text] };
 }
 
 /** In the order in which equally good evidence is preferred. */
-export function profileTexts({ profile, experience, education, items }: FullProfile): EntryText[] {
+export function profileTexts(full: FullProfile): EntryText[] {
+  const { profile, experience, education } = full;
   return [
     ...experience.map((job): EntryText => ({
       section: 'experience',
@@ -137,11 +138,9 @@ export function profileTexts({ profile, experience, education, items }: FullProf
       title: job.role,
       organisation: job.employer,
       period: job,
-      lines: [...splitSentences(job.description), ...job.achievements],
+      lines: jobStatements(job).map(({ text }) => text),
     })),
-    ...EVIDENCE_SECTIONS.flatMap((section) =>
-      items.filter(({ kind }) => kind === ITEM_SECTIONS[section]).map((item) => itemText(section, item)),
-    ),
+    ...EVIDENCE_SECTIONS.flatMap((section) => itemsIn(section, full).map((item) => itemText(section, item))),
     ...education.map(({ id, degree, institution, ...period }): EntryText => ({
       section: 'education',
       id,
@@ -150,7 +149,7 @@ export function profileTexts({ profile, experience, education, items }: FullProf
       period,
       lines: [],
     })),
-    ...[profile.headline, ...splitSentences(profile.summary)].map((line): EntryText => ({
+    ...[profile.headline, ...summaryStatements(full).map(({ text }) => text)].map((line): EntryText => ({
       section: 'summary',
       id: null,
       lines: [line],

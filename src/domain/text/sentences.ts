@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { monthNumber } from '../dates/months';
 import { isCapitalised, leadsOn } from './words';
 import { wordSet } from './wordSet';
@@ -11,9 +12,30 @@ const SENTENCE_END = /[.!?…]["'”’»)\]]{0,2}$/;
 const OPENERS = /^["'“‘„«»([]+/;
 const INITIALS = /^(?:[A-ZÆØÅ]\.){2,3}$/;
 const ONE_INITIAL = /^[A-ZÆØÅ]\.$/;
+const MOST_WORDS_IN_PIECE = 80;
 
-function endsSentence(before: string, word: string, next: string): boolean {
-  if (!SENTENCE_END.test(word)) return false;
+export function tidy(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+export function saysSomething(text: string): boolean {
+  return /[\p{L}\d]/u.test(text);
+}
+
+export function countWords(text: string): number {
+  return text.match(/\S+/g)?.length ?? 0;
+}
+
+export function endsSentence(text: string): boolean {
+  return SENTENCE_END.test(text);
+}
+
+export function asSentence(text: string): string {
+  return endsSentence(text) ? text : `${text.replace(/[,;:]$/, '')}.`;
+}
+
+function isLastWord(before: string, word: string, next: string): boolean {
+  if (!endsSentence(word)) return false;
   const following = next.replace(OPENERS, '');
   const figureFollows = /^\d/.test(following);
   if (!figureFollows && !isCapitalised(following)) return false;
@@ -34,7 +56,7 @@ function splitLine(line: string): string[] {
   words.forEach((word, index) => {
     const next = words[index + 1];
     const before = index - 1 > start ? (words[index - 1] ?? '') : '';
-    if (next !== undefined && !endsSentence(before, word, next)) return;
+    if (next !== undefined && !isLastWord(before, word, next)) return;
     sentences.push(words.slice(start, index + 1).join(' '));
     start = index + 1;
   });
@@ -44,4 +66,12 @@ function splitLine(line: string): string[] {
 /** The sentences of a Danish or English text, without bullet marks. A line break always ends one. */
 export function splitSentences(text: string): string[] {
   return text.split(LINE_BREAK).flatMap(splitLine).filter(Boolean);
+}
+
+/** Sentences, with a text that runs on without full stops cut into pieces. */
+export function shortSentences(text: string): string[] {
+  return splitSentences(text)
+    .flatMap((sentence) => chunk(tidy(sentence).split(' '), MOST_WORDS_IN_PIECE))
+    .map((words) => words.join(' '))
+    .filter(saysSomething);
 }

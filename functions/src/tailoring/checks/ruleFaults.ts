@@ -1,12 +1,13 @@
 import { checkLine } from '../../../../src/domain/claims/checkLine';
 import type { Finding } from '../../../../src/domain/claims/finding';
+import { countWords } from '../../../../src/domain/text/sentences';
 import type { Brief } from '../brief';
 import { addressesEmployer, isVerbatim, sourcesOf, type Draft, type Place } from '../draft';
 import { bestWithin } from '../material/budget';
 import { splitParts } from '../material/evidence';
 import { employerOf, ownParts, withHeadings, type Fact } from '../material/facts';
 import { namesCompany, spokenName } from './company';
-import { countWords, placeholdersIn, stockPhrasesIn } from './wording';
+import { placeholdersIn, stockPhrasesIn } from './wording';
 
 const FINDINGS: Record<Finding['kind'], string> = {
   figure: 'is a figure that the cited facts do not give',

@@ -44,7 +44,3 @@ export function placeholdersIn(text: string, known: string): string[] {
 export function stockPhrasesIn(text: string): string[] {
   return text.match(STOCK_PHRASE) ?? [];
 }
-
-export function countWords(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
-}

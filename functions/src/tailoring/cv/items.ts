@@ -1,10 +1,11 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
+import { ITEM_SECTION_KEYS } from '../../../../src/domain/profile/facts';
 import type { Brief } from '../brief';
 import { adExcerpt, type AdBudget } from '../material/ad';
 import { bestWithin } from '../material/budget';
 import { evidenceOf, type Evidence } from '../material/evidence';
-import { ITEM_SECTION_KEYS, type Fact } from '../material/facts';
+import type { Fact } from '../material/facts';
 import { ORDER_PROMPT } from '../prompts/order';
 
 interface OrderData extends Evidence {

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
+import { ITEM_SECTION_KEYS } from '../../../../src/domain/profile/facts';
 import type { CvContent, ItemSection } from '../../../../src/types/content';
 import type { Brief } from '../brief';
-import { ITEM_SECTION_KEYS } from '../material/facts';
 import { mostPages } from '../pages';
 
 const TARGET_PAGES = 2;

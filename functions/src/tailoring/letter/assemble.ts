@@ -1,11 +1,10 @@
 import { maxBy, sumBy, uniq } from 'es-toolkit';
+import { countWords, tidy } from '../../../../src/domain/text/sentences';
 import type { LetterContent, Line } from '../../../../src/types/content';
 import type { Brief } from '../brief';
 import { namesCompany, spokenName } from '../checks/company';
-import { countWords } from '../checks/wording';
 import type { Verdict } from '../draft';
 import { frameOf } from '../frame';
-import { tidy } from '../material/facts';
 import { withCompanyNamed } from '../opening';
 import { mostPages } from '../pages';
 import { settle } from '../settle';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shortSentences } from '../../../../src/domain/text/sentences';
 import type { LetterContent } from '../../../../src/types/content';
 import type { Brief } from '../brief';
 import { requireFaithful, vet } from '../checks/vet';
@@ -6,7 +7,6 @@ import { readDraft, someLines, type Place } from '../draft';
 import { adExcerpt, type AdBudget } from '../material/ad';
 import { bestWithin } from '../material/budget';
 import { evidenceOf, type Evidence } from '../material/evidence';
-import { shortSentences } from '../material/facts';
 import { overview } from '../material/overview';
 import { markOpening } from '../opening';
 import { letterPrompt } from '../prompts/letter';

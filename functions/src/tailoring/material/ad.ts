@@ -1,10 +1,11 @@
 import { uniq } from 'es-toolkit';
 import { relevanceTo } from '../../../../src/domain/matching/relevance';
 import { redact } from '../../../../src/domain/privacy/redact';
+import { shortSentences, tidy } from '../../../../src/domain/text/sentences';
 import type { JobPosting } from '../../../../src/types/job';
 import { namesCompany } from '../checks/company';
 import { bestWithin } from './budget';
-import { shortSentences, tidy, type Fact } from './facts';
+import type { Fact } from './facts';
 
 export interface AdPart extends Fact {
   topic: 'requirement' | 'employer' | 'work' | 'practical';

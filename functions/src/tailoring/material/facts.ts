@@ -1,41 +1,22 @@
-import { chunk } from 'es-toolkit';
-import { formatPeriod } from '../../../../src/domain/dates/format';
-import { redactCpr } from '../../../../src/domain/privacy/redact';
+import { groupBy, mapValues } from 'es-toolkit';
+import { profileFacts, type ProfileFact } from '../../../../src/domain/profile/facts';
 import { detectLanguage } from '../../../../src/domain/text/language';
-import { splitSentences } from '../../../../src/domain/text/sentences';
 import type { Choices } from '../../../../src/types/choices';
-import type { Period } from '../../../../src/types/common';
-import { ITEM_SECTIONS, type ItemSection, type Source } from '../../../../src/types/content';
+import type { Language } from '../../../../src/types/common';
 import type { FullProfile } from '../../../../src/types/profile';
 
-export interface Fact extends Source {
-  /** What its text is made of: role, employer and period; an item's label and detail; or one sentence. */
-  parts: string[];
+export interface Fact extends ProfileFact {
+  id: string;
   /** It may be in another language than the document, and so cannot stand there as it is. */
   foreign: boolean;
 }
-type Unnumbered = Omit<Fact, 'id'>;
 
-export const ITEM_SECTION_KEYS = Object.keys(ITEM_SECTIONS) as ItemSection[];
-
-const MOST_WORDS_IN_FACT = 80;
 /** A shorter text is taken to be in the language of the whole profile. */
 const CHARACTERS_TO_TELL_LANGUAGE = 60;
 
-export function tidy(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
-}
-
-function saysSomething(text: string): boolean {
-  return /[\p{L}\d]/u.test(text);
-}
-
-/** Sentences, with a text that runs on without full stops cut into pieces. */
-export function shortSentences(text: string): string[] {
-  return splitSentences(text)
-    .flatMap((sentence) => chunk(tidy(sentence).split(' '), MOST_WORDS_IN_FACT))
-    .map((words) => words.join(' '))
-    .filter(saysSomething);
+function ownLanguage(entry: ProfileFact[]): Language | null {
+  const text = entry.flatMap((fact) => (fact.kind === 'statement' ? fact.text : [])).join(' ');
+  return text.length >= CHARACTERS_TO_TELL_LANGUAGE ? detectLanguage(text) : null;
 }
 
 function profileText({ profile, experience, education, items }: FullProfile): string {
@@ -50,72 +31,16 @@ function profileText({ profile, experience, education, items }: FullProfile): st
 
 /** The enabled sections as short facts. Headings are numbered h1, h2, ... and statements f1, f2, ... */
 export function splitProfile(full: FullProfile, { sections, language }: Choices): Fact[] {
+  const facts = profileFacts(full, language).filter((fact) => sections.some((on) => on === fact.section));
+  const entryOf = ({ section, entryId }: ProfileFact): string => `${section} ${entryId}`;
+  const languages = mapValues(groupBy(facts, entryOf), ownLanguage);
   const profileLanguage = detectLanguage(profileText(full));
-
-  function isForeign(text: string): boolean {
-    const own = text.length >= CHARACTERS_TO_TELL_LANGUAGE ? detectLanguage(text) : null;
-    return (own ?? profileLanguage) !== language;
-  }
-
-  function passage(
-    where: Pick<Fact, 'section' | 'entryId' | 'label'>,
-    heading: string[],
-    sentences: string[],
-  ): Unnumbered[] {
-    const shared = { ...where, foreign: isForeign(sentences.join(' ')) };
-    const parts = heading.map(tidy);
-    const statements = sentences.map((sentence) => redactCpr(tidy(sentence))).filter(saysSomething);
-    return [
-      { ...shared, kind: 'heading', parts, text: parts.filter(Boolean).join(', ') },
-      ...statements.map((text) => ({ ...shared, kind: 'statement' as const, parts: [text], text })),
-    ];
-  }
-
-  function history(
-    section: 'experience' | 'education',
-    entry: Period & { id: string },
-    names: string[],
-    sentences: string[],
-  ): Unnumbered[] {
-    const label = names.map(tidy).filter(Boolean).join(', ');
-    return passage(
-      { section, entryId: entry.id, label },
-      [...names, formatPeriod(entry, language)],
-      sentences,
-    );
-  }
-
-  function items(section: ItemSection): Unnumbered[] {
-    return full.items
-      .filter((item) => item.kind === ITEM_SECTIONS[section])
-      .map(({ id, label, detail }) => {
-        const parts = [label, detail ?? ''].map(tidy).filter(Boolean);
-        const text = parts.join(': ');
-        return { section, entryId: id, label, kind: 'statement', parts, text, foreign: isForeign(text) };
-      });
-  }
-
-  const { headline, summary } = full.profile;
   const counts = { heading: 0, statement: 0 };
-  return [
-    ...passage(
-      { section: 'summary', entryId: null, label: null },
-      [headline],
-      shortSentences(summary),
-    ).filter((fact) => fact.text),
-    ...full.experience.flatMap((job) =>
-      history(
-        'experience',
-        job,
-        [job.role, job.employer],
-        [...shortSentences(job.description), ...job.achievements],
-      ),
-    ),
-    ...full.education.flatMap((entry) => history('education', entry, [entry.degree, entry.institution], [])),
-    ...ITEM_SECTION_KEYS.flatMap(items),
-  ]
-    .filter((fact) => sections.some((section) => section === fact.section))
-    .map((fact) => ({ ...fact, id: `${fact.kind === 'heading' ? 'h' : 'f'}${++counts[fact.kind]}` }));
+  return facts.map((fact) => ({
+    ...fact,
+    id: `${fact.kind === 'heading' ? 'h' : 'f'}${++counts[fact.kind]}`,
+    foreign: (languages[entryOf(fact)] ?? profileLanguage) !== language,
+  }));
 }
 
 /** The given facts and the headings of their jobs, in the order of `all`. */
