@@ -4,7 +4,7 @@ import { Refusal } from '../../types/refusal';
 import { listArchive } from './formats/archive';
 import { LINKEDIN_TABLE } from './formats/linkedIn';
 
-export type FileKind = 'pdf' | 'word' | 'linkedIn' | 'text';
+type FileKind = 'pdf' | 'word' | 'linkedIn' | 'text';
 
 const PICTURE = /^(?:\xFF\xD8\xFF|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftyp(?:hei|mif|avif))/s;
 const OLD_OFFICE = '\xD0\xCF\x11\xE0';

@@ -11,6 +11,8 @@ import { spansOf } from './spans';
 
 /** A scanner's own stamp is shorter than this, and no CV is. */
 const MIN_LETTERS = 40;
+/** A dense CV has about 200 separate pieces of text on a page, and layout work grows with their square. */
+const MAX_SPANS_PER_PAGE = 800;
 const PROFILE_LINK = /^https?:\/\/(?:\w+\.)?(?:linkedin\.com\/in|github\.com)\/[^/]+\/?$/i;
 
 function opening([first, ...rest]: Line[]): Line[] {
@@ -40,6 +42,7 @@ function hiddenAddresses(links: string[], text: string): Line[] {
 export async function linesOfPdf(bytes: Uint8Array): Promise<Line[]> {
   const pages = await readPages(bytes);
   const bodies = withoutMargins(pages.map(({ boxes, height }) => ({ spans: spansOf(boxes), height })));
+  if (bodies.some((spans) => spans.length > MAX_SPANS_PER_PAGE)) throw new Refusal('too_much_text');
   const lines = inReadingOrder(bodies.map(blocksOf));
   const text = plainText(lines);
   if (fold(text).length < MIN_LETTERS) throw new Refusal('no_text');

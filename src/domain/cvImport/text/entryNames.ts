@@ -6,7 +6,7 @@ import { EMPLOYMENT_TYPE, type Field, type Lexicon } from './vocabulary';
 import { wordsOf } from './words';
 
 /** One way to read a heading. */
-export interface Naming {
+interface Naming {
   title: string;
   organisation: string;
   used: Segment[];

@@ -5,7 +5,7 @@ import { placeLikelihood } from './places';
 import { DEGREE, ORGANISATION, TITLE } from './vocabulary';
 import { isCapitals, trimMarks, wordsOf } from './words';
 
-export interface FoundName {
+interface FoundName {
   name: string;
   /** The cells that held it, with what else they say. */
   remains: Map<Cell, string>;

@@ -86,6 +86,15 @@ describe('a page with a sidebar', () => {
   });
 });
 
+it('refuses a page that is a grid of a thousand cells', async () => {
+  const cells = Array.from({ length: 1000 }, (_, index): Text => [
+    20 + (index % 20) * 27,
+    30 + Math.floor(index / 20) * 15,
+    'ab',
+  ]);
+  await expect(read(cells)).rejects.toMatchObject({ reason: 'too_much_text' });
+});
+
 it.each([
   ['Pro\0le, certi\0ed', 'Profile, certified'],
   ['work\0ow in the o\0ce', 'workflow in the office'],
