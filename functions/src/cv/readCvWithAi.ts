@@ -11,7 +11,7 @@ import {
 import { Refusal } from '../../../src/types/refusal';
 import type { Model } from '../model/client';
 import { db } from '../shared/firebase';
-import { readRecord, userCollection, userTransaction } from '../shared/userRecords';
+import { parseRecord, userCollection, userTransaction } from '../shared/userRecords';
 import { groundReply } from './grounding';
 import { cvQuestion } from './question';
 
@@ -22,15 +22,22 @@ const MODEL_DEADLINE_MS = 90_000;
 /** A reading is counted before the model is asked: one that fails may have cost as much. */
 function admit(uid: string, now: Date): Promise<void> {
   const day = now.toISOString().slice(0, 10);
-  const countOf = (counter: DocumentSnapshot): number =>
-    counter.get('day') === day ? counter.get('count') : 0;
+  const ownCounter = userCollection(uid, 'server').doc('cvReadings');
+  const sharedCounter = db.collection('cvReadings').doc(day);
+  const countOf = (counter?: DocumentSnapshot): number =>
+    counter?.get('day') === day ? counter.get('count') : 0;
   return userTransaction(uid, async (transaction) => {
-    if (!hasValidConsent(await readRecord(uid, 'consent', uid, transaction))) throw new Refusal('no_consent');
-    const own = await transaction.get(userCollection(uid, 'server').doc('cvReadings'));
+    const [consent, own, all] = await transaction.getAll(
+      userCollection(uid, 'consent').doc(uid),
+      ownCounter,
+      sharedCounter,
+    );
+    if (!hasValidConsent(consent?.exists ? parseRecord('consent', consent.data()) : undefined))
+      throw new Refusal('no_consent');
     if (countOf(own) >= AI_READINGS_PER_DAY) throw new Refusal('ai_limit');
-    const all = await transaction.get(db.collection('cvReadings').doc(day));
     if (countOf(all) >= AI_READINGS_PER_DAY_IN_ALL) throw new Refusal('ai_busy');
-    for (const counter of [own, all]) transaction.set(counter.ref, { day, count: countOf(counter) + 1 });
+    transaction.set(ownCounter, { day, count: countOf(own) + 1 });
+    transaction.set(sharedCounter, { day, count: countOf(all) + 1 });
   });
 }
 
