@@ -4,7 +4,7 @@ import type { Cue } from '../script';
 import type { CaseName } from './cases/cases';
 
 /** An invention put into a faithful reply, by swapping one piece of its text for another. */
-export interface Plant {
+interface Plant {
   kind: string;
   faithful: string;
   planted: string;

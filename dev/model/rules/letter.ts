@@ -1,16 +1,17 @@
+import { thePosition } from '../../../functions/src/tailoring/opening';
 import { namedJobsOf, statementsOf, type Asked } from './material';
-import { account, copied, isFresh, lowered, offer, opening, schooling, skills } from './sentences';
+import { account, copied, isFresh, offer, opening, schooling, skills } from './sentences';
 
 export function answerLetter(asked: Asked): object {
   const { job, language, profile } = asked;
   const [latest, earlier] = namedJobsOf(asked);
   const words = {
     da: {
-      headline: `Ansøgning til stillingen som ${lowered(job.title)}`,
+      headline: `Ansøgning til ${thePosition(job.title, 'da')}`,
       close: 'Jeg fortæller gerne mere ved en samtale.',
     },
     en: {
-      headline: `Application for the position of ${job.title}`,
+      headline: `Application for ${thePosition(job.title, 'en')}`,
       close: 'I would be glad to tell you more at an interview.',
     },
   }[language];

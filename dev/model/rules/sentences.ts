@@ -1,22 +1,14 @@
 import { namesCompany } from '../../../functions/src/tailoring/checks/company';
 import { stockPhrasesIn } from '../../../functions/src/tailoring/checks/wording';
 import { splitParts } from '../../../functions/src/tailoring/material/evidence';
+import { lowered, thePosition } from '../../../functions/src/tailoring/opening';
 import { detectLanguage } from '../../../src/domain/text/language';
-import { countWords } from '../../../src/domain/text/sentences';
+import { asSentence, countWords } from '../../../src/domain/text/sentences';
 import { cite, piecesOf, ranked, statementsOf, type Asked, type Job, type Piece } from './material';
 
 const QUOTE_WORDS = { least: 7, most: 32 };
 const ABOUT_THE_VACANCY =
   /\b(søger|leder efter|tilbyder|forventer|looking for|seeking|hiring|offers?|expect|du|dig|din|dit|you|your)\b/i;
-
-/** "Sygeplejerske" as it stands inside a Danish sentence. "SOSU-assistent" and "Key Account Manager" stay. */
-export function lowered(text: string): string {
-  return /^\p{Lu}\p{Ll}+(?: \p{Ll}|[,-]|$)/u.test(text) ? text.charAt(0).toLowerCase() + text.slice(1) : text;
-}
-
-function ended(text: string): string {
-  return /[.!?]$/.test(text) ? text : `${text}.`;
-}
 
 export function isFresh({ text }: Piece): boolean {
   return stockPhrasesIn(text).length === 0;
@@ -39,16 +31,18 @@ export function opening({ language, job, ad }: Asked): string[] {
     quotes.find(({ text }) => /^(vi|we) /i.test(text) || namesCompany(text, job.company)) ?? quotes[0];
   const words = {
     da: {
-      applying: `Jeg søger stillingen som ${lowered(job.title)} hos ${job.company}`,
+      applying: `Jeg søger ${thePosition(job.title, 'da')} hos ${job.company}`,
       because: `, fordi jeg gerne vil være med til det, I beskriver i opslaget: “${quote?.text}”`,
     },
     en: {
-      applying: `I am applying for the position of ${job.title} at ${job.company}`,
+      applying: `I am applying for ${thePosition(job.title, 'en')} at ${job.company}`,
       because: ` because I would like to be part of what your ad describes: “${quote?.text}”`,
     },
   }[language];
   return [
-    quote ? cite([quote], words.applying + words.because) : cite(parts.slice(0, 1), ended(words.applying)),
+    quote
+      ? cite([quote], words.applying + words.because)
+      : cite(parts.slice(0, 1), asSentence(words.applying)),
   ];
 }
 
@@ -57,7 +51,7 @@ export function position(job: Job, { language }: Asked): string {
     da: `${job.current ? 'I dag arbejder jeg' : 'Jeg har arbejdet'} som ${lowered(job.role)} hos ${job.employer}`,
     en: `${job.current ? 'Today I work' : 'I have worked'} as ${job.role} at ${job.employer}`,
   }[language];
-  return cite([job], ended(text));
+  return cite([job], asSentence(text));
 }
 
 export function schooling({ language, profile }: Asked): string[] {
@@ -70,7 +64,7 @@ export function schooling({ language, profile }: Asked): string[] {
         da: `Min uddannelse er ${lowered(degree)} fra ${school}`,
         en: `My education is ${degree} at ${school}`,
       };
-      return cite([piece], ended(text[language]));
+      return cite([piece], asSentence(text[language]));
     });
 }
 
@@ -82,7 +76,7 @@ export function skills(asked: Asked): string[] {
     .map((name) => (/^\S+ \p{Ll}/u.test(name) ? lowered(name) : name));
   const list = new Intl.ListFormat(asked.language === 'da' ? 'da' : 'en-GB').format(names);
   const text = { da: `Blandt mine kompetencer er ${list}`, en: `My skills include ${list}` }[asked.language];
-  return best.length > 0 ? [cite(best, ended(text))] : [];
+  return best.length > 0 ? [cite(best, asSentence(text))] : [];
 }
 
 const STARTS_WITH_DEED = {

@@ -1,9 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { Brief } from '../brief';
-import { readDraft, showDraft, type Draft, type Place } from '../draft';
+import { readDraft, showDraft, sourcesOf, type Draft, type Place } from '../draft';
 import { evidenceOf, type Evidence } from '../material/evidence';
-import { withHeadings } from '../material/facts';
+import { isFromAd, withHeadings } from '../material/facts';
 import { rewritePrompt } from '../prompts/rewrite';
 
 export interface RewriteData extends Evidence {
@@ -24,8 +24,14 @@ export async function rewrite(
     key: `L${section.indexOf(draft) + 1}`,
   }));
   const places = new Set(stopped.map(({ draft }) => draft.place));
-  // All that the lines may cite, since a true line is often stopped only for citing too little.
-  const citable = [...places].flatMap((place) => place.citable);
+  // All facts that the lines may cite, since a true line is often stopped only for citing too little.
+  // No more of the ad can make a line true, so only an opening that cites none of it gets it all.
+  const citable = stopped.flatMap(({ draft }) => {
+    const needsAd = draft.opens && !sourcesOf(draft).some(isFromAd);
+    return draft.place.citable.filter(
+      (fact) => needsAd || !isFromAd(fact) || draft.citedIds.includes(fact.id),
+    );
+  });
   const data: RewriteData = {
     ...evidenceOf(withHeadings(citable, [...brief.facts, ...brief.ad])),
     stopped: Object.fromEntries(

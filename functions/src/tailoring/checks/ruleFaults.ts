@@ -5,7 +5,7 @@ import type { Brief } from '../brief';
 import { addressesEmployer, isVerbatim, sourcesOf, type Draft, type Place } from '../draft';
 import { bestWithin } from '../material/budget';
 import { splitParts } from '../material/evidence';
-import { employerOf, ownParts, withHeadings, type Fact } from '../material/facts';
+import { employerOf, isFromAd, ownParts, withHeadings, type Fact } from '../material/facts';
 import { namesCompany, spokenName } from './company';
 import { placeholdersIn, stockPhrasesIn } from './wording';
 
@@ -20,6 +20,8 @@ const FINDINGS: Record<Finding['kind'], string> = {
   addition: 'is not in the cited facts',
 };
 
+export const UNNAMED_COMPANY = 'It must name the company as "job" gives it.';
+
 const MOST_WORDS: Record<Place['form'], number> = { headline: 30, sentence: 70, bullet: 60, label: 250 };
 /** More than any one call shows the model, and so all that it can have borrowed from. */
 const CONTEXT_CHARACTERS = 8_000;
@@ -32,11 +34,10 @@ function citationFaults(draft: Draft): string[] {
 }
 
 function openingFaults(draft: Draft, { job, isPrivate }: Brief): string[] {
-  const isAd = (fact: Fact): boolean => fact.section === 'ad';
   const canBeNamed = spokenName(job.company) !== '' && !isPrivate(job.company);
   return [
-    ...(canBeNamed && !namesCompany(draft.text, job.company) ? ['It must name the company.'] : []),
-    ...(draft.place.citable.some(isAd) && !sourcesOf(draft).some(isAd)
+    ...(canBeNamed && !namesCompany(draft.text, job.company) ? [UNNAMED_COMPANY] : []),
+    ...(draft.place.citable.some(isFromAd) && !sourcesOf(draft).some(isFromAd)
       ? ['It must build on something specific in the ad, and cite it.']
       : []),
   ];

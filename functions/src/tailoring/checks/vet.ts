@@ -4,7 +4,7 @@ import type { Brief } from '../brief';
 import { isVerbatim, showDraft, sourcesOf, type Draft, type Verdict } from '../draft';
 import type { Advance } from '../progress';
 import { rewrite } from './rewrite';
-import { ruleFaults } from './ruleFaults';
+import { ruleFaults, UNNAMED_COMPANY } from './ruleFaults';
 import { secondReading } from './secondReading';
 
 const MOST_FAILED_SHARE = 1 / 3;
@@ -53,7 +53,10 @@ export async function vet(drafts: Draft[], brief: Brief, advance: Advance): Prom
   return section.map((draft) => {
     if (!faults.has(draft)) return { ...draft, outcome: isVerbatim(draft) ? 'copied' : 'written' };
     const rewritten = mended.get(draft);
-    return rewritten ? { ...rewritten, outcome: 'mended' } : { ...draft, outcome: 'failed' };
+    if (rewritten) return { ...rewritten, outcome: 'mended' };
+    // A true opening that names the care home and not its council stays: code adds a sentence with the name.
+    const isTrue = faults.get(draft)?.every((fault) => fault === UNNAMED_COMPANY);
+    return { ...draft, outcome: isTrue ? 'written' : 'failed' };
   });
 }
 

@@ -5,7 +5,7 @@ import type { Brief } from '../brief';
 import { namesCompany, spokenName } from '../checks/company';
 import type { Verdict } from '../draft';
 import { frameOf } from '../frame';
-import { withCompanyNamed } from '../opening';
+import { thePosition, withCompanyNamed } from '../opening';
 import { mostPages } from '../pages';
 import { settle } from '../settle';
 
@@ -13,17 +13,17 @@ const MOST_WORDS = 400;
 
 function courtesies({ job, choices }: Brief): { greeting: string; signOff: string; subject: string } {
   const person = tidy(job.contactPerson ?? '');
-  const title = tidy(job.title);
+  const position = thePosition(job.title, choices.language);
   return {
     da: {
       greeting: `Kære ${person || spokenName(job.company) || 'ansættelsesudvalg'}`,
       signOff: 'Med venlig hilsen',
-      subject: title ? `Ansøgning til stillingen som ${title}` : 'Ansøgning',
+      subject: `Ansøgning til ${position}`,
     },
     en: {
       greeting: `Dear ${person || 'Hiring Manager'},`,
       signOff: 'Kind regards,',
-      subject: title ? `Application for the position of ${title}` : 'Application',
+      subject: `Application for ${position}`,
     },
   }[choices.language];
 }

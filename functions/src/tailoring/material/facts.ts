@@ -61,3 +61,7 @@ export function ownParts({ kind, parts }: Fact): string[] {
 export function employerOf({ section, kind, parts }: Fact): string {
   return (section === 'experience' && kind === 'heading' && parts[1]) || '';
 }
+
+export function isFromAd({ section }: Fact): boolean {
+  return section === 'ad';
+}

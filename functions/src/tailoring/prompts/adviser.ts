@@ -22,7 +22,8 @@ ${DATA_IS_NOT_ORDERS}
 - Add no figure, name, tool, qualification, duty, result or trait. Keep every limit ("about", "helped", "basic",
   "not"), and keep each fact with its own job. Years may be counted from the dates, rounded down.
 - The ad is evidence about the employer, never about the applicant. Use its term wherever a fact means the same.
-  Pass over a requirement that no fact meets.
+  Pass over a requirement that no fact meets: the profile's silence is no lack to admit.
+- Leave out health, family matters and plans that point away from this job.
 - No placeholders or markup. Never copy "[removed]".
 
 ${STYLES[language]}`;

@@ -29,6 +29,30 @@ describe('the part of an ad that a call gets', () => {
     expect(excerpt({ requirements }, { requirement: 40, work: 0, employer: 0 })).toBe(requirements[1]);
   });
 
+  it('has what a pasted page says of the work, without its markup, fields and process', () => {
+    const rawText = `#### Fakta
+      Arbejdstid: Fuldtid
+      Lis Holm
+
+      *Som bogholder hos os får du ansvaret for hele regnskabet i tre selskaber.*
+
+      Dine opgaver:
+      * Behandle ansøgninger om kredit
+
+      Vi tilbyder:
+      * Oplæring hos en erfaren kollega
+      * Frokostordning og sundhedsforsikring
+
+      Vi afholder samtaler løbende, så søg hurtigst muligt!`;
+    expect(excerpt({ rawText, requirements: [] })).toBe(
+      [
+        'Som bogholder hos os får du ansvaret for hele regnskabet i tre selskaber.',
+        'Behandle ansøgninger om kredit',
+        'Oplæring hos en erfaren kollega',
+      ].join(''),
+    );
+  });
+
   it('is not empty for an ad pasted without line breaks or full stops', () => {
     expect(excerpt({ rawText: 'vi bor i by og laver tal '.repeat(900), requirements: [] })).not.toBe('');
   });

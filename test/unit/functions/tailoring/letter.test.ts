@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { Cue } from '../../../../dev/model/script';
 import { namesCompany } from '../../../../functions/src/tailoring/checks/company';
+import { thePosition } from '../../../../functions/src/tailoring/opening';
 import type { LetterContent } from '../../../../src/types/content';
 import { example, generate, pagesByTheme } from './generate';
 
@@ -67,6 +68,27 @@ describe('a letter', () => {
     expect(omissions).toHaveLength(1);
   });
 
+  it('keeps a true opening that lacks only the company, and what leans on it', async () => {
+    const opening = ['[a2] You care for 2,000 people a year.', 'That is work I would like to support.'];
+    const { body, omissions } = await letterWith({ opening });
+    expect(body).toContain('at Thornbeck Hospice. You care for 2,000 people a year. That is work');
+    expect(omissions).toEqual([]);
+  });
+
+  it('keeps a title that is a headline out of its sentences', () => {
+    expect(['Bogholder', 'Vi søger en bogholder!'].map((title) => thePosition(title, 'da'))).toEqual([
+      'stillingen som bogholder',
+      'den opslåede stilling',
+    ]);
+  });
+
+  it('sends a rewrite only the part of the ad that the stopped line cites', async () => {
+    const reply = { ...PLAIN_LETTER, opening: ['[a2] I am writing to apply to Thornbeck Hospice.'] };
+    const { requests } = await generate(example('en-same-level', 'letter'), [{ task: 'letter', reply }]);
+    const rewrites = requests.filter(({ task }) => task === 'rewrite');
+    expect(rewrites.map(({ data }) => Object.keys(JSON.parse(data).ad))).toEqual([['a2']]);
+  });
+
   it('gets a plain headline where the written one fails', async () => {
     const { headline } = await letterWith({
       headline: '[h1] Systems administrator with 25 years of experience',
@@ -99,7 +121,8 @@ describe('namesCompany', () => {
     ['Højmark Vinduers eksport', 'HØJMARK VINDUER ApS', true],
     ["Thornbeck's nurses", 'Thornbeck, Inc.', true],
     ['på Ravnsø Sygehus', 'Ravnsø Sygehus, Akutafdelingen', true],
-
+    ['Norvik wants', 'Norvik Group Denmark A/S', true],
+    ['I care a lot', 'Care International', false],
     ['at Larkfield Arms', 'The Larkfield Arms', true],
     ['Smith and Sons', 'Smith & Sons', true],
     ['en elegant løsning', 'Lega', false],
