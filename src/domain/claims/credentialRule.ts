@@ -22,6 +22,8 @@ const ALSO_SHOWN_BY: Record<string, string[]> = {
   'trade qualification': ['qualification'],
 };
 const FIRST_DEGREES = ['degree', 'diploma', 'bachelor'];
+/** "Med speciale i" is a speciality. */
+const DANISH_THESIS = anyOf('(?<!med )specialet?');
 const A_PASS = anyOf('\\S*kort, card, ticket, passed, bestået, bestod, papir');
 /** A credential before a noun, and a plain verb at the start of a line: "Registered new patients". */
 const ALSO_VERBS = wordSet('registered qualified educated authorised licensed uddannede mastered mastering');
@@ -71,6 +73,16 @@ function fieldOf(term: Term, phrase: Term[]): Meaning[] {
   );
 }
 
+/** A Danish "speciale" is a master's thesis, and English has no shorter word for it. */
+function namesDanishThesis(term: Term, phrase: Term[], { sources }: Reading): boolean {
+  const next = phrase[phrase.indexOf(term) + 1];
+  return (
+    term.ids[0] === 'master' &&
+    next?.ids[0] === 'thesis' &&
+    sources.some(({ terms }) => DANISH_THESIS.test(spoken(terms)))
+  );
+}
+
 function coversCategories(paper: Sentence, phrase: Term[]): boolean {
   return licenceCategories(phrase).every((category) =>
     [CAR, ...licenceCategories(paper.terms)].includes(category),
@@ -89,7 +101,7 @@ export function checkCredentials(reading: Reading): Finding[] {
   return claims.flatMap((phrase) =>
     phrase.flatMap((term) => {
       const credential = credentialOf(term, phrase);
-      if (!credential) return [];
+      if (!credential || namesDanishThesis(term, phrase, reading)) return [];
       const papers = sentences.filter(
         (sentence) =>
           holds(sentence, credential) ||

@@ -1,6 +1,5 @@
 import { withBroader } from '../text/concepts';
 import type { Meaning } from '../text/meaning';
-
 import { hasConcept, support, type Wording } from '../text/wording';
 
 const SHARED_LETTERS = 5;
@@ -35,5 +34,7 @@ export function isEchoed(
   const isMadeUp = meaning.ids.some(
     (id) => withBroader(id).filter((broader) => hasConcept(wording, broader)).length > 1,
   );
-  return isMadeUp || hasCognate(meaning, terms);
+  // Temps, cooks and nurses are all "staff".
+  const sumsUpPeople = meaning.ids[0] === 'staff' && terms.some(({ kind }) => kind === 'occupation');
+  return isMadeUp || sumsUpPeople || hasCognate(meaning, terms);
 }

@@ -3,10 +3,14 @@ import { splitPhrases } from '../text/clauses';
 import { isSpecific, type Term } from '../text/terms';
 import { frequencyOf } from '../text/units';
 import { support, wordingOf } from '../text/wording';
+import { wordSet } from '../text/wordSet';
 import { countsIn, restates, type Count } from './counts';
 import { isDerived } from './derivedFigures';
 import type { Finding } from './finding';
 import type { Reading } from './reading';
+
+/** "Two things in your ad stood out" counts what the letter is about to say. */
+const OWN_POINTS = wordSet('things reasons ting grunde årsager');
 
 function frequenciesIn(terms: Term[]): { term: Term; period: number }[] {
   return terms.flatMap((term, index) => {
@@ -59,7 +63,11 @@ export function checkFigures(reading: Reading): Finding[] {
     if (!term || term.kind === 'tool' || stated.isIncidental || stated.value === 0) return false;
     if (isAmong(stated, given) || isDerived(withUnderstoodUnit(stated, all.slice(0, at)), given, reading))
       return false;
-    return claimed.includes(term) || !inAd().some((count) => restates(stated, count, []));
+    if (claimed.includes(term)) return true;
+    return (
+      !OWN_POINTS.has(terms[terms.indexOf(term) + 1]?.lower ?? '') &&
+      !inAd().some((count) => restates(stated, count, []))
+    );
   });
   if (unbacked.length === 0) return changedFrequencies(reading);
   return unbacked.map((stated) => ({

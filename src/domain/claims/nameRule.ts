@@ -86,9 +86,11 @@ function isUnbacked(term: Term, next: Term | undefined, reading: Reading): boole
     (['credential', 'framing', 'general'].includes(term.kind) || EVERYDAY_ACRONYMS.has(term.text));
   if (isPlainWord || followsFromPlace(term, next, reading) || isTranslationOf(sources, term, reading))
     return false;
+  // A title quoted from an ad in the other language has capitals on words that name nothing there.
+  const isQuoted = vacancy.some(({ terms }) => terms.some(({ lower }) => lower === term.lower));
   return (
     claimed.includes(term) ||
-    !(isIn(vacancy, term) || isNamedIn(vacancy, term) || isTranslationOf(vacancy.slice(0, 1), term, reading))
+    !(isIn(vacancy, term) || isQuoted || isTranslationOf(vacancy.slice(0, 1), term, reading))
   );
 }
 

@@ -1,8 +1,8 @@
 import type { Language } from '../../types/common';
 import { isConjunction, opensClause, splitAround, splitBefore, spoken } from '../text/clauses';
-import { NEGATION } from '../text/hedges';
 import { isSpecific, type Term } from '../text/terms';
 import { isCapitalised, readWords } from '../text/words';
+import { admittedGaps } from './admissions';
 import * as cues from './stanceCues';
 
 /** A `claim` is about the applicant's past or present. An `outlook` is about the company or the future. */
@@ -151,11 +151,7 @@ function claimedInSentence(sentence: Term[], setting: Setting): Term[] {
 
 /** The terms with which a line says something about the applicant. Owning up to a gap claims nothing. */
 export function claimedTerms(terms: Term[], setting: Setting): Term[] {
-  const admitted = splitBefore(terms, opensClause).flatMap((clause) => {
-    const split = splitAround(clause, NEGATION);
-    if (!split?.before.slice(-3).some((term) => isSelf(term, setting.language))) return [];
-    return split.after.some(isSpecific) ? split.after : clause;
-  });
+  const admitted = admittedGaps(terms, (term) => isSelf(term, setting.language));
   return splitBefore(terms, (term) => term.opensSentence)
     .flatMap((sentence) => claimedInSentence(sentence, setting))
     .filter((term) => !admitted.includes(term) || term.kind === 'figure');

@@ -18,7 +18,8 @@ const HOPED =
   (?<!how )to learn, considering, my (aim|goal|plan|ambition|dream) is, (mit mål|min plan|min drøm) er, thinking (of|about), interested in, curious about,
   only (read|seen|watched|heard), (?<=only )by name, in theory, af navn, i teorien, read about,
   (planlægger|regner med) at, planer om, håber, overvejer, vil gerne, ønsker at, drømmer om,
-  kunne godt tænke, interesseret i, nysgerrig på, kun (læst|set|hørt), læst om`);
+  (moving|transitioning|switching|to move|to get) into, retraining (for|as|in|to), looking to, aspiring,
+  på vej (ind|over) i, omskoler, under omskoling, med interesse for, with an interest in, kunne godt tænke, interesseret i, nysgerrig på, kun (læst|set|hørt), læst om`);
 const UNDER_WAY = anyOf(`studying, (working|work) towards?, in progress,
   taking \\S+ (\\S+ )?(now|at the moment), tager(?=( \\S+){1,3} (i øjeblikket|lige nu|for tiden)),
   (halfway|partway|midway) through, halvvejs, midt i (min|en|et), under way, underway, enrolled, signed up,
@@ -37,7 +38,7 @@ const MARKERS: [RegExp, Hedge][] = [
 ];
 
 /** "Customers who had not paid" denies nothing about the writer. */
-const ABOUT_OTHERS = anyOf('(who|that|which|so|if|when|why|der|som|så|hvis|når|hvorfor|at)(?! i | jeg )');
+const ABOUT_OTHERS = anyOf(`(who|that|which|so|if|when|why|der|som|så|hvis|når|hvorfor|at)(?! i[ ']| jeg )`);
 /** A remark such as "not yet finished" or "expired in 2022" is about what was named before it. */
 const STATUS = anyOf(`yet, it, any, one, myself, finish\\S*, complet\\S*, renew\\S*, pass\\S*, graduat\\S*,
   valid, sat, taken, started, endnu, det, den, selv, færdig\\S*, afslut\\S*, gennemført\\S*, forny\\S*,

@@ -28,6 +28,7 @@ const CASED_NAMES = new Map([
   ['US', 'usa'],
   ['SoMe', 'social media'],
   ['Go', 'golang'],
+  ['LED', 'lighting'],
 ]);
 
 function plain(form: string, kind: Meaning['kind'], key: string = form): Meaning {

@@ -20,6 +20,16 @@ const WORD = new RegExp(
   `${FIGURE}[${LETTER}]*|\\.NET|[Cc]and(?=\\.)|${RUN}(?:${JOINT}${RUN})*(?:\\+\\+|#)?(?:['’][a-z]{1,4}(?![${LETTER}]))?`,
   'g',
 );
+const LOOK_ALIKES: Record<string, string> = {
+  '\u0430': 'a',
+  '\u0435': 'e',
+  '\u043e': 'o',
+  '\u0440': 'p',
+  '\u0441': 'c',
+  '\u0443': 'y',
+  '\u0445': 'x',
+  '\u0456': 'i',
+};
 const PLAIN = /^[a-zæøå]*$/;
 
 /** Abbreviations that lead on to more, so that a capital after them starts no sentence. */
@@ -38,13 +48,20 @@ function opensSentence(text: string, gap: string, before: Word | undefined): boo
   return gap !== ' ' && FULL_STOP.test(gap) && isCapitalised(text) && !leadsOn(before.text);
 }
 
+/** Some ads swap letters for Cyrillic ones that look the same. */
+function inLatin(word: string): string {
+  return /[a-z]/.test(word)
+    ? word.replace(/[\u0430-\u0456]/g, (letter) => LOOK_ALIKES[letter] ?? letter)
+    : word;
+}
+
 function normalise(text: string): string {
   const lower = text.toLowerCase();
   if (PLAIN.test(lower) || lower === '.net') return lower;
   if (/n['’]t$/.test(lower)) return 'not';
   if (/^i['’]/.test(lower)) return lower.replace('’', "'");
   const bare = lower.normalize('NFC').replace(/['’].*/, '');
-  return /^\d/.test(bare) ? bare : bare.replace(/\./g, '').replace(/é/g, 'e');
+  return /^\d/.test(bare) ? bare : inLatin(bare.replace(/\./g, '').replace(/é/g, 'e'));
 }
 
 export function readWords(text: string): Word[] {

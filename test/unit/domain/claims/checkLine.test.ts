@@ -31,7 +31,14 @@ da | Med 14 butikker i Jylland er Norvik et sted, jeg gerne vil være. | Butiksa
 da | Min erfaring med tagarbejde vil jeg gerne bruge på Koldinghus. | Tømrer, mest tagarbejde. | Vi skal renovere Koldinghus.
 en | I have used HubSpot and look forward to learning Salesforce. | Used HubSpot. | We use Salesforce.
 en | The Senior Buyer role at Norvik is a natural next step for me. | Buyer. | Senior Buyer wanted.
-en | I am applying for the position of Rådgiver i Familieafdelingen at Norvik. | | Rådgiver i Familieafdelingen`;
+en | I am applying for the position of Rådgiver i Familieafdelingen at Norvik. | | Rådgiver i Familieafdelingen
+en | I am applying for the position of Fra jord til bord at Norvik. | | Fra jord til bord
+da | Jeg har kørekort B, men ikke truckcertifikat. | Kørekort B | Du har truckcertifikat.
+en | I kept the books in Xero rather than SAP. | Bookkeeping in Xero. | We use SAP.
+da | Uniconta er nyt for mig, men jeg har bogført i Navision. | Bogføring i Navision. | Vi bruger Uniconta.
+en | Two things in your ad stood out. | | We bake bread.
+en | Hired 20 people, including seasonal staff. | Hired 20 people, incl. summer temps. | | Ran a café with 9 staff.
+en | Master's thesis on harbour logistics. | Speciale om havnelogistik`;
 
 const INVENTED = {
   figure: `
@@ -48,8 +55,12 @@ en | I admire your 50 electric buses. | | We run 40 electric buses.`,
   name: `
 da | Leverede blomster til bl.a. Kongehuset. | Leverede blomster til firmaer.
 en | Guided tours in German and French. | Guided tours in German.
+en | I am no stranger to SAP. | Used Xero.
+da | SAP er ikke nyt for mig. | Bogføring i Navision.
+da | Jeg kender Navision og ikke mindst SAP. | Bogføring i Navision.
 en | Holmfirth Dairy hired me as a driver. | Driver at Ashby Milk.`,
   credential: `
+en | Master's thesis on harbour logistics. | Thesis on harbour logistics
 da | Jeg har både hygiejnebevis og førstehjælpsbevis. | Hygiejnebevis, 2024
 da | Jeg har kørekort til bus. | Kørekort B og C
 en | I have a BA in History and a falconry qualification. | BA History
@@ -57,6 +68,7 @@ da | Godkendt installatør. | Installatør i fem år.
 en | I hold a PhD in chemistry. | MSc Chemistry
 en | Award-winning wedding photographer. | Photographed weddings.`,
   rank: `
+en | Led a crew that fitted LED lamps. | Fitted LED lamps with the crew.
 da | Butikschef i Skoringen. | Souschef i Skoringen.
 da | Udviklede kommunens demensstrategi. | Var med til at udvikle kommunens demensstrategi.
 da | Jeg er sygeplejerske. | Sygeplejestuderende på 5. semester.
@@ -64,6 +76,7 @@ en | Managed a team of six receptionists. | Worked in a team of six receptionist
 en | Organised the annual conference. | Helped organise the annual conference.
 en | I speak fluent Italian. | Italian: basic`,
   negation: `
+en | I work in payroll. | I like figures, so I'm retraining for payroll.
 da | Koordinerer 6 kolleger og har personaleansvar. | Fordeler opgaver mellem 6 kolleger, når teamlederen er væk, men har ikke personaleansvar.
 da | Jeg har erfaring med udbud. | Udbud har jeg aldrig prøvet.
 da | Jeg har dansk autorisation som læge. | Har søgt om dansk autorisation som læge.
