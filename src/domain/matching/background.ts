@@ -9,7 +9,7 @@ import { hedgesIn } from '../text/hedges';
 import { likelyLanguage, readPassage, type Passage } from '../text/passage';
 import { implies, type Term } from '../text/terms';
 import { unionOf, wordingOf, type Wording } from '../text/wording';
-import { tellingOfOthers } from './otherPeople';
+import { tellingOfOthers, withoutLedWork } from './otherPeople';
 import type { Evidence } from './verdict';
 
 /** A job, an education, an item or a paragraph, before it is read. */
@@ -34,6 +34,7 @@ export interface Fact extends Passage {
 export interface Entry {
   section: SectionKey;
   period?: Period;
+  isUnderWay?: boolean;
   facts: Fact[];
   wording: ReadonlySet<string>;
 }
@@ -67,7 +68,7 @@ function readFact(text: string, entry: EntryText, language: Language, heading: s
   );
   const hedges = hedgesIn(passage.terms);
   const affirmed = own.filter((term) => !hedges.has(term));
-  const terms = isProse ? tellingOfOthers(affirmed) : affirmed;
+  const terms = isProse ? tellingOfOthers(withoutLedWork(affirmed)) : affirmed;
   const wording = passage.terms.every((term, at) => term === terms[at]) ? passage.wording : wordingOf(terms);
   return {
     ...passage,
@@ -108,7 +109,13 @@ export function readBackground(texts: EntryText[], today: string): Background {
       .map((fact): Fact =>
         isUnderWay(entry, today) ? { ...fact, terms: [], wording: new Set(), clauses: () => [] } : fact,
       );
-    return { section: entry.section, period: entry.period, facts, wording: unionOf(facts) };
+    return {
+      section: entry.section,
+      period: entry.period,
+      isUnderWay: isUnderWay(entry, today),
+      facts,
+      wording: unionOf(facts),
+    };
   });
   return { language, entries, facts: entries.flatMap(({ facts }) => facts), wording: unionOf(entries) };
 }

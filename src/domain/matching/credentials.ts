@@ -1,7 +1,9 @@
+import { spoken } from '../text/clauses';
 import type { Meaning } from '../text/meaning';
 import { isProfession } from '../text/roles';
 import { headOf, isContent, mentions, type Term } from '../text/terms';
 import { hasConcept, MOSTLY, support, type Wording } from '../text/wording';
+import { anyOf } from '../text/wordSet';
 import type { Background, Fact } from './background';
 import type { Demand } from './demands';
 import { judgeExperience, judgeLists, neededTerms } from './experience';
@@ -10,6 +12,7 @@ import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict'
 
 const LEVELS = ['phd', 'mba', 'master', 'bachelor', 'diploma'];
 const WITH_THE_TITLE = ['qualification', 'trade qualification', 'authorisation'];
+const PART_OF_DEGREE = anyOf('\\S*modul(e|es|er)?, enkeltfag');
 const VAGUE = ['qualification', 'degree', 'exam'];
 
 /** The kinds of paper that would do. "Degree" adds nothing to "a master's degree". */
@@ -46,6 +49,17 @@ function holdsField(field: Meaning[], fact: Fact, wording: Wording): boolean {
   });
 }
 
+/** One module is not the diploma, and a vendor's certificate is no education in the trade. */
+function isLesserPaper(papers: string[], field: Meaning[], { terms, wording }: Fact): boolean {
+  if (!papers.every((id) => LEVELS.includes(id) || id === 'qualification' || id === 'degree')) return false;
+  const isModule = !papers.includes('qualification') && PART_OF_DEGREE.test(spoken(terms.slice(0, 3)));
+  const isVendors =
+    field.some(({ kind }) => kind === 'occupation') &&
+    terms.some(({ kind }) => kind === 'tool') &&
+    !hasConcept(wording, 'qualification');
+  return isModule || isVendors;
+}
+
 function judgePaper(papers: string[], subject: Subject, background: Background): Verdict {
   const needed = neededTerms(subject, background);
   const field = needed.flatMap((term) =>
@@ -57,7 +71,8 @@ function judgePaper(papers: string[], subject: Subject, background: Background):
         const shows = (wording: Wording): boolean =>
           papers.some((id) => isPaper(id, fact, wording, field.length > 0)) &&
           (holdsField(field, fact, wording) || (needed.length > 0 && holdsField(needed, fact, wording)));
-        if (fact.terms.length > 0 && shows(fact.wording)) return { score: MET, evidence: [fact.evidence] };
+        if (fact.terms.length > 0 && shows(fact.wording))
+          return { score: isLesserPaper(papers, field, fact) ? PARTLY : MET, evidence: [fact.evidence] };
         return fact.prospects !== fact.wording && shows(fact.prospects)
           ? { score: PARTLY, evidence: [fact.evidence] }
           : NOT_FOUND;

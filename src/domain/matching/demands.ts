@@ -9,12 +9,13 @@ import { YEAR } from '../text/units';
 import { withSpellings } from '../text/wording';
 import { anyOf, wordSet } from '../text/wordSet';
 import { isAboutLanguage, isAboutSomethingElse } from './languages';
-import { askingAboutOthers } from './otherPeople';
+import { askingAboutOthers, withoutLedWork } from './otherPeople';
+import { isAboutStudying } from './studies';
 import { readTopic, type Topic } from './topic';
 
 /** One thing that a requirement asks for. "A nurse's degree and two years on a ward" holds two. */
 export interface Demand {
-  kind: 'language' | 'driving' | 'credential' | 'experience';
+  kind: 'language' | 'driving' | 'studies' | 'credential' | 'experience';
   terms: Term[];
   topic: Topic;
   years: number | null;
@@ -27,6 +28,15 @@ const WITH = wordSet('with med');
 /** What follows is a preference or an explanation: "in sales, ideally from retail". */
 const AFTERTHOUGHT = anyOf(`gerne, helst, eventuelt, evt, fortrinsvis, især, da, fordi, idet, hvor, ideally,
   preferably, particularly, perhaps, as (we|you), since, because, where`);
+/** Opens a wish after a must: "a licence, and it is an advantage if you also have ...". */
+const OPENS_WISH = anyOf(
+  `(er|være|is|be)( det)? (en|et|an?)( \\S+)? (fordel|plus|advantage|bonus) (hvis|at|med|if|to)`,
+);
+/** What the applicant is to want, do or be like in the new job, and the hours that they must accept. */
+const OF_THE_NEW_JOB = anyOf(`(?<=^ )(du )?(vil|ønsker|bidrager|inddrager|agerer|værdsætter|er med til),
+  (?<=^ )you (will(?! (\\S+ )?(need|have|bring|hold|be))|want|wish|contribute|value|believe), as a person, som person,
+  (able|ability|willing|willingness|available|kan|kunne|villig til|mulighed for)( to| at)? (work|arbejde)( \\S+){0,2} (evening|weekend|night|shift|aften|nat|skiftende)\\S*`);
+const OR_FINISHED = anyOf('graduated?, nyuddannet, færdiguddannet, uddannet, completed, afsluttet, hold');
 const SEVERAL_YEARS = anyOf('(several|many|multiple|flere|mange|nogle) (years|års?), (fler|mange)årig');
 const SEVERAL = 3;
 const AGE = anyOf('old, aged?, gammel, fyldt, alderen, børn, children, årige?, left, tilbage');
@@ -110,6 +120,17 @@ function withoutDenials(terms: Term[]): Term[] {
   });
 }
 
+function withoutWish(terms: Term[]): Term[] {
+  const before = splitAround(terms, OPENS_WISH)?.before;
+  return before?.some(isCheckable) ? before : terms;
+}
+
+function isAboutNewJob(terms: Term[]): boolean {
+  const isProof = (term: Term): boolean =>
+    isRecord(term) || ['credential', 'language', 'tool'].includes(term.kind);
+  return OF_THE_NEW_JOB.test(spoken(terms)) && !terms.some(isProof);
+}
+
 function withoutAfterthought(terms: Term[], isFirst: boolean): Term[] {
   const split = splitAround(terms, AFTERTHOUGHT);
   return split && (split.before.some(isSpecific) || (!isFirst && split.before.length < 2))
@@ -119,7 +140,7 @@ function withoutAfterthought(terms: Term[], isFirst: boolean): Term[] {
 
 /** Without a word such as "experience" to go by, only what comes before the first personal quality counts. */
 function withoutQualities(terms: Term[], isAlone: boolean): Term[] {
-  if (terms.some(isCheckable)) return terms;
+  if (terms.some(isCheckable) || isAboutStudying(terms)) return terms;
   const clauses = splitBefore(terms, opensClause);
   const personal = clauses.findIndex((clause) => clause.some(({ kind }) => kind === 'trait'));
   const kept = personal < 0 ? terms : clauses.slice(0, personal).flat();
@@ -150,6 +171,7 @@ function isPassingMention(terms: Term[]): boolean {
 
 function kindOf(terms: Term[]): Demand['kind'] {
   if (isAboutDriving(terms)) return 'driving';
+  if (isAboutStudying(terms) && !OR_FINISHED.test(spoken(terms))) return 'studies';
   const record = terms.findIndex((term) => isRecord(term) && !BACKGROUND.has(term.form));
   const paper = terms.findIndex((term) => term.kind === 'credential');
   if (paper >= 0 && (record < 0 || paper < record)) return 'credential';
@@ -159,19 +181,25 @@ function kindOf(terms: Term[]): Demand['kind'] {
 /** What a requirement asks for that a profile could show. Nothing, if it only describes a person. */
 export const readDemands = remember((requirement): Demand[] => {
   const language = likelyLanguage(requirement, 'en');
-  const all = withoutDenials(withSpellings(readTerms(requirement, language), 'asked'));
+  const all = withoutDenials(withoutWish(withSpellings(readTerms(requirement, language), 'asked')));
+  if (isAboutNewJob(all)) return [];
   const figures = all.some((term) => mentions(term, 'year')) ? readFigures(requirement, language) : [];
   const durations = figures.filter(
     ({ unit, per }) => unit?.dimension === 'time' && unit.size >= YEAR / 12 && !per,
   );
   return splitDemands(all).flatMap((whole, index, { length }): Demand[] => {
     const stated = withoutAfterthought(whole, index === 0);
-    const years = yearsIn(stated, durations);
+    const years = isAboutStudying(all) && !stated.some(isRecord) ? null : yearsIn(stated, durations);
     const terms = years === null ? withoutQualities(stated, length === 1) : stated;
     const kind = kindOf(terms);
-    const topic = readTopic(kind === 'experience' ? askingAboutOthers(terms) : terms, kind === 'credential');
+    const topic = readTopic(
+      kind === 'experience' ? askingAboutOthers(withoutLedWork(terms)) : terms,
+      kind === 'credential',
+    );
     const namesNothing =
-      topic.lists.length === 0 && years === null && (kind === 'experience' || isPassingMention(terms));
+      topic.lists.length === 0 &&
+      years === null &&
+      (kind === 'experience' || (kind === 'credential' && isPassingMention(terms)));
     return namesNothing ? [] : [{ kind, terms, topic, years }];
   });
 }, REMEMBERED_CHARACTERS);

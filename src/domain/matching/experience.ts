@@ -2,7 +2,6 @@ import { maxBy, sumBy } from 'es-toolkit';
 import { splitBefore } from '../text/clauses';
 import { isSpecific, type Term } from '../text/terms';
 import {
-  hasConcept,
   holdsWhole,
   isTellingHead,
   MOSTLY,
@@ -12,6 +11,7 @@ import {
   type Wording,
 } from '../text/wording';
 import type { Background, Entry, Fact } from './background';
+import { showsLess } from './reservations';
 import { isProperName, type Subject, type Topic } from './topic';
 import { allOf, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
 
@@ -40,8 +40,13 @@ function coverage(runs: Run[], wording: Wording): number {
   const terms = runs.flat();
   const lacking = terms.filter((term) => support(term, wording) < MOSTLY);
   if (lacking.length === 0) return MET;
-  const share = held / terms.length;
-  return Math.min(share * (lacking.some(isProperName) ? WRONG_NAME : 1), MOSTLY);
+  const found = terms.filter((term) => support(term, wording) > 0);
+  // "Danish" is no part of the way to "Danish labour law".
+  if (found.every(({ kind }) => kind === 'language' || kind === 'place')) return 0;
+  const share = Math.min(held / terms.length, MOSTLY);
+  if (lacking.some(isProperName)) return (held / terms.length) * WRONG_NAME;
+  // The product is the telling part of "managing Kubernetes clusters in production".
+  return found.some(({ kind }) => kind === 'tool') ? Math.max(share, PARTLY) : share;
 }
 
 /** The line that holds most of the subject, and a second one if the first leaves something out. */
@@ -63,7 +68,9 @@ function linesFor(subject: Term[], facts: Fact[], room: number = MOST_LINES): Fa
 /** A compound must stand in one clause, or follow from it and the job's title: "cell" here and "culture" there are nothing. */
 function holdsTogether(run: Run, { facts, wording }: Entry): boolean {
   if (run.length === 1 && run.every((term) => holdsWhole(term, wording))) return true;
-  const title = facts[1]?.evidence.label ? facts[0]?.wording : undefined;
+  // A title in one word is not pieced together: a nurse who mentions her ward is no "afdelingssygeplejerske".
+  const isOneTitle = run.length === 1 && run[0]?.kind === 'occupation';
+  const title = facts[1]?.evidence.label && !isOneTitle ? facts[0]?.wording : undefined;
   return facts.some(({ clauses }) =>
     clauses().some(
       (clause) => coverage([run], { has: (key) => clause.has(key) || !!title?.has(key) }) === MET,
@@ -71,23 +78,21 @@ function holdsTogether(run: Run, { facts, wording }: Entry): boolean {
   );
 }
 
-function scoreOf(runs: Run[], entry: Entry, isPractice: boolean): number {
+function scoreOf(runs: Run[], entry: Entry, isSlight: () => boolean): number {
   const score = entry.section === 'languages' ? 0 : coverage(runs, entry.wording);
   if (score === 0) return 0;
-  const isTheory = isPractice && (entry.section === 'education' || entry.section === 'certificates');
-  const isSlight =
-    isTheory ||
-    entry.section === 'interests' ||
-    (entry.section === 'skills' && hasConcept(entry.wording, 'basic'));
   const isScattered = score === MET && !runs.every((run) => holdsTogether(run, entry));
-  return score * (isSlight || isScattered ? PARTLY : 1);
+  return score * (isScattered || isSlight() ? PARTLY : 1);
 }
 
-function judgeSubject(subject: Subject, background: Background, isPractice: boolean): Verdict {
+function judgeSubject(subject: Subject, topic: Topic, background: Background): Verdict {
   const needed = neededTerms(subject, background);
   const runs = splitBefore(needed, (term, at) => term.start !== (needed[at - 1]?.end ?? 0) + 1);
   if (runs.length === 0 || coverage(runs, background.wording) === 0) return NOT_FOUND;
-  const scored = background.entries.map((entry) => ({ entry, score: scoreOf(runs, entry, isPractice) }));
+  const scored = background.entries.map((entry) => ({
+    entry,
+    score: scoreOf(runs, entry, () => showsLess({ subject, needed, topic, entry, background })),
+  }));
   const best = maxBy(scored, ({ score }) => score);
   return best
     ? { score: best.score, evidence: linesFor(subject, best.entry.facts).map(({ evidence }) => evidence) }
@@ -100,5 +105,5 @@ export function judgeLists({ lists }: Topic, judge: (subject: Subject) => Verdic
 
 /** A subject is met when one job, education or item holds all of it. */
 export function judgeExperience(topic: Topic, background: Background): Verdict {
-  return judgeLists(topic, (subject) => judgeSubject(subject, background, topic.isPractice));
+  return judgeLists(topic, (subject) => judgeSubject(subject, topic, background));
 }

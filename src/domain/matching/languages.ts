@@ -76,6 +76,13 @@ function levelOf(language: Meaning, terms: Term[]): number {
   return levelIn(phrase ?? []) ?? levelIn(terms) ?? WORKING_LEVEL;
 }
 
+/** Whether the term is a language that the profile lists below working level. */
+export function isBarelySpoken(term: Term, { facts }: Background): boolean {
+  if (term.kind !== 'language') return false;
+  const listed = facts.filter(({ evidence }) => evidence.section === 'languages');
+  return listed.map((fact) => levelHeld(term, fact)).some((level) => level > 0 && level < WORKING_LEVEL);
+}
+
 /** One level below what is asked for is partly met. */
 export function judgeLanguages(terms: Term[], { facts }: Background): Verdict {
   const verdicts = terms

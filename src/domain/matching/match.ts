@@ -6,7 +6,8 @@ import { readDemands, type Demand } from './demands';
 import { judgeDriving } from './driving';
 import { judgeExperience } from './experience';
 import { judgeLanguages } from './languages';
-import { allOf, MET, type Evidence, type Verdict } from './verdict';
+import { judgeStudies } from './studies';
+import { allOf, atMost, MET, PARTLY, type Evidence, type Verdict } from './verdict';
 import { judgeYears } from './years';
 
 /** `personal` is a quality or a condition that no profile could show. It stays out of the count. */
@@ -18,6 +19,7 @@ export interface RequirementMatch {
   evidence: Evidence[];
 }
 
+const RELEVANT = /relevant|similar|related|lignende/i;
 const LEAST_PARTIAL = 0.4;
 const MOST_EVIDENCE = 3;
 const REMEMBERED_CHARACTERS = 400_000;
@@ -26,8 +28,17 @@ function judge(demand: Demand, background: Background, today: string): Verdict {
   const { kind, terms, topic, years } = demand;
   if (kind === 'language') return judgeLanguages(terms, background);
   if (kind === 'driving') return judgeDriving(terms, background);
+  if (kind === 'studies') return judgeStudies(topic, background);
   if (kind === 'credential') return judgeCredential(demand, background);
   return years === null ? judgeExperience(topic, background) : judgeYears(years, topic, background, today);
+}
+
+/** Any job or degree would do for "five years of relevant experience", so only the user's own word meets it. */
+function leftToUser({ terms, topic }: Demand, verdict: Verdict): Verdict {
+  const isUnsaid = topic.lists.length === 0 && terms.some(({ lower }) => RELEVANT.test(lower));
+  return isUnsaid && !verdict.evidence.some(({ text }) => RELEVANT.test(text))
+    ? atMost(PARTLY, verdict)
+    : verdict;
 }
 
 export function matchRequirement(
@@ -37,7 +48,9 @@ export function matchRequirement(
 ): RequirementMatch {
   const demands = readDemands(requirement);
   if (demands.length === 0) return { requirement, status: 'personal', evidence: [] };
-  const { score, evidence } = allOf(demands.map((demand) => judge(demand, background, today)));
+  const { score, evidence } = allOf(
+    demands.map((demand) => leftToUser(demand, judge(demand, background, today))),
+  );
   if (score < LEAST_PARTIAL || evidence.length === 0) return { requirement, status: 'missing', evidence: [] };
   return {
     requirement,

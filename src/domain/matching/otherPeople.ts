@@ -1,9 +1,13 @@
-import { spoken } from '../text/clauses';
+import { splitPhrases, spoken } from '../text/clauses';
+import { conceptKey, type Meaning } from '../text/meaning';
 import { isOwnRole } from '../text/roles';
-import { headOf, mentions, type Term } from '../text/terms';
+import { headOf, implies, mentions, type Term } from '../text/terms';
 import { anyOf, wordSet } from '../text/wordSet';
 
 const TEAMS = wordSet('team department');
+const UNDERTAKINGS = ['project', 'move', 'migrate', 'introduce', 'change', 'campaign', 'meeting', 'task'];
+const RESPONSIBLE = { ids: ['responsible'], keys: [conceptKey('responsible')] };
+const LONGEST_OBJECT = 6;
 const DEALING_WITH = anyOf('((to|with) (the|our)|til|med)(?= $)');
 
 // Having worked with an auditor is not having been one. So the titles of other people get keys of
@@ -38,4 +42,23 @@ export function askingAboutOthers(terms: Term[]): Term[] {
   return terms.map((term, at) =>
     isOtherPerson(term, at, terms) ? { ...term, keys: [...term.keys, ...keysOfOther(term)] } : term,
   );
+}
+
+function isUndertaking(word: Meaning): boolean {
+  return UNDERTAKINGS.some((id) => mentions(headOf(word), id));
+}
+
+/** "Led the migration" and "mødeledelse" are being responsible for the work, and not leading people. */
+export function withoutLedWork(terms: Term[]): Term[] {
+  return terms.map((term, at) => {
+    const [first, head] = term.parts;
+    if (first && head?.ids[0] === 'lead' && isUndertaking(first))
+      return { ...term, parts: [first, { ...head, ...RESPONSIBLE }] };
+    if (term.ids[0] !== 'lead') return term;
+    const [object = []] = splitPhrases(terms.slice(at, at + LONGEST_OBJECT));
+    const isOfWork =
+      object.some(isUndertaking) &&
+      !object.some((word) => word.kind === 'occupation' || implies(word, 'staff') || mentions(word, 'group'));
+    return isOfWork ? { ...term, ...RESPONSIBLE } : term;
+  });
 }

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { isConjunction, opensClause, splitAround, splitBefore } from '../text/clauses';
-import { isContent, isSpecific, mentions, type Term } from '../text/terms';
+import { implies, isContent, isSpecific, mentions, type Term } from '../text/terms';
 import { anyOf, wordSet } from '../text/wordSet';
 
 /** Terms that belong together and must be found together: "preventive maintenance". */
@@ -16,6 +16,8 @@ export interface Topic {
   lists: SubjectList[];
   /** Asks for having done it, which a course or a degree only partly shows. */
   isPractice: boolean;
+  /** Asks for an expert. */
+  isDeep: boolean;
 }
 
 const EXAMPLES = anyOf(`fx, feks, eksempelvis, for eksempel, såsom, eg, such as, for (example|instance),
@@ -27,7 +29,9 @@ const MAKERS = wordSet(
   'microsoft ms adobe google apple autodesk apache atlassian ibm oracle siemens visma kmd',
 );
 const CLIENTS = wordSet('citizen patient resident');
-const PRACTICE = /experience|erfaring/;
+const PRACTICE = /experience|erfaring|responsib|ansvar/;
+const DEPTH = /^(expert|deep|extensive|in depth|ekspert|dyb|indgående|omfattende)/;
+const SECTORS = ['retail', 'hospitality', 'construction', 'bank', 'insurance', 'logistics'];
 const LEVEL = wordSet('level niveau trin');
 const GRADES = ['expert', 'good'];
 const HIGHEST_LEVEL = 8;
@@ -86,11 +90,17 @@ function goesWithoutSaying(term: Term, next: Term | undefined): boolean {
   return CLIENTS.has(term.ids[0] ?? '') && (next?.lower === 'with' || next?.lower === 'med');
 }
 
+/** "The retail industry" is retail, while "the food industry" is more than food. */
+function namesSector(term: Term, before: Term | undefined): boolean {
+  return term.form === 'industry' && !!before && SECTORS.some((id) => implies(before, id));
+}
+
 function subjectOf(member: Term[], isField: boolean): Subject {
   const terms = member.filter(
     (term, at) =>
       isContent(term) &&
       !goesWithoutSaying(term, member[at + 1]) &&
+      !namesSector(term, member[at - 1]) &&
       term.kind !== 'trait' &&
       !(isField && term.kind === 'credential' && term.ids.length > 0),
   );
@@ -139,5 +149,6 @@ export function readTopic(written: Term[], isField: boolean): Topic {
   return {
     lists: lists.filter(({ subjects }) => subjects.length > 0),
     isPractice: terms.some(({ form }) => PRACTICE.test(form)),
+    isDeep: terms.some((term) => mentions(term, 'expert') && DEPTH.test(term.form)),
   };
 }

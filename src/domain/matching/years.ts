@@ -96,5 +96,8 @@ export function judgeYears(years: number, topic: Topic, background: Background, 
       evidence: [fact.evidence],
     }));
   const undated = jobs.some(({ score }) => score >= PARTLY) ? NOT_FOUND : judgeExperience(topic, background);
-  return bestOf([...byDates, ...byOwnCount, undated.score === MET ? atMost(PARTLY, undated) : NOT_FOUND]);
+  return bestOf([
+    ...(topic.lists.length > 0 ? [...byDates, ...byOwnCount] : [...byOwnCount, ...byDates]),
+    undated.score === MET ? atMost(PARTLY, undated) : NOT_FOUND,
+  ]);
 }

@@ -21,14 +21,20 @@ const CASES = {
     Payroll management experience
     AAT Level 2 or above
     Fluent written and spoken Danish
-    A Scandinavian language`,
+    A Scandinavian language
+    You are currently enrolled at a university
+    Har kørekort, og det er en fordel, hvis du også har truckcertifikat`,
   partial: `Erfaring med moms og told
     Minimum 8 years of payroll experience
     Du har en master i skat
     An MBA
     Flydende engelsk
     Kendskab til SQL
-    Du har haft budgetansvar`,
+    Du har haft budgetansvar
+    Du er jurastuderende
+    Mindst 5 års relevant erfaring
+    Ekspert i Business Central
+    Erfaring med Office-pakken`,
   missing: `Erfaring med koncernregnskab
     Erfaring med inkasso
     Erfaring med kran
@@ -43,11 +49,14 @@ const CASES = {
     Du taler fransk
     Erfaring med marketing
     Du taler tysk
-    Experience with Salesforce`,
+    Experience with Salesforce
+    Knowledge of German tax treaties and tariffs`,
   personal: `Du er struktureret og har et godt humør
     Excellent communication and collaboration skills
     You thrive under pressure
-    Ren straffeattest`,
+    Ren straffeattest
+    Ability to work evenings and weekends
+    Vil være med til at skabe et godt miljø for beboerne`,
 };
 
 const matchOf = (requirement: string, profile = BOOKKEEPER, today = TODAY) =>
@@ -59,6 +68,40 @@ test.each(
   const match = matchOf(requirement);
   expect(match.status).toBe(status);
   expect(match.evidence.length > 0).toBe(status === 'met' || status === 'partial');
+});
+
+function holding(role: string, description: string): typeof BOOKKEEPER {
+  const job = { ...BOOKKEEPER.experience[0], role, description, achievements: [] };
+  return { ...BOOKKEEPER, experience: [job], education: [] };
+}
+
+test.each([
+  ['Leadership experience', 'Developer', 'Led the migration to Linux', 'Led a migration team of four'],
+  ['Du har ledelseserfaring', 'Elektriker', 'Skiftede til LED', 'Ledede et sjak'],
+  ['Erfaring med projektledelse', 'Ingeniør', 'Ledede et sjak', 'Ledede et projekt om fjernvarme'],
+  ['Experience in payroll', 'Clerk', "I like figures, so I'm retraining for payroll", 'Ran payroll'],
+  ['Experience running a shop', 'Shop assistant', 'Served customers', 'Ran the shop on Sundays'],
+  ['Du har haft ansvar for indkøb', 'Kontorelev', 'Var med til indkøb', 'Stod for indkøb'],
+])('"%s" is not met by a %s with "%s", but with "%s"', (requirement, role, near, real) => {
+  expect(matchOf(requirement, holding(role, near)).status).not.toBe('met');
+  expect(matchOf(requirement, holding(role, real)).status).toBe('met');
+});
+
+test('teaching students does not make one a student', () => {
+  expect(matchOf('Du er studerende', holding('Lektor', 'Underviser studerende')).status).toBe('missing');
+});
+
+test.each([
+  ['Du har en diplomuddannelse', 'Diplommodul i ledelse'],
+  ['Du er uddannet datamatiker', 'Azure Certified Developer'],
+])('"%s" is only partly met by the lesser paper "%s"', (requirement, text) => {
+  const profile = withAnswer(holding('Bogholder', ''), { place: 'certificate', text, level: '' });
+  expect(matchOf(requirement, profile).status).toBe('partial');
+});
+
+test('the user’s own word settles what is relevant', () => {
+  const profile = withAnswer(BOOKKEEPER, { place: 'skill', text: '8 års relevant erfaring', level: '' });
+  expect(matchOf('Mindst 5 års relevant erfaring', profile).status).toBe('met');
 });
 
 test('the evidence is the profile’s own line, with its job', () => {
