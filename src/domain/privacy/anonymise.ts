@@ -5,14 +5,23 @@ import { redact, REDACTED } from './redact';
 
 const WEB_ADDRESS =
   /\b(?:https?:\/\/|www\.|(?:[a-z\d-]{1,63}\.){1,3}(?:com|dk|org|io|me|dev)\/)\S*[^\s.,;:)]/gi;
+const HANDLE = /(?<![\p{L}\d@])@\p{L}[\p{L}\d._]{1,29}[\p{L}\d](?![\p{L}\d/-])/gu;
 
 const DANISH_STREET = String.raw`\p{Lu}[\p{L}.]{1,30}(?:vej|gade|allé|alle|stræde|vænget|parken| (?:Vej|Gade|Allé|Alle|Boulevard|Plads|Torv))`;
 const FLOOR = String.raw`(?:,? (?:\d{1,2}|st)\.(?: ?(?:tv|th|mf|sal)\b)?)?`;
-const POSTAL_TOWN = String.raw`(?:\.?,? \d{4} \p{Lu}\p{L}{1,30})?`;
-const ENGLISH_STREET = String.raw`(?:\p{Lu}\p{L}{1,30} ){1,3}(?:Street|Road|Avenue|Lane|Terrace|Crescent)(?! \p{Ll}{3,20}s\b)`;
+const POSTAL_TOWN = String.raw`\.?,? \d{4} \p{Lu}\p{L}{1,30}(?: [CKMJNSVØ][VØ]?)?`;
+const HOUSE_NUMBER = String.raw`\d{1,3}(?: ?[A-Z])?`;
+/** "Ringvej 3" is a road to build, and nobody's home. */
+const NUMBERED_ROAD = '(?:Motor|Ring|Hoved)vej ';
+const BRITISH_POSTCODE = String.raw`[A-Z]{1,2}\d[A-Z\d]? \d(?![GT]B|PL)[ABD-HJLNP-UW-Z]{2}`;
+const ENGLISH_STREET = String.raw`(?:\p{Lu}\p{L}{1,30} ){1,3}(?:Street|Road|Avenue|Lane|Terrace|Crescent|Close|Grove|Gardens)(?! (?:shop|store|\p{Ll}{3,20}s)\b)`;
 const STREET_ADDRESS = wholeWords(
   [
-    String.raw`${DANISH_STREET} \d{1,3}[A-Z]?${FLOOR}${POSTAL_TOWN}`,
+    `(?!${NUMBERED_ROAD})${DANISH_STREET} ${HOUSE_NUMBER}${FLOOR}(?:${POSTAL_TOWN})?`,
+    // Any name is a street's where a postal town or a flat's door follows its number.
+    String.raw`\p{Lu}\p{Ll}{3,30} ${HOUSE_NUMBER}${FLOOR}(?=\.?, (?!19|20[0-4][1-9]|20[1-4]0))${POSTAL_TOWN}`,
+    String.raw`\p{Lu}\p{Ll}{3,30} ${HOUSE_NUMBER},? (?:\d{1,2}|st)\. ?(?:tv|th|mf)`,
+    BRITISH_POSTCODE,
     String.raw`\d{1,3}[a-zA-Z]? ${ENGLISH_STREET}`,
   ],
   'gu',
@@ -79,7 +88,7 @@ export function anonymiser(contact: Contact, publicNames: string[]): (text: stri
   );
 
   return (text) =>
-    [WEB_ADDRESS, own, STREET_ADDRESS, loneName].reduce(
+    [WEB_ADDRESS, HANDLE, own, STREET_ADDRESS, loneName].reduce(
       (hidden, pattern) => hidden.replace(pattern, REDACTED),
       redact(text.normalize('NFC')),
     );

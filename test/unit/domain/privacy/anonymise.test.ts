@@ -20,6 +20,13 @@ describe('anonymiser', () => {
       '8200 Aarhus N',
       'Søndergade 12B, 2. th., 8600 Silkeborg',
     ],
+    ...[
+      'Solbakken 14, 8260 Viby J',
+      'Lærkehaven 7, 2. th',
+      'Østergade 12 B, 2100 København Ø',
+      'LS6 2AB',
+      '@kagebager',
+    ],
     ...['14 Mill Lane', 'https://example.com/mette', 'linkedin.com/in/someone'],
   ])('hides %s', (detail) => {
     expect(anonymise(`Se ${detail}.`)).toBe('Se [removed].');
@@ -42,6 +49,13 @@ describe('anonymiser', () => {
       `${text}, says [removed]`,
     );
   });
+
+  it.each(['Asfalt på Ringvej 3', 'Office 365, 2019 Edition', 'Udgav @norvik/charts', 'EC2 8GB'])(
+    'keeps %s',
+    (text) => {
+      expect(anonymise(text)).toBe(text);
+    },
+  );
 
   it('changes nothing for a profile without contact details', () => {
     const blank = anonymiser({ fullName: '', email: '', phone: '', location: '' }, []);

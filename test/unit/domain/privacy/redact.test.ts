@@ -12,7 +12,13 @@ describe('redact', () => {
       '01.02.90-1234',
       '610290-1234',
     ],
-    ...['mette@example.com', 'søren.b+job@blåbær.example.dk', 'mette (at) example.com'],
+    ...[
+      'mette@example.com',
+      'søren.b+job@blåbær.example.dk',
+      'mette (at) example.com',
+      'mette (a) example.dk',
+      'mette at example dot com',
+    ],
     ...[
       '+45 20 30 40 50',
       '+4520304050',
@@ -29,6 +35,7 @@ describe('redact', () => {
 
   it('takes out an oddly grouped number after its label', () => {
     expect(redact('Tlf. 20 304 050')).toBe('Tlf. [removed]');
+    expect(redact('Ring på 203 040 50')).toBe('Ring på [removed]');
     expect(redact('CPR-nr.: 01 02 1990 1234')).toBe('CPR-nr.: [removed]');
   });
 
@@ -57,6 +64,13 @@ describe('redact', () => {
       '2011-09-15 - 2015-01-31',
       '2011/09-2015/01',
       '2011.09 - 2015.01',
+    ],
+    ...[
+      'Omsætning på 12000000',
+      '25000000,-',
+      'SEK 25000000',
+      '+1.200.000.000 visninger',
+      '+120 (2019-2022)',
     ],
     ...['ISO 9001 2015', '+15 % salg', 'Node.js 20.11', 'Ole Mobile 2018-2020', 'p95 @ 310 ms'],
   ])('leaves %s', (text) => {
