@@ -6,6 +6,8 @@ export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error' | 'accen
 export interface AppTheme extends MD3Theme {
   /** `ink` reads on its own `ground` and on the screen's. */
   tones: Record<Tone, { ink: string; ground: string }>;
+  /** Laid over a control while it is pressed. */
+  pressShade: string;
 }
 
 function familyFor(variant: string): string {
@@ -54,6 +56,7 @@ export const lightTheme: AppTheme = {
     backdrop: 'rgba(15, 18, 25, 0.5)',
     elevation: elevation('#F8FAFE', '#F2F5FC', '#FFFFFF'),
   },
+  pressShade: 'rgba(21, 25, 35, 0.14)',
   tones: {
     neutral: { ink: '#4C5467', ground: '#EDF0F7' },
     info: { ink: '#1746C8', ground: '#E9EFFF' },
@@ -93,6 +96,7 @@ export const darkTheme: AppTheme = {
     backdrop: 'rgba(0, 0, 0, 0.65)',
     elevation: elevation('#141822', '#1A1F2B', '#1F2533'),
   },
+  pressShade: 'rgba(230, 233, 242, 0.2)',
   tones: {
     neutral: { ink: '#B4BCCF', ground: '#242A38' },
     info: { ink: '#AFC2FF', ground: '#1A2650' },

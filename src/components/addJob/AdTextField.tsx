@@ -37,6 +37,7 @@ export function AdTextField<Values extends FieldValues, Output>({
       hint={t('fields.textLength', { length, min, max })}
       error={useFormError(fieldState.error?.message)}
       lines={7}
+      scrollEnabled
       style={styles.area}
       value={value}
       onChangeText={onChange ?? setValue}

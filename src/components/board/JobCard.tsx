@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { applicationOf } from '../../domain/board/status';
 import { formatDay } from '../../domain/dates/format';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -13,6 +13,7 @@ import { MatchTag } from '../match/MatchTag';
 import { Hint } from '../shared/Hint';
 import { Panel } from '../shared/Panel';
 import { Tag } from '../shared/Tag';
+import { Touchable } from '../shared/Touchable';
 import { DeadlineTag } from './DeadlineTag';
 import { STATUS_LOOK } from './statusLook';
 import { StatusPicker } from './StatusPicker';
@@ -31,7 +32,7 @@ export const JobCard = memo(function JobCard({ job, today, hasCv, hasLetter }: P
   const open = (): void => router.navigate(`/job/${job.id}`);
   return (
     <Panel flush style={[styles.card, { borderLeftColor: ink }]}>
-      <TouchableRipple role="button" onPress={open}>
+      <Touchable role="button" onPress={open}>
         <View style={styles.body}>
           <Text variant="titleMedium" numberOfLines={3}>
             {job.title}
@@ -45,7 +46,7 @@ export const JobCard = memo(function JobCard({ job, today, hasCv, hasLetter }: P
           </View>
           <Hint>{formatDay(applicationOf(job)?.at ?? job.createdAt, language, 'short')}</Hint>
         </View>
-      </TouchableRipple>
+      </Touchable>
       {/* Beside the card's button, not in it: a screen reader cannot reach a button inside another. */}
       <View style={styles.status}>
         <StatusPicker job={job} />

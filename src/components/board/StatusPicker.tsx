@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { withStatus } from '../../domain/board/status';
 import { useUserData } from '../../hooks/useUserData';
 import { CORNER, TOUCH_TARGET } from '../../styles/metrics';
@@ -10,6 +10,7 @@ import { JOB_STATUSES, type JobPosting } from '../../types/job';
 import { Panel } from '../shared/Panel';
 import { Row } from '../shared/Row';
 import { Sheet } from '../shared/Sheet';
+import { Touchable } from '../shared/Touchable';
 import { STATUS_LOOK } from './statusLook';
 
 /** The job's status as a chip, which opens the list of statuses. */
@@ -21,10 +22,9 @@ export function StatusPicker({ job }: { job: JobPosting }): ReactElement {
   const label = t(`status.${job.status}`);
   return (
     <>
-      <TouchableRipple
+      <Touchable
         role="button"
         aria-label={t('changeStatus', { status: label })}
-        borderless
         style={styles.target}
         onPress={() => setOpen(true)}
       >
@@ -34,7 +34,7 @@ export function StatusPicker({ job }: { job: JobPosting }): ReactElement {
           </Text>
           <Icon source="menu-down" size={20} color={ink} />
         </View>
-      </TouchableRipple>
+      </Touchable>
       {open && (
         <Sheet title={t('statusTitle')} onClose={() => setOpen(false)}>
           <Panel flush>

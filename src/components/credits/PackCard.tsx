@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, Text } from 'react-native-paper';
 import { documentsFor } from '../../domain/creditPacks';
 import type { PricedPack } from '../../hooks/usePacks';
 import { CORNER, GUTTER, layout, TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 import { Panel } from '../shared/Panel';
+import { Touchable } from '../shared/Touchable';
 
 interface Props {
   pack: PricedPack;
@@ -26,7 +27,7 @@ export function PackCard({ pack: { credits, price }, busy, disabled, onBuy }: Pr
       : [colors.primary, colors.onPrimary];
   return (
     <Panel flush>
-      <TouchableRipple
+      <Touchable
         role="button"
         aria-label={t('packs.buy', { credits, price })}
         aria-busy={busy}
@@ -48,7 +49,7 @@ export function PackCard({ pack: { credits, price }, busy, disabled, onBuy }: Pr
             )}
           </View>
         </View>
-      </TouchableRipple>
+      </Touchable>
     </Panel>
   );
 }

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { formatDay } from '../../domain/dates/format';
 import { useLanguage } from '../../hooks/useLanguage';
 import { layout, TOUCH_TARGET } from '../../styles/metrics';
@@ -13,6 +13,7 @@ import { Hint } from '../shared/Hint';
 import { IconAction } from '../shared/IconAction';
 import { Panel } from '../shared/Panel';
 import { Tag } from '../shared/Tag';
+import { Touchable } from '../shared/Touchable';
 import { StateTag } from './StateTag';
 
 interface Props {
@@ -32,7 +33,7 @@ export function DocumentCard({ document, job, onOpen, onDelete }: Props): ReactE
   const name = [t(`common:documentTypes.${type}`), job?.company].filter(Boolean).join(' – ');
   return (
     <Panel flush>
-      <TouchableRipple role="button" onPress={onOpen}>
+      <Touchable role="button" onPress={onOpen}>
         <View style={styles.card}>
           <ThemePicture type={type} theme={theme} language={language} width={48} />
           <View style={[layout.fill, styles.text]}>
@@ -53,7 +54,7 @@ export function DocumentCard({ document, job, onOpen, onDelete }: Props): ReactE
             </View>
           </View>
         </View>
-      </TouchableRipple>
+      </Touchable>
       <View style={styles.delete}>
         <IconAction icon="trash-can-outline" label={t('delete', { name })} onPress={onDelete} />
       </View>

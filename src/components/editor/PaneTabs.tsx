@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import type { DocumentType } from '../../types/choices';
+import { Touchable } from '../shared/Touchable';
 
 const PANES = ['document', 'evidence'] as const;
 export type Pane = (typeof PANES)[number];
@@ -21,7 +22,7 @@ export const PaneTabs = memo(function PaneTabs({ type, value, onChange }: Props)
   return (
     <View role="tablist" style={[styles.tabs, { borderColor: colors.outlineVariant }]}>
       {PANES.map((pane) => (
-        <TouchableRipple
+        <Touchable
           key={pane}
           role="tab"
           aria-selected={pane === value}
@@ -37,7 +38,7 @@ export const PaneTabs = memo(function PaneTabs({ type, value, onChange }: Props)
           >
             {t(`panes.${type}.${pane}`)}
           </Text>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </View>
   );

@@ -10,6 +10,7 @@ import { DeadlineTag } from '../board/DeadlineTag';
 import { StatusPicker } from '../board/StatusPicker';
 import { JobDocuments } from '../documents/JobDocuments';
 import { MatchCard } from '../match/MatchCard';
+import { AfterPaint } from '../shared/AfterPaint';
 import { Button } from '../shared/Button';
 import { IconAction } from '../shared/IconAction';
 import { NotFound } from '../shared/NotFound';
@@ -53,7 +54,14 @@ export function JobScreen(): ReactElement {
       }
     >
       <View style={layout.tightStack}>
-        <Text role="heading" aria-level={2} selectable variant="headlineSmall">
+        <Text
+          role="heading"
+          aria-level={2}
+          selectable
+          variant="headlineSmall"
+          maxFontSizeMultiplier={1.2}
+          android_hyphenationFrequency="normal"
+        >
           {job.title}
         </Text>
         <Text selectable variant="bodyLarge">
@@ -69,10 +77,12 @@ export function JobScreen(): ReactElement {
       </View>
       <JobDocuments jobId={id} />
       <MatchCard job={job} />
-      <AdText job={job} />
-      <JobNotes key={id} job={job} />
-      <Timeline job={job} />
-      <JobActions job={job} />
+      <AfterPaint>
+        <AdText job={job} />
+        <JobNotes key={id} job={job} />
+        <Timeline job={job} />
+        <JobActions job={job} />
+      </AfterPaint>
     </Screen>
   );
 }

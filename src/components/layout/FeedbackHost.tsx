@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, Snackbar, Text } from 'react-native-paper';
 import { dismissToast, useFeedbackStore } from '../../store/feedback';
 import { layout, TOUCH_TARGET } from '../../styles/metrics';
@@ -10,6 +10,10 @@ import { Button } from '../shared/Button';
 export function FeedbackHost(): ReactElement {
   const { t } = useTranslation();
   const { question, toast } = useFeedbackStore();
+  useEffect(() => {
+    // The dialog is centred in the window, where an open keyboard would cover its buttons.
+    if (question) Keyboard.dismiss();
+  }, [question]);
   return (
     <Portal>
       {question && (

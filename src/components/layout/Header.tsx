@@ -33,7 +33,14 @@ export function Header({ title, tab, actions, onBack = goBack }: HeaderProps): R
         ) : (
           <IconAction icon="arrow-left" label={t('back')} onPress={onBack} />
         )}
-        <Text role="heading" aria-level={1} variant="titleLarge" numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="titleLarge"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}
@@ -47,5 +54,5 @@ export function Header({ title, tab, actions, onBack = goBack }: HeaderProps): R
 const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingHorizontal: 6, gap: 4 },
   tabBar: { paddingLeft: GUTTER },
-  title: { flex: 1, fontSize: 20, marginLeft: 6 },
+  title: { flex: 1, minWidth: 0, fontSize: 20, marginLeft: 6 },
 });

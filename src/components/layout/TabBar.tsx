@@ -2,9 +2,10 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { CORNER, GUTTER, layout } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { Touchable } from '../shared/Touchable';
 import { Logo } from './Logo';
 
 const TABS = [
@@ -43,12 +44,11 @@ export function TabBar({
           const selected = state.routes[state.index]?.name === route;
           const color = selected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
           return (
-            <TouchableRipple
+            <Touchable
               key={route}
               role="tab"
               aria-label={t(`tabs.${name}`)}
               aria-selected={selected}
-              borderless
               style={[styles.target, wide ? selected && highlight : layout.fill]}
               onPress={() => navigation.navigate(route)}
             >
@@ -64,7 +64,7 @@ export function TabBar({
                   {t(`tabs.${name}`)}
                 </Text>
               </View>
-            </TouchableRipple>
+            </Touchable>
           );
         })}
       </View>

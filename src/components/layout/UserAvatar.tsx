@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, TouchableRipple } from 'react-native-paper';
+import { Avatar } from 'react-native-paper';
 import { useProfile } from '../../hooks/useProfile';
 import { TOUCH_TARGET } from '../../styles/metrics';
+import { Touchable } from '../shared/Touchable';
 
 const SIZE = 32;
 
@@ -21,21 +22,20 @@ export function UserAvatar(): ReactElement {
   const { fullName, photo } = useProfile();
   const initials = initialsOf(fullName);
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={t('yourProfile')}
-      borderless
       style={styles.target}
       onPress={() => router.navigate('/profile')}
     >
       {photo ? (
         <Avatar.Image size={SIZE} source={{ uri: photo }} />
       ) : initials ? (
-        <Avatar.Text size={SIZE} label={initials} labelStyle={styles.initials} />
+        <Avatar.Text size={SIZE} label={initials} maxFontSizeMultiplier={1} labelStyle={styles.initials} />
       ) : (
         <Avatar.Icon size={SIZE} icon="account" />
       )}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

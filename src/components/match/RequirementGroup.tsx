@@ -1,12 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import type { MatchStatus, RequirementMatch } from '../../domain/matching/match';
 import { layout, TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Button } from '../shared/Button';
 import { Hint } from '../shared/Hint';
+import { Touchable } from '../shared/Touchable';
 import { STATUS_LOOKS } from './tones';
 
 interface Props {
@@ -57,9 +58,9 @@ export function RequirementGroup({
           </View>
         );
         return onPress ? (
-          <TouchableRipple key={index} role="button" onPress={() => onPress(match)}>
+          <Touchable key={index} role="button" onPress={() => onPress(match)}>
             {row}
-          </TouchableRipple>
+          </Touchable>
         ) : (
           row
         );

@@ -72,6 +72,7 @@ export function PreviewModal({ document, onClose, onExported }: Props): ReactEle
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={t('preview.title')}
       onRequestClose={onClose}
     >

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { CORNER, layout } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { THEMES, type DocumentType, type Theme } from '../../types/choices';
 import type { Language } from '../../types/common';
 import { Hint } from '../shared/Hint';
+import { Touchable } from '../shared/Touchable';
 import { ThemePicture } from './ThemePicture';
 
 interface Props {
@@ -23,11 +24,10 @@ export function ThemePicker({ type, language, value, onChange }: Props): ReactEl
   return (
     <View role="radiogroup" aria-label={t('theme')} style={layout.stack}>
       {THEMES.map((theme) => (
-        <TouchableRipple
+        <Touchable
           key={theme}
           role="radio"
           aria-checked={theme === value}
-          borderless
           onPress={() => onChange(theme)}
           style={[styles.option, theme === value ? chosen : { borderColor: colors.outlineVariant }]}
         >
@@ -47,7 +47,7 @@ export function ThemePicker({ type, language, value, onChange }: Props): ReactEl
               <Hint>{t(`themes.${theme}`)}</Hint>
             </View>
           </View>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </View>
   );

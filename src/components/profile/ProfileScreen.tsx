@@ -9,6 +9,7 @@ import { useFullProfile } from '../../hooks/useProfile';
 import { SECTION_KEYS } from '../../types/choices';
 import { ITEM_KINDS } from '../../types/profile';
 import { ExportProfileRow } from '../cvImport/ExportProfileRow';
+import { AfterPaint } from '../shared/AfterPaint';
 import { Button } from '../shared/Button';
 import { Hint } from '../shared/Hint';
 import { Notice } from '../shared/Notice';
@@ -69,39 +70,41 @@ export function ProfileScreen(): ReactElement {
           details: [job.employer, formatPeriod(job, language)],
         }))}
       />
-      <EntryList
-        part="education"
-        title={t('common:sections.education')}
-        invitation={t('education.empty')}
-        entries={education.map((entry) => ({
-          id: entry.id,
-          title: entry.degree,
-          details: [entry.institution, formatPeriod(entry, language)],
-        }))}
-      />
-      {ITEM_KINDS.map((kind) => (
+      <AfterPaint>
         <EntryList
-          key={kind}
-          part={kind}
-          title={t(`common:sections.${kind}s`)}
-          invitation={t(`items.${kind}.empty`)}
-          entries={items
-            .filter((item) => item.kind === kind)
-            .map(({ id, label, detail, url }) => ({ id, title: label, details: [detail, url] }))}
+          part="education"
+          title={t('common:sections.education')}
+          invitation={t('education.empty')}
+          entries={education.map((entry) => ({
+            id: entry.id,
+            title: entry.degree,
+            details: [entry.institution, formatPeriod(entry, language)],
+          }))}
         />
-      ))}
-      {started && (
-        <Panel flush>
-          <Row
-            icon="file-upload-outline"
-            title={t('importTitle')}
-            description={t('importHint')}
-            onPress={importCv}
+        {ITEM_KINDS.map((kind) => (
+          <EntryList
+            key={kind}
+            part={kind}
+            title={t(`common:sections.${kind}s`)}
+            invitation={t(`items.${kind}.empty`)}
+            entries={items
+              .filter((item) => item.kind === kind)
+              .map(({ id, label, detail, url }) => ({ id, title: label, details: [detail, url] }))}
           />
-          <Divider />
-          <ExportProfileRow />
-        </Panel>
-      )}
+        ))}
+        {started && (
+          <Panel flush>
+            <Row
+              icon="file-upload-outline"
+              title={t('importTitle')}
+              description={t('importHint')}
+              onPress={importCv}
+            />
+            <Divider />
+            <ExportProfileRow />
+          </Panel>
+        )}
+      </AfterPaint>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider, Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Divider, Icon, Text } from 'react-native-paper';
 import { GUTTER, layout } from '../../styles/metrics';
 import { Hint } from '../shared/Hint';
 import { Panel } from '../shared/Panel';
 import { Screen } from '../shared/Screen';
 import { Section } from '../shared/Section';
+import { Touchable } from '../shared/Touchable';
 import { ContactSupport } from './ContactSupport';
 
 export function HelpScreen(): ReactElement {
@@ -20,7 +21,7 @@ export function HelpScreen(): ReactElement {
           {topics.map(([key, { question, answer }], index) => (
             <Fragment key={key}>
               {index > 0 && <Divider />}
-              <TouchableRipple
+              <Touchable
                 role="button"
                 aria-expanded={open === key}
                 onPress={() => setOpen(open === key ? null : key)}
@@ -31,7 +32,7 @@ export function HelpScreen(): ReactElement {
                   </Text>
                   <Icon source={open === key ? 'chevron-up' : 'chevron-down'} size={24} />
                 </View>
-              </TouchableRipple>
+              </Touchable>
               {open === key && (
                 <View style={styles.answer}>
                   <Hint>{answer}</Hint>

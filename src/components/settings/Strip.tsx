@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, layout } from '../../styles/metrics';
 import { useAppTheme, type Tone } from '../../styles/theme';
 
@@ -13,6 +14,7 @@ interface Props {
 
 export function Strip({ icon, tone, message, children }: Props): ReactElement {
   const { ink, ground } = useAppTheme().tones[tone];
+  useAnnouncement(message);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

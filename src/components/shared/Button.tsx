@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 import { CORNER, layout, TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { Touchable } from './Touchable';
 
 export interface ButtonProps {
   label: string;
@@ -32,11 +33,10 @@ export function Button({
   const [tint, onTint] = destructive ? [colors.error, colors.onError] : [colors.primary, colors.onPrimary];
   const ink = disabled ? colors.onSurfaceDisabled : mode === 'filled' ? onTint : tint;
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={busy}
-      borderless
       disabled={disabled || busy}
       onPress={() => onPress()}
       style={[
@@ -60,7 +60,7 @@ export function Button({
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

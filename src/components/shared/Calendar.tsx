@@ -1,7 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
 import type { Language } from '../../types/common';
 import { Button } from './Button';
@@ -19,16 +18,6 @@ export function Calendar({ title, date, language, onClose }: CalendarProps): Rea
   const { t } = useTranslation();
   const { dark } = useAppTheme();
   const [picked, setPicked] = useState(date);
-  // Android's picker is a dialog of its own; iOS gives only the wheels.
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        value={picked}
-        onValueChange={(_event, value) => onClose(value)}
-        onDismiss={() => onClose()}
-      />
-    );
-  }
   return (
     <Sheet
       title={title}

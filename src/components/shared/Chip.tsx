@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { layout, TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -18,11 +19,10 @@ export function Chip({ label, selected, onPress }: Props): ReactElement {
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer }
     : { borderColor: colors.outlineVariant };
   return (
-    <TouchableRipple
+    <Touchable
       role="radio"
       aria-label={label}
       aria-checked={selected}
-      borderless
       onPress={() => onPress()}
       style={[styles.chip, paint]}
     >
@@ -32,7 +32,7 @@ export function Chip({ label, selected, onPress }: Props): ReactElement {
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FONT } from '../../styles/fonts';
 import { CORNER, layout, TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
@@ -37,6 +38,7 @@ export function Field({
   const { colors } = useAppTheme();
   const [focused, setFocused] = useState(false);
   const edge = error ? colors.error : focused ? colors.primary : colors.outline;
+  useAnnouncement(error);
   return (
     <View style={layout.tightStack}>
       <Text aria-hidden variant="labelLarge">
@@ -46,7 +48,10 @@ export function Field({
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
+          accessibilityHint={error || hint}
           multiline={!!lines}
+          // An iOS text area that may scroll by itself lets its caret go under the keyboard.
+          scrollEnabled={!lines}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           onFocus={(event) => {
@@ -71,6 +76,7 @@ export function Field({
       {error || hint ? (
         <Text
           role={error ? 'alert' : undefined}
+          aria-live={error ? 'polite' : undefined}
           variant="bodySmall"
           style={{ color: error ? colors.error : colors.onSurfaceVariant }}
         >

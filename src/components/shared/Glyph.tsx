@@ -1,17 +1,22 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-type GlyphName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+const CODE_POINTS: Record<string, number | string> = MaterialCommunityIcons.glyphMap;
 
 /** Draws Paper's icons. They are decoration: the text or the button beside each one carries the label. */
 export function Glyph({ name, size, color }: { name: string; size: number; color?: string }): ReactElement {
   return (
-    <MaterialCommunityIcons
+    <Text
       aria-hidden
-      name={name as GlyphName}
-      size={size}
-      color={color}
-      style={{ lineHeight: size, userSelect: 'none' }}
-    />
+      allowFontScaling={false}
+      style={[styles.glyph, { color, fontSize: size, lineHeight: size }]}
+    >
+      {name in CODE_POINTS && String.fromCodePoint(Number(CODE_POINTS[name]))}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
+});

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { Touchable } from './Touchable';
 
 interface Props {
   icon: string;
@@ -15,16 +16,15 @@ interface Props {
 export function IconAction({ icon, label, onPress, disabled }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={label}
-      borderless
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
     >
       <Icon source={icon} size={24} color={disabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

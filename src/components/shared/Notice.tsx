@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CORNER, layout } from '../../styles/metrics';
 import { useAppTheme, type Tone } from '../../styles/theme';
 
@@ -24,6 +25,7 @@ interface Props {
 
 export function Notice({ message, title, tone = 'info', icon = ICONS[tone], children }: Props): ReactElement {
   const { ink, ground } = useAppTheme().tones[tone];
+  useAnnouncement(tone === 'error' || tone === 'success' ? message : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

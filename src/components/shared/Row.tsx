@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { GUTTER, layout } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Hint } from './Hint';
+import { Touchable } from './Touchable';
 
 const MARKS = {
   button: ['chevron-right', 'chevron-right'],
@@ -41,7 +42,7 @@ export function Row({
   const { colors } = useAppTheme();
   const ink = disabled ? colors.onSurfaceDisabled : destructive ? colors.error : undefined;
   return (
-    <TouchableRipple
+    <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : !!checked}
       disabled={disabled}
@@ -62,7 +63,7 @@ export function Row({
           color={checked ? colors.primary : colors.outline}
         />
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, SECTION_GAP } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Header, type HeaderProps } from '../layout/Header';
+import { AfterPaint } from './AfterPaint';
 
 interface Props extends HeaderProps {
   children: ReactNode;
@@ -19,8 +20,10 @@ export function Screen({ children, scroll = true, footer, scrollToTopOn, ...head
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
+  const scrolledFor = useRef(scrollToTopOn);
   useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
+    if (scrolledFor.current !== scrollToTopOn) scroller.current?.scrollTo({ y: 0, animated: false });
+    scrolledFor.current = scrollToTopOn;
   }, [scrollToTopOn]);
   // On a tab, the tab bar keeps clear of the home bar.
   const safeArea = {
@@ -28,6 +31,8 @@ export function Screen({ children, scroll = true, footer, scrollToTopOn, ...head
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  // The frame answers the tap that opened the screen, and its transition starts while the body renders.
+  const body = <AfterPaint>{children}</AfterPaint>;
   return (
     <View style={[layout.fill, safeArea, { backgroundColor: colors.background }]}>
       {/* Android draws edge to edge, so it too needs padding to stay above the keyboard. */}
@@ -41,10 +46,10 @@ export function Screen({ children, scroll = true, footer, scrollToTopOn, ...head
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[layout.column, styles.content]}
             >
-              {children}
+              {body}
             </ScrollView>
           ) : (
-            children
+            body
           )}
           {footer ? (
             <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>

@@ -25,8 +25,9 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => onClose()}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -34,6 +35,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
         <View
+          onAccessibilityEscape={() => onClose()}
           style={[styles.sheet, { backgroundColor: colors.elevation.level3, paddingBottom: insets.bottom }]}
         >
           <View style={[layout.row, styles.header]}>

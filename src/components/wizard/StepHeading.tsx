@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
@@ -11,6 +12,7 @@ export function StepHeading({ step, steps }: { step: Step; steps: Step[] }): Rea
   const { t } = useTranslation('wizard');
   const { colors } = useAppTheme();
   const reached = steps.indexOf(step);
+  useAnnouncement(t(`steps.${step}.title`));
   return (
     <View style={layout.tightStack}>
       <View aria-hidden style={styles.track}>

@@ -8,6 +8,7 @@ import { layout } from '../../../styles/metrics';
 import type { CvContent } from '../../../types/content';
 import type { JobPosting } from '../../../types/job';
 import { DocumentCoverage } from '../../match/DocumentCoverage';
+import { AfterPaint } from '../../shared/AfterPaint';
 import { Button } from '../../shared/Button';
 import { CheckSummary } from '../evidence/CheckSummary';
 import { EntriesBlock } from './EntriesBlock';
@@ -39,9 +40,17 @@ export function CvBlocks({ cv, job }: { cv: CvContent; job: JobPosting }): React
         <DocumentCoverage job={job} content={cv} />
         <SenderBlock contact={cv.contact} headline={cv.headline} />
       </View>
-      {shown.map((section) => block(section, cv))}
+      {shown.map((section) =>
+        section === 'summary' ? (
+          block(section, cv)
+        ) : (
+          <AfterPaint key={section}>{block(section, cv)}</AfterPaint>
+        ),
+      )}
       {folded.length > 0 && (
-        <Button icon="plus" label={t('cv.moreSections')} onPress={() => unfold([...unfolded, ...folded])} />
+        <AfterPaint>
+          <Button icon="plus" label={t('cv.moreSections')} onPress={() => unfold([...unfolded, ...folded])} />
+        </AfterPaint>
       )}
     </>
   );

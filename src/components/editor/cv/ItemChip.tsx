@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { CORNER, layout, TOUCH_TARGET } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
+import { Touchable } from '../../shared/Touchable';
 import { STANDING_LOOKS } from '../evidence/standingLooks';
 import { useCvEditing, type OpenItem } from './cvEditing';
 
@@ -15,10 +16,9 @@ export const ItemChip = memo(function ItemChip({ section, item }: OpenItem): Rea
   const { icon, tone } = STANDING_LOOKS[origin];
   const text = (detail ? `${label} (${detail})` : label).trim() || t('cv.blank');
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={`${text} · ${t(`standings.${origin}.title`)}`}
-      borderless
       onPress={() => open({ section, item })}
       style={[
         styles.chip,
@@ -31,7 +31,7 @@ export const ItemChip = memo(function ItemChip({ section, item }: OpenItem): Rea
         </Text>
         {origin !== 'copied' && <Icon source={icon} size={16} color={tones[tone].ink} />}
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 });
 

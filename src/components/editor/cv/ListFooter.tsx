@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { addPart, type CvList } from '../../../domain/editing/lists';
 import { withSource, type Offer } from '../../../domain/editing/profileParts';
 import { CORNER, layout, TOUCH_TARGET } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import type { Traced } from '../../../types/content';
 import { Button } from '../../shared/Button';
+import { Touchable } from '../../shared/Touchable';
 import { useCvEditing } from './cvEditing';
 
 interface Props<Part extends Traced> {
@@ -43,11 +44,10 @@ export function ListFooter<Part extends Traced>({
       </View>
       {unfolded &&
         leftOut.map(({ part, source }) => (
-          <TouchableRipple
+          <Touchable
             key={part.id}
             role="button"
             aria-label={t('cv.bringIn', { text: source.text })}
-            borderless
             onPress={() => apply(withSource(source, addPart(list, part)))}
             style={[styles.offer, { backgroundColor: colors.elevation.level2 }]}
           >
@@ -57,7 +57,7 @@ export function ListFooter<Part extends Traced>({
               </Text>
               <Icon source="plus-circle-outline" size={22} color={colors.primary} />
             </View>
-          </TouchableRipple>
+          </Touchable>
         ))}
     </View>
   );

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { standingOf } from '../../../domain/editing/evidence';
 import { GUTTER, layout, TOUCH_TARGET } from '../../../styles/metrics';
 import { useAppTheme } from '../../../styles/theme';
 import type { Traced } from '../../../types/content';
 import { Hint } from '../../shared/Hint';
+import { Touchable } from '../../shared/Touchable';
 import { STANDING_LOOKS } from '../evidence/standingLooks';
 import { StandingTag } from '../evidence/StandingTag';
 
@@ -27,7 +28,7 @@ export function PartRow({ part, text, detail, look = 'plain', onPress }: Props):
   const shown = text.trim() || t('cv.blank');
   const label = [shown, detail, t(`standings.${standing}.title`)].filter(Boolean).join(' · ');
   return (
-    <TouchableRipple role="button" aria-label={label} onPress={() => onPress()} style={styles.target}>
+    <Touchable role="button" aria-label={label} onPress={() => onPress()} style={styles.target}>
       <View style={styles.row}>
         {look === 'bullet' && <View style={[styles.bullet, { backgroundColor: colors.outline }]} />}
         <View style={[layout.fill, styles.texts]}>
@@ -46,7 +47,7 @@ export function PartRow({ part, text, detail, look = 'plain', onPress }: Props):
           )}
         </View>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

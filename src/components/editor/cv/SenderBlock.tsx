@@ -2,12 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { GUTTER, TOUCH_TARGET } from '../../../styles/metrics';
 import type { CvContent, Line } from '../../../types/content';
 import { Button } from '../../shared/Button';
 import { Hint } from '../../shared/Hint';
 import { Panel } from '../../shared/Panel';
+import { Touchable } from '../../shared/Touchable';
 import { useCvEditing } from './cvEditing';
 import { PartRow } from './PartRow';
 
@@ -21,12 +22,12 @@ export const SenderBlock = memo(function SenderBlock({
   const openHeadline = (line: Line): void => open({ place: { section: 'headline' }, line });
   return (
     <Panel flush style={styles.panel}>
-      <TouchableRipple role="button" onPress={() => open('sender')} style={styles.sender}>
+      <Touchable role="button" onPress={() => open('sender')} style={styles.sender}>
         <View>
           <Text variant="titleLarge">{contact.fullName.trim() || t('common:sections.contact')}</Text>
           {details ? <Hint>{details}</Hint> : null}
         </View>
-      </TouchableRipple>
+      </Touchable>
       {headline ? (
         <PartRow part={headline} text={headline.text} onPress={() => openHeadline(headline)} />
       ) : (

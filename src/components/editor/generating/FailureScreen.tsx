@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useGenerate } from '../../../hooks/useGenerate';
 import { useUserData } from '../../../hooks/useUserData';
 import type { TailoredDocument } from '../../../types/document';
@@ -27,6 +28,7 @@ export function FailureScreen({ document, job, failure }: Props): ReactElement {
     router.setParams({ id });
     void data.remove('documents', document.id);
   });
+  useAnnouncement(t(`failed.causes.${failure}`));
   return (
     <Screen
       title={t(`common:documentTypes.${document.type}`)}

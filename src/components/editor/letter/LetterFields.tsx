@@ -12,7 +12,7 @@ export function LetterFields(): ReactElement {
   return (
     <>
       <Field label={t('letter.headline')} lines={1} submitBehavior="blurAndSubmit" {...headline} />
-      <Field label={t('letter.body')} lines={14} scrollEnabled={false} {...body} />
+      <Field label={t('letter.body')} lines={14} {...body} />
     </>
   );
 }
