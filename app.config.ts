@@ -63,6 +63,12 @@ export function expoConfig(environment: Environment, assets: string): ExpoConfig
       package: settings.APPLICATION_ID,
       // A restored backup would bring another phone's sign-in and unsent edits.
       allowBackup: false,
+      // Expo's template and libraries declare these permissions, but the system pickers do not require them.
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
       adaptiveIcon: { foregroundImage: `${assets}/adaptive-icon.png`, backgroundColor: COBALT },
     },
     web: { output: 'single', favicon: `${assets}/favicon.png`, themeColor: COBALT },

@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These ship only as ES modules on phones.
-const TRANSFORMED = 'firebase|@firebase|@sentry|@noble|@orama';
+const TRANSFORMED = 'firebase|@firebase|@sentry|@noble';
 
 module.exports = {
   testTimeout: 120_000,

@@ -4,7 +4,11 @@ import { expoConfig } from '../app.config';
 import { PROJECT_ID } from './addresses';
 import { STAND_IN_PROVIDER } from './standInProvider';
 
-const { MODEL_URL, MODEL_PROVIDER } = process.env;
+function getModelProvider(): string {
+  const modelUrl = process.env.MODEL_URL;
+  if (!modelUrl) return STAND_IN_PROVIDER;
+  return process.env.MODEL_PROVIDER || new URL(modelUrl).host;
+}
 
 export default (): ExpoConfig =>
   expoConfig(
@@ -13,7 +17,7 @@ export default (): ExpoConfig =>
       FIREBASE_API_KEY: 'demo-key',
       FIREBASE_PROJECT_ID: PROJECT_ID,
       FIREBASE_APP_ID: 'demo-app',
-      MODEL_PROVIDER: MODEL_URL ? MODEL_PROVIDER || new URL(MODEL_URL).host : STAND_IN_PROVIDER,
+      MODEL_PROVIDER: getModelProvider(),
       SUPPORT_EMAIL: 'support@example.com',
     },
     '../assets',

@@ -6,17 +6,16 @@ import { onShutdown, StartupError, supervise } from './lifecycle';
 import { preflight } from './preflight';
 import { startStandIns } from './standIns';
 
-function realModelSettings(): Record<string, string> {
-  const { MODEL_URL, MODEL_KEY, MODEL_NAME } = process.env;
+function readModelSettings({ MODEL_URL, MODEL_KEY, MODEL_NAME }: NodeJS.ProcessEnv): Record<string, string> {
   if (!MODEL_URL) return {};
   if (!URL.canParse(MODEL_URL) || !MODEL_KEY || !MODEL_NAME) {
-    throw new StartupError('A real model needs MODEL_URL (a whole address), MODEL_KEY and MODEL_NAME.');
+    throw new StartupError('A real model needs MODEL_URL (an absolute URL), MODEL_KEY and MODEL_NAME.');
   }
   return { MODEL_URL, MODEL_KEY, MODEL_NAME };
 }
 
 supervise(async () => {
-  const settings = realModelSettings();
+  const settings = readModelSettings(process.env);
   await preflight();
   console.log('Starting Lapel. The first start takes a minute or two.');
   await Promise.all([

@@ -26,7 +26,7 @@ function withoutMessage({ type = '', mechanism, stacktrace }: Exception): Except
 
 /** Builds the event anew from what describes the code and the device. Any message may quote the user, so none is kept. */
 export function withoutUserData(event: ErrorEvent): ErrorEvent {
-  const { os, device } = event.contexts ?? {};
+  const os = event.contexts?.os;
   return {
     ...pick(event, [
       'type',
@@ -40,10 +40,7 @@ export function withoutUserData(event: ErrorEvent): ErrorEvent {
       'sdk',
       'debug_meta',
     ]),
-    contexts: {
-      os: os && pick(os, ['name', 'version']),
-      device: device && pick(device, ['family', 'model']),
-    },
+    contexts: { os: os && pick(os, ['name', 'version']) },
     exception: { values: event.exception?.values?.map(withoutMessage) },
   };
 }

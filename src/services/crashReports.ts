@@ -1,4 +1,6 @@
 import { captureException, init } from '@sentry/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import type { AppConfig } from '../config/appConfig';
 import { withoutUserData } from './crashEvent';
 
@@ -7,7 +9,12 @@ export function startCrashReports({ sentryDsn }: Pick<AppConfig, 'sentryDsn'>): 
   init({
     dsn: sentryDsn,
     sendDefaultPii: false,
-    // Breadcrumbs hold addresses, labels and log lines. A native crash is sent without passing `beforeSend`.
+    // Events from the native SDKs bypass `beforeSend`, and native exception messages can contain user data.
+    enableNative: false,
+    enableNativeNagger: false,
+    release: `lapel@${Constants.expoConfig?.version}`,
+    initialScope: { contexts: { os: { name: Platform.OS, version: String(Platform.Version) } } },
+    // Breadcrumbs contain URLs, accessibility labels and console output.
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     beforeSend: withoutUserData,

@@ -1,22 +1,37 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { deleteTemporaryFile } from './files/temporaryFiles';
 
-/** About 300 dots an inch on a CV, and well inside the profile record's limit. */
-const SIDE = 360;
+/** About 300 dpi at the printed size, and well below the size limit of `profile.photo`. */
+const PHOTO_SIZE_PX = 360;
 
-/** A small square JPEG as a data address, or null if the user picks nothing. Encoding it anew drops its location data. */
+/** Returns a JPEG data URI. Re-encoding strips the EXIF metadata, including the GPS position. */
+async function createSquareThumbnail({ uri, width, height }: ImagePickerAsset): Promise<string> {
+  const cropSize = Math.min(width, height);
+  // iOS enlarges a crop rectangle with a fractional origin. In a portrait, the face is above the centre.
+  const originX = Math.floor((width - cropSize) / 2);
+  const originY = Math.floor((height - cropSize) / 4);
+  const image = await ImageManipulator.manipulate(uri)
+    .crop({ originX, originY, width: cropSize, height: cropSize })
+    .resize({ width: PHOTO_SIZE_PX })
+    .renderAsync();
+  const thumbnail = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64: true });
+  deleteTemporaryFile(thumbnail.uri);
+  return `data:image/jpeg;base64,${thumbnail.base64}`;
+}
+
+/** Returns a square JPEG as a data URI, or null if the user cancels the picker. */
 export async function pickPhoto(): Promise<string | null> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsEditing: true,
     aspect: [1, 1],
   });
-  if (!assets?.[0]) return null;
-  const { uri, width, height } = assets[0];
-  const side = Math.min(width, height);
-  // In a tall picture the face is above the middle.
-  const square = { originX: (width - side) / 2, originY: (height - side) / 4, width: side, height: side };
-  const image = await ImageManipulator.manipulate(uri).crop(square).resize({ width: SIDE }).renderAsync();
-  const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64: true });
-  return `data:image/jpeg;base64,${base64}`;
+  const asset = assets?.[0];
+  if (!asset) return null;
+  try {
+    return await createSquareThumbnail(asset);
+  } finally {
+    deleteTemporaryFile(asset.uri);
+  }
 }

@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { JOB, openApp } from './openApp';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 async function press(name: string) {

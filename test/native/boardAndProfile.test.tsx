@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { openApp } from './openApp';
@@ -13,10 +13,14 @@ test('the Board opens from the cache with no network, and leads to a job', async
 test("a date is picked with the platform's own picker, to the month", async () => {
   await openApp('/profile/experience?id=entry-1');
   fireEvent.press(await screen.findByLabelText('Pick from a calendar: Start'));
-  const picker = screen.UNSAFE_getByType(DateTimePicker);
-  expect(picker.props.value).toEqual(new Date(2022, 8, 1));
+  // A re-render must not call DateTimePickerAndroid.open again, which would reset the selected date.
+  await act(async () => fireEvent.changeText(screen.getByDisplayValue(/Sep.* 2022/), 'Sep 2022 '));
+  const { calls } = jest.mocked(DateTimePickerAndroid.open).mock;
+  expect(calls).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  const picker = calls[0]?.[0] ?? screen.UNSAFE_getByType(DateTimePicker).props;
+  expect(picker.value).toEqual(new Date(2022, 8, 1));
 
-  act(() => picker.props.onValueChange({}, new Date(2021, 2, 17)));
+  await act(async () => picker.onValueChange({}, new Date(2021, 2, 17)));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   expect(screen.getByLabelText('Start')).toHaveDisplayValue('Mar 2021');
 });

@@ -12,10 +12,8 @@ import { newDocument } from '../../src/domain/generation/newDocument';
 import { SECTION_KEYS } from '../../src/types/choices';
 import { JOB, openApp } from './openApp';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
 const target = { company: 'Grønhøj A/S', title: 'Planlægger [50 %] #2 🚀', contactPerson: null };
 const FILE_NAME = 'CV – Grønhøj AS – Planlægger [50 %] #2 🚀';
@@ -65,7 +63,7 @@ async function openPreview() {
 async function exportPdf() {
   fireEvent(await openPreview(), 'load');
   fireEvent.press(inPreview('Export PDF'));
-  await waitFor(() => expect(screen.queryByText('Preview')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Preview')).not.toBeOnTheScreen());
 }
 
 test('nothing can be exported before the pages are shown, and they lead nowhere', async () => {

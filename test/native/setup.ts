@@ -4,7 +4,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
@@ -13,9 +17,9 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: false })),
-  addNetworkStateListener: () => ({ remove: () => {} }),
+  addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
 }));
-jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn(), signOut: jest.fn() }));
+jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn(() => () => {}), signOut: jest.fn() }));
 jest.mock('firebase/functions', () => ({ httpsCallable: jest.fn() }));
 jest.mock('firebase/firestore', () => ({
   ...Object.fromEntries(
@@ -24,6 +28,6 @@ jest.mock('firebase/firestore', () => ({
       jest.fn(),
     ]),
   ),
-  onSnapshot: () => () => {},
+  onSnapshot: jest.fn(() => () => {}),
   runTransaction: () => new Promise(() => {}),
 }));

@@ -50,7 +50,7 @@ test("the phone's back action goes one step back before it leaves the wizard", a
   const app = await openApp('/job/job-1');
   await press('Tailor CV');
   await press('Next');
-  expect(screen.getByText('Step 2 of 5')).toBeOnTheScreen();
+  expect(await screen.findByText('Step 2 of 5')).toBeOnTheScreen();
   act(() => router.back());
   expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
   act(() => router.back());

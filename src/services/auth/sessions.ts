@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { DELETE_ACCOUNT } from '../../types/callables/deleteAccount';
 import { reportError } from '../crashReports';
 import { clearSharedFiles } from '../files/shareFile';
+import { deleteTemporaryDirectories } from '../files/temporaryFiles';
 import { callFunction } from '../firebase/call';
 import { watchNetwork } from '../firebase/network';
 import type { Services } from '../services';
@@ -23,6 +24,7 @@ export class Sessions {
   private readonly turn = new Mutex();
   private open: UserSession | null = null;
   private deletingHere = false;
+  private deletionStarted = false;
 
   constructor(private readonly services: Services) {}
 
@@ -47,14 +49,15 @@ export class Sessions {
   }
 
   signOut(): Promise<void> {
-    return this.leave(false);
+    return this.leave(this.open?.uid, false);
   }
 
   /** Rejects with a Refusal, and can then be called again. */
   async deleteAccount(): Promise<void> {
+    const uid = this.open?.uid;
     this.deletingHere = true;
     await callFunction(this.services.firebase.functions, DELETE_ACCOUNT, {});
-    await this.leave(true);
+    await this.leave(uid, true);
   }
 
   private async enter(account: Account): Promise<void> {
@@ -65,16 +68,19 @@ export class Sessions {
       await rememberAccount(account).catch(reportError);
     }
     this.deletingHere = false;
+    this.deletionStarted = false;
     this.open = await openUserSession(account, this.services, (finished) => {
+      this.deletionStarted = true;
       // The device that asked stays until the server is done, so that it can ask again after a failure.
-      if (finished || !this.deletingHere) this.leave(true).catch(reportError);
+      if (finished || !this.deletingHere) this.leave(account.uid, true).catch(reportError);
     });
     this.current.setState({ status: 'signedIn', ...this.open }, true);
   }
 
-  private leave(accountDeleted: boolean): Promise<void> {
+  /** Also erases the queued edits that `expire` kept. No-op if a user other than `uid` has signed in since. */
+  private leave(uid: string | undefined, accountDeleted: boolean): Promise<void> {
     return this.inTurn(async () => {
-      if (!this.open) return;
+      if (this.open && this.open.uid !== uid) return;
       await this.close();
       try {
         await this.erase({});
@@ -88,15 +94,16 @@ export class Sessions {
   /** Firebase also ends a sign-in after an error of its own, so unsent edits wait for the same user to come back. */
   private async expire(): Promise<void> {
     await this.close();
-    await this.erase({ unsentEdits: true }).catch(reportError);
+    await this.erase({ unsentEdits: !this.deletionStarted }).catch(reportError);
     if (this.current.getState().status === 'signedOut') return;
-    this.current.setState({ status: 'signedOut', accountDeleted: false }, true);
+    this.current.setState({ status: 'signedOut', accountDeleted: this.deletionStarted }, true);
   }
 
   private async erase(spared: Parameters<typeof eraseUserData>[2]): Promise<void> {
     await forgetAccount();
     await eraseUserData(AsyncStorage, this.services.pdfStore, spared);
     clearSharedFiles();
+    deleteTemporaryDirectories();
   }
 
   private async close(): Promise<void> {

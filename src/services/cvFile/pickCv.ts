@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 import { readOnDevice, type Reading } from '../../domain/cvImport/readOnDevice';
 import { LIMITS } from '../../types/limits';
 import { Refusal } from '../../types/refusal';
-import { base64Of, bytesOf, discard } from './pickedFile';
+import { deleteTemporaryFile } from '../files/temporaryFiles';
+import { base64Of, bytesOf } from './pickedFile';
 
 interface Steps {
   onPicked: (fileName: string) => void;
@@ -25,6 +26,6 @@ export async function pickCv({ onPicked, readOnServer }: Steps): Promise<Reading
     if ((file.size ?? 0) > LIMITS.cvFileBytes) throw new Refusal('too_large');
     return readOnDevice(await bytesOf(file)) ?? (await readOnServer(await base64Of(file)));
   } finally {
-    discard(file);
+    deleteTemporaryFile(file.uri);
   }
 }

@@ -8,9 +8,3 @@ export function bytesOf({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
 export function base64Of({ uri }: DocumentPickerAsset): Promise<string> {
   return new File(uri).base64();
 }
-
-/** The picker copies the file into the app's cache and never removes it. */
-export function discard({ uri }: DocumentPickerAsset): void {
-  const copy = new File(uri);
-  if (copy.exists) copy.delete();
-}

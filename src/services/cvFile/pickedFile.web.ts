@@ -12,7 +12,3 @@ export function base64Of({ file }: DocumentPickerAsset): Promise<string> {
     reader.readAsDataURL(file ?? new Blob());
   });
 }
-
-export function discard({ uri }: DocumentPickerAsset): void {
-  URL.revokeObjectURL(uri);
-}

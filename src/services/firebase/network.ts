@@ -1,23 +1,36 @@
 import { onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-/** Keeps react-query's `onlineManager`, which the whole app asks, in step with the device. */
+function applyNetworkState({ isConnected, isInternetReachable }: NetworkState): void {
+  // On Android, `isConnected` is false for network type UNKNOWN, such as USB tethering.
+  const isOnline = isConnected !== false || isInternetReachable === true;
+  // Android reports a disconnect to background apps, which would make a magic link fail with `offline`.
+  const isAndroidBackground = Platform.OS === 'android' && AppState.currentState === 'background';
+  if (!isOnline && isAndroidBackground) return;
+  onlineManager.setOnline(isOnline);
+}
+
+function refreshNetworkState(): void {
+  void getNetworkStateAsync().then(applyNetworkState);
+}
+
+/** Synchronises react-query's `onlineManager` with the device's network state. Returns the unsubscribe function. */
 export function watchNetwork(firestore: Firestore): () => void {
-  const report = (state: NetworkState): void => onlineManager.setOnline(state.isConnected !== false);
-  const ask = (): void => void getNetworkStateAsync().then(report);
-  // On a phone Firestore cannot see the network come back, and would wait out a back-off of up to a minute.
-  const unsubscribe = onlineManager.subscribe(
-    (online) => void (online ? enableNetwork(firestore) : disableNetwork(firestore)),
+  // In React Native, Firestore receives no connectivity events and backs off for up to 60 s.
+  const unsubscribeOnline = onlineManager.subscribe(
+    (isOnline) => void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore)),
   );
-  const changes = addNetworkStateListener(report);
-  // A suspended app misses changes.
-  const returns = AppState.addEventListener('change', (state) => state === 'active' && ask());
-  ask();
+  const networkSubscription = addNetworkStateListener(applyNetworkState);
+  // A suspended app receives no network events.
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') refreshNetworkState();
+  });
+  refreshNetworkState();
   return () => {
-    unsubscribe();
-    changes.remove();
-    returns.remove();
+    unsubscribeOnline();
+    networkSubscription.remove();
+    appStateSubscription.remove();
   };
 }
