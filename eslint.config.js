@@ -23,6 +23,11 @@ const zones = [
   { target: SHIPPED, from: ['dev', 'test'] },
 ];
 
+// React Native throws on a string outside <Text>, whereas the web build renders it.
+const NON_TEXT_PARENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Hint)$/])';
+const STRING_CHILD = ':matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])';
+const noRawText = { selector: `${NON_TEXT_PARENT} > ${STRING_CHILD}`, message: 'Wrap strings in <Text>.' };
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/lib', '**/.expo', '.cache', '.dev-data', 'test-results'] },
   expo,
@@ -52,5 +57,5 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  { files: SHIPPED_FILES, rules: { 'no-console': 'error' } },
+  { files: SHIPPED_FILES, rules: { 'no-console': 'error', 'no-restricted-syntax': ['error', noRawText] } },
 ]);

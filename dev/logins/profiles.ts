@@ -5,7 +5,7 @@ import type { ProfileDraft } from '../../src/types/profile';
 export const SAMPLE_PROFILES: Record<Language, ProfileDraft> = {
   da: {
     profile: {
-      fullName: 'Signe Bækgaard Sørensen',
+      fullName: 'Signe Bækgaard Møller',
       email: 'signe@example.com',
       phone: '+45 00 11 22 33',
       location: 'Aarhus N',

@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
-import { useHeldDeletions } from '../store/heldDeletions';
+import { usePendingDeletions } from '../store/pendingDeletions';
 import type { TailoredDocument } from '../types/document';
 import { useRecords } from './useRecords';
 
-/** Newest first, without those whose deletion can still be undone. */
-export function useDocuments(): TailoredDocument[] {
+/** Returns the documents of `jobId`, or of all jobs if it is omitted: newest first, without pending deletions. */
+export function useDocuments(jobId?: string): TailoredDocument[] {
   const documents = useRecords('documents');
-  const held = useHeldDeletions((state) => state.ids);
+  const deletedIds = usePendingDeletions((state) => state.ids);
   return useMemo(
-    () => documents.filter(({ id }) => !held.includes(id)).sort((a, b) => b.createdAt - a.createdAt),
-    [documents, held],
+    () =>
+      documents
+        .filter((document) => (!jobId || document.jobId === jobId) && !deletedIds.includes(document.id))
+        .sort((a, b) => b.createdAt - a.createdAt),
+    [documents, deletedIds, jobId],
   );
 }

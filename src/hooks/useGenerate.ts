@@ -16,6 +16,7 @@ import { useFullProfile } from './useProfile';
 import { useUserData } from './useUserData';
 
 export interface Generation {
+  jobId: string;
   blockers: Blocker[];
   starting: boolean;
   /** Why the last start failed. Nothing was written or charged. */
@@ -34,6 +35,7 @@ export function useGenerate(
   const queryClient = useQueryClient();
   const blockers = generationBlockers({
     profile: useFullProfile(),
+    job,
     sections: choices.sections,
     consented: useConsent().granted,
     balance: useBalance(),
@@ -73,5 +75,11 @@ export function useGenerate(
     });
   }
 
-  return { blockers, starting: isPending, failure: error && reasonOf(error, GENERAL_FAILURES), start };
+  return {
+    jobId: job.id,
+    blockers,
+    starting: isPending,
+    failure: error && reasonOf(error, GENERAL_FAILURES),
+    start,
+  };
 }

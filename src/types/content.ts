@@ -66,11 +66,25 @@ const omissionSchema = z.object({
 });
 export type Omission = z.infer<typeof omissionSchema>;
 
+/** The keys of `contact` and `target`. */
+export const DETAIL_KEYS = [
+  'fullName',
+  'email',
+  'phone',
+  'location',
+  'title',
+  'company',
+  'contactPerson',
+] as const;
+export type DetailKey = (typeof DETAIL_KEYS)[number];
+
 const sharedContentSchema = z.object({
   /** With contact details switched off, only the name is filled in. */
   contact: contactSchema,
   /** The job that it was written for. */
   target: z.object({ title: z.string(), company: z.string(), contactPerson: z.string().nullable() }),
+  /** The keys of `contact` and `target` that the user has edited in this document. */
+  overriddenDetails: z.array(z.enum(DETAIL_KEYS)).optional(),
   /** Every fact of the enabled sections, cited or not, and the cited parts of the ad. */
   sources: z.array(sourceSchema),
   omissions: z.array(omissionSchema),

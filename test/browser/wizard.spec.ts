@@ -217,10 +217,9 @@ test('a document whose call never arrived is called failed only once the server 
   });
   await signIn(page, user);
   await page.getByRole('tab', { name: 'Documents' }).click();
-  const row = page.getByRole('button', { name: /CV.*Failed/s });
-  await expect(row).toBeVisible();
+  await expect(page.getByRole('button', { name: /CV.*Failed/s })).toBeVisible();
   await context.setOffline(true);
-  await row.click();
+  await page.getByRole('button', { name: /CV.*Writing/s }).click();
   await expect(shown(page, 'Waiting for a connection')).toBeVisible();
   await expect(shown(page, 'No credits were charged')).toHaveCount(0);
 

@@ -102,7 +102,7 @@ test('offline, expo-print gets A4 pages with their margins, and expo-sharing the
   });
   expect(nameIn(sharedUri())).toBe(`${FILE_NAME}.pdf`);
   const shared = await new File(sharedUri()).bytes();
-  expect((await PDFDocument.load(shared)).getTitle()).toBe('CV – Signe Bækgaard Sørensen – Grønhøj A/S');
+  expect((await PDFDocument.load(shared)).getTitle()).toBe('CV – Signe Bækgaard Møller – Grønhøj A/S');
   expect(await localPdfStore.get(put.mock.lastCall![0])).toEqual(shared);
   expect(printed.exists).toBe(false);
 
@@ -141,4 +141,15 @@ test('deleting a document removes its PDFs once Undo has gone', async () => {
   expect(screen.queryByText('Undo')).toBeNull();
   expect(await localPdfStore.get(key)).toBeNull();
   expect(new File(sharedUri()).exists).toBe(false);
+});
+
+test('one Undo restores consecutively deleted documents', async () => {
+  await openApp('/documents', { records: { documents: [DRAFT, { ...DRAFT, id: 'cv-2' }] } });
+  const deleteButtons = await screen.findAllByLabelText('Delete CV – Nordlys Booking');
+  for (const deleteButton of deleteButtons) fireEvent.press(deleteButton);
+  expect(await screen.findByText('2 documents deleted')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Undo'));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getAllByText('CV – Nordlys Booking')).toHaveLength(2);
 });

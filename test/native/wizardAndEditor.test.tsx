@@ -110,3 +110,26 @@ test('above the keyboard a letter keeps only its page indicator and Save', async
   act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(screen.getByText('Export PDF')).toBeOnTheScreen();
 });
+
+test('closing an entry sheet with an invalid date keeps the stored date', async () => {
+  const cv = tracedCv(PROFILE);
+  await openApp('/editor/draft-1', { records: { documents: [draftOf(cv)] } });
+  fireEvent.press(await screen.findByText(/Sept? 2022 - present/));
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Start'), 'soon'));
+  await press('Close');
+
+  expect(await screen.findByText(/that change wasn't saved/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Start')).toBeNull();
+  expect(screen.getByText(/Sept? 2022 - present/)).toBeOnTheScreen();
+});
+
+test('a phone number that changed in the profile can be applied to an existing CV', async () => {
+  const cv = tracedCv(PROFILE);
+  const outdatedCv = { ...cv, contact: { ...cv.contact, phone: '11 11 11 11' } };
+  await openApp('/editor/draft-1', { records: { documents: [draftOf(outdatedCv)] } });
+  expect(await screen.findByText('Changed since this was written: your phone number.')).toBeOnTheScreen();
+  await press('Update this document');
+
+  expect(await screen.findByText(cv.contact.phone, { exact: false })).toBeOnTheScreen();
+  expect(screen.queryByText('Update this document')).toBeNull();
+});

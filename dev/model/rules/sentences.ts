@@ -1,7 +1,7 @@
-import { namesCompany } from '../../../functions/src/tailoring/checks/company';
 import { stockPhrasesIn } from '../../../functions/src/tailoring/checks/wording';
 import { splitParts } from '../../../functions/src/tailoring/material/evidence';
 import { lowered, thePosition } from '../../../functions/src/tailoring/opening';
+import { namesCompany } from '../../../src/domain/generation/company';
 import { detectLanguage } from '../../../src/domain/text/language';
 import { asSentence, countWords } from '../../../src/domain/text/sentences';
 import { cite, piecesOf, ranked, statementsOf, type Asked, type Job, type Piece } from './material';

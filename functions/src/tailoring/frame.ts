@@ -1,3 +1,4 @@
+import { copyDetails } from '../../../src/domain/editing/copiedDetails';
 import type { DocumentContent } from '../../../src/types/content';
 import type { Brief } from './brief';
 import { sourcesOf, type Verdict } from './draft';
@@ -11,16 +12,12 @@ export function frameOf(
   { profile: { profile }, job, choices, facts, ad }: Brief,
   verdicts: Verdict[],
 ): Pick<DocumentContent, 'contact' | 'target' | 'sources'> {
-  const { fullName, email, phone, location } = profile;
   const cited = new Set(verdicts.flatMap(sourcesOf));
   const kept = bestWithin(SOURCE_CHARACTERS, [...facts, ...ad.filter((part) => cited.has(part))], (fact) =>
     cited.has(fact) ? 2 : Number(fact.kind === 'heading' || fact.section !== 'experience'),
   );
   return {
-    contact: choices.sections.includes('contact')
-      ? { fullName, email, phone, location }
-      : { fullName, email: '', phone: '', location: '' },
-    target: { title: job.title, company: job.company, contactPerson: job.contactPerson?.trim() || null },
+    ...copyDetails(profile, job, choices.sections),
     sources: kept.map(({ id, text, section, entryId, label, kind }) => ({
       id,
       text,

@@ -1,8 +1,8 @@
+import { namesCompany, spokenName } from '../../../src/domain/generation/company';
 import { countWords, tidy } from '../../../src/domain/text/sentences';
 import type { Language } from '../../../src/types/common';
 import type { Line } from '../../../src/types/content';
 import type { Brief } from './brief';
-import { namesCompany, spokenName } from './checks/company';
 import { sourcesOf, type Draft } from './draft';
 import { isFromAd } from './material/facts';
 

@@ -1,7 +1,7 @@
+import { namesCompany } from '../../../src/domain/generation/company';
 import { asSentence } from '../../../src/domain/text/sentences';
 import type { Line, Omission } from '../../../src/types/content';
 import type { Brief } from './brief';
-import { namesCompany } from './checks/company';
 import { placeholdersIn, stockPhrasesIn } from './checks/wording';
 import { addressesEmployer, sourcesOf, type Place, type Verdict } from './draft';
 import { employerOf, withHeadings, type Fact } from './material/facts';

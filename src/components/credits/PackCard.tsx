@@ -56,7 +56,7 @@ export function PackCard({ pack: { credits, price }, busy, disabled, onBuy }: Pr
 
 const styles = StyleSheet.create({
   card: { padding: GUTTER },
-  text: { flexGrow: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexShrink: 1 },
   price: {
     minHeight: TOUCH_TARGET,
     minWidth: 100,

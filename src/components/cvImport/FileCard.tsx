@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 import { CORNER, GUTTER, SECTION_GAP } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
+import { Touchable } from '../shared/Touchable';
 import { FILE_LIMITS } from './ReadFailure';
 
 interface Props {
@@ -18,13 +19,7 @@ export function FileCard({ readingName, disabled, onPress }: Props): ReactElemen
   const { t } = useTranslation('cvImport');
   const { colors } = useAppTheme();
   return (
-    <TouchableRipple
-      role="button"
-      borderless
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={styles.ripple}
-    >
+    <Touchable role="button" disabled={disabled} onPress={() => onPress()} style={styles.ripple}>
       <View aria-live="polite" style={[styles.card, { borderColor: colors.outline }]}>
         {readingName ? (
           <ActivityIndicator aria-hidden size={40} />
@@ -36,7 +31,7 @@ export function FileCard({ readingName, disabled, onPress }: Props): ReactElemen
         </Text>
         <Hint centred>{t('file.formats', FILE_LIMITS)}</Hint>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

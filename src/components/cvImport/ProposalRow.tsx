@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { changesTo, type Proposal } from '../../domain/cvImport/proposals';
 import { useLanguage } from '../../hooks/useLanguage';
 import { GUTTER, layout } from '../../styles/metrics';
@@ -9,6 +9,7 @@ import { useAppTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 import { IconAction } from '../shared/IconAction';
 import { Tag } from '../shared/Tag';
+import { Touchable } from '../shared/Touchable';
 import { isIncomplete, linesOf } from './describeProposal';
 
 interface Props {
@@ -52,7 +53,7 @@ export function ProposalRow({ proposal, ticked, onToggle, onCorrect }: Props): R
   ].filter(Boolean);
   return (
     <View style={styles.row}>
-      <TouchableRipple role="checkbox" aria-checked={ticked} onPress={() => onToggle()} style={layout.fill}>
+      <Touchable role="checkbox" aria-checked={ticked} onPress={() => onToggle()} style={layout.fill}>
         <View style={styles.content}>
           <Icon
             source={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -82,7 +83,7 @@ export function ProposalRow({ proposal, ticked, onToggle, onCorrect }: Props): R
             ) : null}
           </View>
         </View>
-      </TouchableRipple>
+      </Touchable>
       <View style={styles.action}>
         <IconAction
           icon="pencil-outline"

@@ -7,7 +7,7 @@ import { DocumentRow } from './DocumentRow';
 
 export function JobDocuments({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
-  const documents = useDocuments().filter((document) => document.jobId === jobId);
+  const documents = useDocuments(jobId);
   return (
     <Section title={t('common:tabs.documents')}>
       {documents.length === 0 && <Hint>{t('noneForJob')}</Hint>}

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSheetActions } from '../../hooks/useSheetActions';
 import { Button } from '../shared/Button';
 import { Hint } from '../shared/Hint';
 import { Sheet } from '../shared/Sheet';
 
 interface Props {
   title: string;
-  /** The sheet stays open while one of them holds something that could not be saved. */
+  /** Done keeps the sheet open while a form has an invalid value. Dismissing it discards that value. */
   forms: { finish: () => Promise<boolean> }[];
   onClose: () => void;
   children: ReactNode;
@@ -16,16 +17,18 @@ interface Props {
 export function DetailsSheet({ title, forms, onClose, children }: Props): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
 
-  async function close(): Promise<void> {
-    const saved = await Promise.all(forms.map(({ finish }) => finish()));
-    if (saved.every(Boolean)) onClose();
+  async function saveForms(): Promise<boolean> {
+    const results = await Promise.all(forms.map(({ finish }) => finish()));
+    return results.every(Boolean);
   }
+
+  const { submitSheet, dismissSheet } = useSheetActions(saveForms, onClose);
 
   return (
     <Sheet
       title={title}
-      onClose={close}
-      footer={<Button grow mode="filled" label={t('common:done')} onPress={close} />}
+      onClose={dismissSheet}
+      footer={<Button grow mode="filled" label={t('common:done')} onPress={submitSheet} />}
     >
       <Hint>{t('thisDocumentOnly')}</Hint>
       {children}

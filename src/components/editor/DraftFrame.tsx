@@ -8,12 +8,15 @@ import type { JobPosting } from '../../types/job';
 import { PageIndicator } from '../preview/PageIndicator';
 import { PreviewModal } from '../preview/PreviewModal';
 import { Button } from '../shared/Button';
+import { Panel } from '../shared/Panel';
+import { Row } from '../shared/Row';
 import { Screen } from '../shared/Screen';
 import { DraftActions } from './DraftActions';
 import { ExportedNotice } from './ExportedNotice';
 import { JobHeading } from './JobHeading';
 import { MatchingLetter } from './MatchingLetter';
 import { OrderSheet, type Order } from './OrderSheet';
+import { OutdatedDetailsNotice } from './OutdatedDetailsNotice';
 import { PaneTabs, type Pane } from './PaneTabs';
 
 interface Props {
@@ -63,12 +66,22 @@ export function DraftFrame({ draft, job, children, evidence, status, unsaved }: 
         <JobHeading job={job}>
           {draft.type === 'cv' && <PageIndicator document={draft} content={draft.content} />}
         </JobHeading>
+        <OutdatedDetailsNotice draft={draft} job={job} />
         {exported && <ExportedNotice draft={draft} job={job} />}
         {exported && letterOffer}
         <PaneTabs type={draft.type} value={chosenPane} onChange={setPane} />
         {/* Stays mounted, so that coming back to it is instant. */}
         <View style={[styles.pane, pane !== 'document' && styles.hidden]}>
           {children}
+          <Panel flush>
+            <Row
+              icon="palette-outline"
+              title={t('previewAndTheme')}
+              description={t(`common:themes.${draft.theme}`)}
+              disabled={unsaved}
+              onPress={preview}
+            />
+          </Panel>
           {!exported && letterOffer}
         </View>
         {pane === 'evidence' && <View style={styles.pane}>{evidence}</View>}

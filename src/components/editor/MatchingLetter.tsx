@@ -1,10 +1,9 @@
-import { maxBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCredits, GENERATION_COST } from '../../domain/credits';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useRecords } from '../../hooks/useRecords';
 import type { Language } from '../../types/common';
 import { Panel } from '../shared/Panel';
 import { Row } from '../shared/Row';
@@ -25,14 +24,9 @@ export const MatchingLetter = memo(function MatchingLetter({
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const cost = formatCredits(GENERATION_COST, useLanguage());
-  const letters = useRecords('documents').filter(
-    (other) =>
-      other.jobId === jobId &&
-      other.type === 'letter' &&
-      other.language === language &&
-      other.state !== 'failed',
+  const letter = useDocuments(jobId).find(
+    (document) => document.type === 'letter' && document.language === language && document.state !== 'failed',
   );
-  const letter = maxBy(letters, ({ createdAt }) => createdAt);
   return (
     <Panel flush>
       {letter ? (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { applicationOf } from '../../domain/board/status';
 import { useUserData } from '../../hooks/useUserData';
 import { confirm } from '../../store/feedback';
 import type { JobPosting } from '../../types/job';
@@ -17,7 +18,7 @@ export function JobActions({ job }: { job: JobPosting }): ReactElement {
   async function remove(): Promise<void> {
     const question = {
       title: t('detail.deleteTitle'),
-      message: t('detail.deleteMessage'),
+      message: t(applicationOf(job) ? 'detail.deleteAppliedMessage' : 'detail.deleteMessage'),
       confirmLabel: t('common:delete'),
       destructive: true,
     };

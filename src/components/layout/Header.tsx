@@ -37,7 +37,9 @@ export function Header({ title, tab, actions, onBack = goBack }: HeaderProps): R
           role="heading"
           aria-level={1}
           variant="titleLarge"
-          numberOfLines={2}
+          // Wrapping would split a long Danish compound mid-word.
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           style={styles.title}
         >

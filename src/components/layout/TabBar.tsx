@@ -59,6 +59,8 @@ export function TabBar({
                 <Text
                   variant={wide ? 'labelLarge' : 'labelMedium'}
                   maxFontSizeMultiplier={wide ? undefined : 1.1}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   style={{ color }}
                 >
                   {t(`tabs.${name}`)}

@@ -14,7 +14,13 @@ export function ExperienceFields<Output>({
   return (
     <>
       <FormField control={control} name="role" label={t('experience.role')} />
-      <FormField control={control} name="employer" label={t('experience.employer')} autoCapitalize="words" />
+      <FormField
+        control={control}
+        name="employer"
+        label={t('experience.employer')}
+        hint={t('experience.employerHint')}
+        autoCapitalize="words"
+      />
       <PeriodFields control={control} />
       <FormField
         control={control}

@@ -30,7 +30,7 @@ export function Guidance({ full }: { full: FullProfile }): ReactElement | null {
           <Row
             key={`${topic} ${entry?.id}`}
             icon="lightbulb-on-outline"
-            title={t(`advice.${topic}`, { employer: entry?.employer || entry?.role })}
+            title={t(`advice.${topic}`, { employer: entry?.employer })}
             onPress={() => (entry ? openProfilePart('experience', entry.id) : openProfilePart(PARTS[topic]))}
           />
         ))}

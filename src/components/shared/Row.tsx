@@ -51,7 +51,11 @@ export function Row({
       <View style={styles.row}>
         {icon && <Icon source={icon} size={24} color={ink ?? colors.primary} />}
         <View style={[layout.fill, styles.text]}>
-          <Text variant="bodyLarge" style={{ color: ink ?? colors.onSurface }}>
+          <Text
+            variant="bodyLarge"
+            android_hyphenationFrequency="normal"
+            style={{ color: ink ?? colors.onSurface }}
+          >
             {title}
           </Text>
           {description ? <Hint>{description}</Hint> : null}

@@ -12,7 +12,7 @@ import { BlockerNotice } from './BlockerNotice';
 
 /** The cost, and whatever stands in the way. Shown wherever a document can be ordered. */
 export function GenerationTerms({
-  generation: { blockers, failure },
+  generation: { jobId, blockers, failure },
 }: {
   generation: Generation;
 }): ReactElement {
@@ -29,7 +29,7 @@ export function GenerationTerms({
         message={t('costHint')}
       />
       {blockers.map((blocker) => (
-        <BlockerNotice key={blocker} blocker={blocker} />
+        <BlockerNotice key={blocker} blocker={blocker} jobId={jobId} />
       ))}
       {ModelNotice && <ModelNotice />}
     </View>

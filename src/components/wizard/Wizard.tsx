@@ -45,7 +45,7 @@ export function Wizard({ job, type }: { job: JobPosting; type: DocumentType }): 
       <StepHeading step={step} steps={steps} />
       {/* Said at once, so that nobody goes through every step to hear it. */}
       {index === 0 && generation.blockers.includes('empty_profile') && (
-        <BlockerNotice blocker="empty_profile" />
+        <BlockerNotice blocker="empty_profile" jobId={job.id} />
       )}
       {step === 'sections' && <SectionsStep choices={choices} onChoose={choose} />}
       {step === 'positioning' && <PositioningStep choices={choices} onChoose={choose} />}

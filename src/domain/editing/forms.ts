@@ -8,6 +8,7 @@ import type { Contact } from '../../types/profile';
 import { formatDay } from '../dates/format';
 import { parseDay } from '../dates/parse';
 import { itemForm, periodForm, periodValues, type ItemValues } from '../profile/forms';
+import { overrideDetails } from './copiedDetails';
 import type { Edit } from './lists';
 
 // What the user types in the Editor is theirs. These rules refuse only what a document cannot hold,
@@ -25,8 +26,8 @@ export const senderForm = z.object({
 });
 
 export function withSender<Content extends DocumentContent>(values: Contact): Edit<Content> {
-  const fitting = pickBy(values, (value, name) => senderForm.shape[name].safeParse(value).success);
-  return (content) => ({ ...content, contact: { ...content.contact, ...fitting } });
+  const validValues = pickBy(values, (value, name) => senderForm.shape[name].safeParse(value).success);
+  return overrideDetails(validValues);
 }
 
 type RecipientValues = Record<'company' | 'contactPerson' | 'date', string>;
@@ -49,8 +50,7 @@ export function withRecipient(
   today: string,
 ): Edit<LetterContent> {
   return (letter) => ({
-    ...letter,
-    target: { ...letter.target, company, contactPerson: contactPerson || null },
+    ...overrideDetails<LetterContent>({ company, contactPerson })(letter),
     date: parseDay(date, today) ?? letter.date,
   });
 }

@@ -53,7 +53,7 @@ export const summaryForm = z.object({
 export const experienceForm = z
   .object({
     role: requiredText(LIMITS.name),
-    employer: requiredText(LIMITS.name),
+    employer: optionalText(LIMITS.name),
     ...periodShape,
     description: optionalText(LIMITS.paragraph),
     achievements: z

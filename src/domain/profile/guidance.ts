@@ -16,6 +16,8 @@ export function adviceFor({ profile, experience, education, items }: FullProfile
   const general = (topic: GeneralTopic, applies: boolean): Advice[] => (applies ? [{ topic }] : []);
   const perJob = (topic: JobTopic, applies: (entry: ExperienceEntry) => boolean): Advice[] =>
     experience
+      // An entry without `employer` is typically leave, which needs no achievements.
+      .filter((entry) => entry.employer !== '')
       .slice(0, JOBS_THAT_MATTER)
       .filter(applies)
       .map((entry) => ({ topic, entry }));

@@ -45,7 +45,7 @@ export const account: typeof english = {
       title: 'Du bestemmer',
       text: 'Intet sendes, før du beder om det, og du kan trække dit samtykke tilbage under Indstillinger. Resten af Lapel virker uden.',
     },
-    agree: 'Accepter',
+    agree: 'Giv samtykke',
     decline: 'Ikke nu',
   },
   firstLoad: {

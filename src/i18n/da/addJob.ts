@@ -36,10 +36,10 @@ export const addJob: typeof english = {
     rate_limited: 'Du har prøvet mange links i dag. Indsæt opslagets tekst, eller prøv igen i morgen.',
   },
   fields: {
-    text: 'Beskrivelse',
+    text: 'Jobopslag',
     textPlaceholder: 'Indsæt hele jobopslaget',
     textLength: '{{length}} tegn (fra {{min}} til {{max}})',
-    title: 'Stillingsbetegnelse',
+    title: 'Stilling',
     company: 'Virksomhed',
     filledIn: 'Hentet fra opslaget. Tjek, at det passer.',
     notShown: 'Det fremgår ikke tydeligt af opslaget, så skriv det selv.',
@@ -54,7 +54,7 @@ export const addJob: typeof english = {
     title: 'Redigér job',
     companyMissing:
       'Det fremgik ikke af siden, hvem arbejdsgiveren er. Udfyld virksomheden, for din ansøgning indleder med den.',
-    reread: 'Find dem i beskrivelsen igen',
+    reread: 'Find dem i opslaget igen',
     rereadDone: 'Kravene er fundet på ny',
   },
 };

@@ -14,7 +14,7 @@ export const credits: typeof english = {
     loading: 'Henter priser fra butikken',
     unavailable: 'Priserne kan ikke hentes, prøv igen',
     offline: 'Gå på nettet for at se priser og købe kreditter.',
-    worth: "{{documents}} CV'er eller ansøgninger",
+    worth: '{{documents}} CV’er eller ansøgninger',
     buy: 'Køb {{credits}} kreditter for {{price}}',
     terms:
       'Du betaler én gang via din appbutik. Kreditterne udløber ikke og kan også bruges i vores andre apps.',

@@ -47,7 +47,7 @@ export const cvImport: typeof english = {
     fullName: 'Navn',
     email: 'E-mail',
     phone: 'Telefon',
-    location: 'Bopæl',
+    location: 'By eller adresse',
     headline: 'Overskrift',
     summary: 'Profiltekst',
   },

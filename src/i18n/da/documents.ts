@@ -26,7 +26,11 @@ export const documents: typeof english = {
   },
   states: { generating: 'Skrives', draft: 'Kladde', failed: 'Mislykket', exported: 'Eksporteret' },
   delete: 'Slet {{name}}',
-  deleted: { cv: 'CV’et er slettet', letter: 'Ansøgningen er slettet' },
+  deleted: {
+    cv: 'CV’et er slettet',
+    letter: 'Ansøgningen er slettet',
+    several: '{{count}} dokumenter er slettet',
+  },
   noneForJob: 'Her vises de CV’er og ansøgninger, du laver til jobbet.',
   theme: 'Tema',
   themes: {
@@ -37,7 +41,7 @@ export const documents: typeof english = {
   pages: {
     fits: 'Kan stå på én side',
     nearlyFull: 'Kan lige stå på én side',
-    overflows: 'Fylder mere end én side. Kort teksten ned, eller prøv et andet tema.',
+    overflows: 'Fylder over én side. Kort teksten ned.',
     one: '1 side',
     several: '{{pages}} sider',
     many: '{{pages}} sider. De fleste arbejdsgivere forventer en eller to.',

@@ -30,7 +30,7 @@ export const jobs: typeof english = {
   },
   detail: {
     title: 'Job',
-    edit: 'Rediger job',
+    edit: 'Redigér job',
     tailorCv: 'Målret CV',
     writeLetter: 'Skriv ansøgning',
     openAd: 'Åbn opslaget',
@@ -45,6 +45,8 @@ export const jobs: typeof english = {
     delete: 'Slet job',
     deleteTitle: 'Vil du slette jobbet?',
     deleteMessage: 'Jobbets CV’er og ansøgninger slettes også. Det kan ikke fortrydes.',
+    deleteAppliedMessage:
+      'Jobbets CV’er og ansøgninger slettes også, og det forsvinder fra din joblog. Det kan ikke fortrydes.',
   },
   log: {
     title: 'Joblog',

@@ -2,7 +2,7 @@ import type { match as english } from '../en/match';
 
 export const match: typeof english = {
   title: 'Dit match',
-  editRequirements: 'Rediger krav',
+  editRequirements: 'Redigér krav',
   metLabel: 'Opfyldte krav',
   count: '{{met}} af {{total}}',
   nothingToCount: 'Opslaget beder ikke om noget, som en profil kan vise.',
@@ -20,7 +20,7 @@ export const match: typeof english = {
       message: 'Din profil viser en god del af det. Tryk på et krav, hvis du kan mere, end der står.',
     },
     weak: {
-      title: 'Ikke meget at gå efter endnu',
+      title: 'Din profil viser kun lidt endnu',
       message:
         'Lapel ved kun det, der står i din profil. Tryk på et krav for at tilføje det, du har udeladt.',
     },

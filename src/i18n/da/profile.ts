@@ -44,6 +44,7 @@ export const profile: typeof english = {
     empty: 'Tilføj job, praktik eller frivilligt arbejde',
     role: 'Stilling',
     employer: 'Arbejdsgiver',
+    employerHint: 'Lad feltet stå tomt ved fx freelancearbejde eller barsel.',
     description: 'Det lavede du',
     descriptionHint: 'Opgaver, værktøjer og samarbejdspartnere. Stikord er nok.',
     achievements: 'Resultater',

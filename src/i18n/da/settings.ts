@@ -22,7 +22,7 @@ export const settings: typeof english = {
     intro: 'Kontoen for {{email}} slettes på vores servere og på dine enheder. Det kan ikke fortrydes.',
     work: {
       title: 'Dine job og dokumenter',
-      text: "Alle job, noter, CV'er, ansøgninger og gemte PDF'er. Filer, du har sendt eller gemt andre steder, bliver ikke slettet.",
+      text: 'Alle job, noter, CV’er, ansøgninger og gemte PDF’er. Filer, du har sendt eller gemt andre steder, bliver ikke slettet.',
     },
     profile: { title: 'Din profil', text: 'Den deles med vores andre apps og forsvinder også derfra.' },
     credits: { title: 'Dine kreditter', text: 'Ubrugte kreditter går tabt, også i vores andre apps.' },
@@ -42,7 +42,7 @@ export const settings: typeof english = {
     review: 'Se mere',
     unstored: 'Lageret er fuldt. Hold Lapel åben, til dine ændringer er sendt.',
     storageFull: 'Lageret er fuldt. Ældre dokumenter kan nu kun åbnes online.',
-    unreadable: 'Nogle af dine data kan ikke vises i denne version. Opdater Lapel.',
+    unreadable: 'Nogle af dine data kan ikke vises i denne version. Opdatér Lapel.',
     dismiss: 'Skjul beskeden',
   },
   unsent: {

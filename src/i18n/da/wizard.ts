@@ -56,6 +56,11 @@ export const wizard: typeof english = {
       message: 'Din profil har ikke noget navn at sætte på dokumentet.',
       action: 'Gå til Profil',
     },
+    incomplete_job: {
+      title: 'Udfyld først jobbet',
+      message: 'Dokumentet nævner stillingen og virksomheden, og en af delene mangler.',
+      action: 'Redigér job',
+    },
     no_sections: {
       title: 'Intet at skrive ud fra',
       message:

@@ -24,7 +24,7 @@ export const documents = {
   },
   states: { generating: 'Generating', draft: 'Draft', failed: 'Failed', exported: 'Exported' },
   delete: 'Delete {{name}}',
-  deleted: { cv: 'CV deleted', letter: 'Cover letter deleted' },
+  deleted: { cv: 'CV deleted', letter: 'Cover letter deleted', several: '{{count}} documents deleted' },
   noneForJob: 'The CVs and cover letters that you make for this job appear here.',
   theme: 'Theme',
   themes: {
@@ -35,7 +35,7 @@ export const documents = {
   pages: {
     fits: 'Fits on one page',
     nearlyFull: 'Fits on one page, with little room left',
-    overflows: 'Longer than one page. Shorten the text or try another theme.',
+    overflows: 'Longer than one page. Shorten the text.',
     one: '1 page',
     several: '{{pages}} pages',
     many: '{{pages}} pages. Most employers expect one or two.',

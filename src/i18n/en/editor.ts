@@ -75,6 +75,23 @@ export const editor = {
     unsourced: "A line didn't pass the check and was left out.",
   },
   thisDocumentOnly: 'Changes here apply to this document only.',
+  invalidFieldDiscarded: "A field had an error, so that change wasn't saved",
+  previewAndTheme: 'Preview and theme',
+  outdated: {
+    message: 'Changed since this was written: {{details}}.',
+    action: 'Update this document',
+    updated: 'Updated',
+    updatedCheckText: 'Updated. Check whether the text still uses the old name.',
+    details: {
+      fullName: 'your name',
+      email: 'your email',
+      phone: 'your phone number',
+      location: 'where you live',
+      title: 'the job title',
+      company: 'the company',
+      contactPerson: 'the contact person',
+    },
+  },
   useOwnWords: 'Use my own words',
   ownWordsUsed: 'Changed to your own words',
   comparison: {

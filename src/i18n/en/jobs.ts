@@ -43,6 +43,8 @@ export const jobs = {
     delete: 'Delete job',
     deleteTitle: 'Delete this job?',
     deleteMessage: "Its CVs and cover letters are deleted too. This can't be undone.",
+    deleteAppliedMessage:
+      "Its CVs and cover letters are deleted too, and it leaves your job log. This can't be undone.",
   },
   log: {
     title: 'Job log',

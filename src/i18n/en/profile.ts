@@ -42,6 +42,7 @@ export const profile = {
     empty: 'Add a job, an internship or voluntary work',
     role: 'Role',
     employer: 'Employer',
+    employerHint: 'Leave it empty for freelance work or time off, such as parental leave.',
     description: 'What you did',
     descriptionHint: 'Tasks, tools and who you worked with. Notes are fine.',
     achievements: 'Achievements',

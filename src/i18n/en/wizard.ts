@@ -48,6 +48,11 @@ export const wizard = {
       message: 'Your profile has no name to put on the document.',
       action: 'Go to Profile',
     },
+    incomplete_job: {
+      title: 'Complete the job first',
+      message: "The document names the job's title and company, and one of them is missing.",
+      action: 'Edit job',
+    },
     no_sections: {
       title: 'Nothing to write from',
       message: 'Switch on a section that says what you can do, such as Experience, Education or Skills.',

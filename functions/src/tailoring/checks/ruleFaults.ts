@@ -1,12 +1,12 @@
 import { checkLine } from '../../../../src/domain/claims/checkLine';
 import type { Finding } from '../../../../src/domain/claims/finding';
+import { namesCompany, spokenName } from '../../../../src/domain/generation/company';
 import { countWords } from '../../../../src/domain/text/sentences';
 import type { Brief } from '../brief';
 import { addressesEmployer, isVerbatim, sourcesOf, type Draft, type Place } from '../draft';
 import { bestWithin } from '../material/budget';
 import { splitParts } from '../material/evidence';
 import { employerOf, isFromAd, ownParts, withHeadings, type Fact } from '../material/facts';
-import { namesCompany, spokenName } from './company';
 import { placeholdersIn, stockPhrasesIn } from './wording';
 
 const FINDINGS: Record<Finding['kind'], string> = {

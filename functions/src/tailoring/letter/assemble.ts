@@ -1,8 +1,9 @@
 import { maxBy, sumBy, uniq } from 'es-toolkit';
-import { countWords, tidy } from '../../../../src/domain/text/sentences';
+import { namesCompany } from '../../../../src/domain/generation/company';
+import { formatGreeting } from '../../../../src/domain/generation/greeting';
+import { countWords } from '../../../../src/domain/text/sentences';
 import type { LetterContent, Line } from '../../../../src/types/content';
 import type { Brief } from '../brief';
-import { namesCompany, spokenName } from '../checks/company';
 import type { Verdict } from '../draft';
 import { frameOf } from '../frame';
 import { thePosition, withCompanyNamed } from '../opening';
@@ -11,17 +12,14 @@ import { settle } from '../settle';
 
 const MOST_WORDS = 400;
 
-function courtesies({ job, choices }: Brief): { greeting: string; signOff: string; subject: string } {
-  const person = tidy(job.contactPerson ?? '');
+function getStandardPhrases({ job, choices }: Brief): { signOff: string; subject: string } {
   const position = thePosition(job.title, choices.language);
   return {
     da: {
-      greeting: `Kære ${person || spokenName(job.company) || 'ansættelsesudvalg'}`,
       signOff: 'Med venlig hilsen',
       subject: `Ansøgning til ${position}`,
     },
     en: {
-      greeting: `Dear ${person || 'Hiring Manager'},`,
       signOff: 'Kind regards,',
       subject: `Application for ${position}`,
     },
@@ -40,7 +38,8 @@ function shortened(paragraphs: Line[][], company: string): Line[][] | undefined 
 export function assembleLetter(verdicts: Verdict[], brief: Brief): LetterContent {
   const { lines, omissions } = settle(verdicts, brief);
   const frame = frameOf(brief, verdicts);
-  const { greeting, signOff, subject } = courtesies(brief);
+  const greeting = formatGreeting(frame.target, brief.choices.language);
+  const { signOff, subject } = getStandardPhrases(brief);
   // The headline and each paragraph have a place of their own.
   const [headline = [], opening = [], ...rest] = uniq(verdicts.map(({ place }) => place)).map((place) =>
     lines.filter((placed) => placed.place === place).map(({ line }) => line),

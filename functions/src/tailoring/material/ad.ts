@@ -1,8 +1,8 @@
 import { sumBy, uniqBy } from 'es-toolkit';
+import { namesCompany } from '../../../../src/domain/generation/company';
 import { relevanceTo } from '../../../../src/domain/matching/relevance';
 import { tidy } from '../../../../src/domain/text/sentences';
 import type { JobPosting } from '../../../../src/types/job';
-import { namesCompany } from '../checks/company';
 import { adSentences, type AdSentence } from './adSentences';
 import { bestWithin } from './budget';
 import type { Fact } from './facts';

@@ -31,7 +31,6 @@ const EntryFields = memo(function EntryFields({ control, section, isNew }: Field
   const { t } = useTranslation('profile');
   return (
     <>
-      {' '}
       <FormField control={control} name="title" label={t(LABELS[section].title)} autoFocus={isNew} />
       <FormField
         control={control}
@@ -65,7 +64,7 @@ export function EntrySheet({ cv, section, entry }: OpenEntry & { cv: CvContent }
       editing={editing}
       isBlank={`${part.title}${part.organisation}`.trim() === '' && part.lines.length === 0}
       onOwnWords={own ? () => editing.replace(own.fields, own.source) : undefined}
-      mayClose={finish}
+      saveFields={finish}
     >
       <EntryFields control={control} section={section} isNew={editing.isNew} />
     </PartSheet>

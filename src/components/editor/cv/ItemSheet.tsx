@@ -27,7 +27,7 @@ export function ItemSheet({ cv, section, item }: OpenItem & { cv: CvContent }): 
     <PartSheet
       title={WORDING[material.language].headings[section]}
       editing={editing}
-      mayClose={finish}
+      saveFields={finish}
       isBlank={[part.label, part.detail, part.url].join('').trim() === ''}
       onOwnWords={own ? () => editing.replace(own.fields, own.source) : undefined}
     >

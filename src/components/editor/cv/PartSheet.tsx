@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CvPart } from '../../../hooks/useCvPart';
+import { useSheetActions } from '../../../hooks/useSheetActions';
 import { toast } from '../../../store/feedback';
 import type { Traced } from '../../../types/content';
 import { Button } from '../../shared/Button';
@@ -17,8 +18,8 @@ interface Props<Part extends Traced> {
   /** A part that is left blank is removed. */
   isBlank: boolean;
   onOwnWords?: () => void;
-  /** Whether all that is typed could be saved. The sheet stays open until it could. */
-  mayClose?: () => Promise<boolean>;
+  /** Resolves to false if a field is invalid. Omitted for fields without validation. */
+  saveFields?: () => Promise<boolean>;
   /** The fields. */
   children: ReactNode;
 }
@@ -28,7 +29,7 @@ export function PartSheet<Part extends Traced>({
   editing,
   isBlank,
   onOwnWords,
-  mayClose,
+  saveFields,
   children,
 }: Props<Part>): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
@@ -42,15 +43,23 @@ export function PartSheet<Part extends Traced>({
     if (undo) toast(t('cv.removed'), { label: t('common:undo'), onPress: undo });
   }
 
-  async function close(): Promise<void> {
-    if (isBlank && isInCv) remove(editing.isNew ? null : editing.restore);
-    else if (!mayClose || (await mayClose())) open(null);
+  const removeOnClose = isBlank && isInCv;
+
+  async function savePart(): Promise<boolean> {
+    return removeOnClose || !saveFields ? true : saveFields();
   }
+
+  function closeSheet(): void {
+    if (removeOnClose) remove(editing.isNew ? null : editing.restore);
+    else open(null);
+  }
+
+  const { submitSheet, dismissSheet } = useSheetActions(savePart, closeSheet);
 
   return (
     <Sheet
       title={isInCv && count > 1 ? t('cv.position', { title, position: index + 1, total: count }) : title}
-      onClose={close}
+      onClose={dismissSheet}
       footer={
         <>
           <Deferred>
@@ -81,7 +90,7 @@ export function PartSheet<Part extends Traced>({
               />
             </View>
           </Deferred>
-          <Button grow mode="filled" label={t('common:done')} onPress={close} />
+          <Button grow mode="filled" label={t('common:done')} onPress={submitSheet} />
         </>
       }
     >

@@ -43,13 +43,22 @@ test.each([
   [[], {}],
   [['no_credits'], { balance: 0.4 }],
   [['no_sections'], { sections: ['contact', 'interests'] }],
+  [['incomplete_job'], { job: { title: 'Chef', company: '' } }],
   [['no_name'], { profile: { ...PROFILE, profile: { ...PROFILE.profile, fullName: ' ' } } }],
   [
     ['offline', 'empty_profile', 'no_consent', 'no_credits'],
     { profile: EMPTY, online: false, consented: false, balance: 0 },
   ],
 ])('blockers: %j', (blockers, circumstances) => {
-  const ready = { profile: PROFILE, sections: SECTION_KEYS, consented: true, balance: 0.5, online: true };
+  const job = { title: 'Chef', company: 'Søby Kro' };
+  const ready = {
+    profile: PROFILE,
+    job,
+    sections: SECTION_KEYS,
+    consented: true,
+    balance: 0.5,
+    online: true,
+  };
   expect(generationBlockers({ ...ready, ...circumstances })).toEqual(blockers);
 });
 

@@ -114,7 +114,7 @@ it('numbers the pages, and names the applicant on those without a letterhead', a
   const pdf = await printManuscript({ content: sampleCv('da'), language: 'da', theme: 'classic' }, printer);
   expect(popplerPages(pdf).map((page) => page.trim().split('\n').at(-1))).toEqual([
     'Side 1 af 2',
-    'Signe Bækgaard Sørensen · Side 2 af 2',
+    'Signe Bækgaard Møller · Side 2 af 2',
   ]);
 });
 

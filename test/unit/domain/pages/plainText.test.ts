@@ -15,7 +15,7 @@ describe('plainText', () => {
       body: 'Kære Mette\r\n\r\n \n\nHer  er jeg.\n\nMed venlig hilsen\nSigne\n',
     };
     expect(linesOf(letter, 'da').join('\n').split('\n\n')).toEqual([
-      'Signe Bækgaard Sørensen\nAarhus N · +45 00 11 22 33 · signe@example.com',
+      'Signe Bækgaard Møller\nAarhus N · +45 00 11 22 33 · signe@example.com',
       '7. januar 2027',
       'Grønhøj Mejeri\nAtt.: Mette Højlund',
       letter.headline,

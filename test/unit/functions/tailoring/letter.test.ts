@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { Cue } from '../../../../dev/model/script';
-import { namesCompany } from '../../../../functions/src/tailoring/checks/company';
 import { thePosition } from '../../../../functions/src/tailoring/opening';
+import { namesCompany } from '../../../../src/domain/generation/company';
 import type { LetterContent } from '../../../../src/types/content';
 import { example, generate, pagesByTheme } from './generate';
 

@@ -38,7 +38,7 @@ describe('completePdf', () => {
 
     const pdf = await completePdf(bare, job);
     expect(await pdfInfo(pdf)).toMatchObject({
-      Title: 'CV – Signe Bækgaard Sørensen – Grønhøj Mejeri',
+      Title: 'CV – Signe Bækgaard Møller – Grønhøj Mejeri',
       Language: 'da',
     });
     expect(await pdfLinks(pdf)).toEqual(LINKS);
