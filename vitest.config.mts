@@ -5,6 +5,8 @@ export default defineConfig({
     // Set here, so that a test run alone never aims at a real project.
     setupFiles: ['dev/aimAtEmulators.ts'],
     env: { TZ: 'Europe/Copenhagen' },
+    // The default leaves one core idle, which halves the throughput on a two-core machine.
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

@@ -1,6 +1,8 @@
 import which from 'which';
 
 const CANDIDATES = [
+  // Preferred: without the browser UI, a test needs about half the CPU time.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

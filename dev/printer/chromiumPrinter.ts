@@ -18,6 +18,8 @@ export function chromiumPrinter(): ChromiumPrinter {
       try {
         browser ??= await chromium.launch({
           executablePath: findChromium(),
+          // chromium-headless-shell hints fonts by default, which changes glyph widths in the PDF.
+          args: ['--font-render-hinting=none'],
           handleSIGINT: false,
           handleSIGTERM: false,
         });

@@ -219,7 +219,7 @@ test('a document whose call never arrived is called failed only once the server 
   await page.getByRole('tab', { name: 'Documents' }).click();
   await expect(page.getByRole('button', { name: /CV.*Failed/s })).toBeVisible();
   await context.setOffline(true);
-  await page.getByRole('button', { name: /CV.*Writing/s }).click();
+  await page.getByRole('button', { name: /CV.*Generating/s }).click();
   await expect(shown(page, 'Waiting for a connection')).toBeVisible();
   await expect(shown(page, 'No credits were charged')).toHaveCount(0);
 

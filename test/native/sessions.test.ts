@@ -7,6 +7,9 @@ import { doc, onSnapshot } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { Sessions } from '../../src/services/auth/sessions';
 
+// The mocked runTransaction never settles, so real request timeouts would keep the process alive.
+jest.useFakeTimers();
+
 let sessions: Sessions;
 let stopSessions: () => void;
 let deleteAccountCall: { resolve: (response: object) => void; reject: (error: Error) => void };

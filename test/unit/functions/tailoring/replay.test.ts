@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { CASE_NAMES, CASES, type CaseName } from '../../../../dev/model/replays/cases/cases';
 import { faithfulReplies, plantedIn, plantedReplies } from '../../../../dev/model/replays/replies';
 import { fits, type Cue } from '../../../../dev/model/script';
-import { namesCompany } from '../../../../functions/src/tailoring/checks/company';
+import { namesCompany } from '../../../../src/domain/generation/company';
 import { detectLanguage } from '../../../../src/domain/text/language';
 import type { LetterContent } from '../../../../src/types/content';
 import { example, generate, pagesByTheme, tracedIn, wordsOf } from './generate';
