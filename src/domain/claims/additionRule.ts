@@ -1,12 +1,13 @@
-import { sumBy } from 'es-toolkit';
 import { isConjunction, splitAround, splitBefore, splitPhrases, spoken } from '../text/clauses';
 import type { Passage } from '../text/passage';
 import { implies, isContent, isSpecific, type Term } from '../text/terms';
-import { hasConcept, MOSTLY, support, wordingOf, type Wording } from '../text/wording';
+import { isPastTense } from '../text/verbs';
+import { hasConcept, holdsWhole, MOSTLY, support, type Wording } from '../text/wording';
 import { anyOf, wordSet } from '../text/wordSet';
-import { hasCognate, isEchoed } from './echo';
+import { isEchoed } from './echo';
 import type { Finding } from './finding';
 import { findingAt, isIn, type Reading } from './reading';
+import { isDuty, measureUnusedSource, type UnusedSource } from './unusedSource';
 
 interface Addition {
   phrase: Term[];
@@ -15,6 +16,8 @@ interface Addition {
   isGrounded: boolean;
   /** One more member of a list, with no ground of its own. */
   isExtra: boolean;
+  /** The phrase starts with a verb of its own. */
+  isPredicate: boolean;
   isResult: boolean;
   isGain: boolean;
 }
@@ -30,14 +33,9 @@ const LEADS_TO = anyOf(
   `(?<=^ )(which|hvilket|som (gav|fik|førte)|resulting|leading to|(reduc|increas|improv|cutt|sav|boost|rais|lower|winn)ing)`,
 );
 
-/** It takes three everyday words to say what one word of the trade does. */
-const EVERYDAY_WORD = 0.34;
-const REWORDED_FROM = 0.5;
+const MIN_DISTINCTIVE_TERMS = 3;
+const MIN_RARE_WORD_LENGTH = 9;
 const GAINS = wordSet('increase reduce improve');
-
-function isDuty(term: Term): boolean {
-  return term.kind === 'subject' && !term.isName;
-}
 
 /** The line without a heading that the rest of it explains. */
 function withoutHeading(terms: Term[], isGround: (term: Term) => boolean): Term[] {
@@ -46,15 +44,6 @@ function withoutHeading(terms: Term[], isGround: (term: Term) => boolean): Term[
   );
   const explanation = splitAround(terms, EXPLAINS)?.after ?? (at > 0 ? terms.slice(at) : []);
   return explanation.some(isGround) ? explanation : terms;
-}
-
-/** A source's opening "Chef at ..." says who, not what. */
-function workIn({ terms }: Passage): Term[] {
-  const isHeading = (phrase: Term[]): boolean => phrase.slice(0, 3).some(({ kind }) => kind === 'occupation');
-  return splitPhrases(terms)
-    .filter((phrase, at, all) => at > 0 || all.length === 1 || !isHeading(phrase))
-    .flat()
-    .filter((term) => isDuty(term) || term.kind === 'general' || term.ids[0] === 'hold');
 }
 
 /** New words that stand together in the line and in another text, as a term of the trade does: "sous vide". */
@@ -81,44 +70,84 @@ function isMeans(term: Term, phrase: Term[]): boolean {
   return term.ids.length === 0 && BY_MEANS_OF.test(spoken(phrase.slice(0, phrase.indexOf(term))));
 }
 
-/** How much of the sources' work the line leaves unused, in words of the trade. */
-function leftOverIn({ sources, terms }: Reading): number {
-  const written = wordingOf(terms);
-  const isUnused = (term: Term): boolean =>
-    support(term, written) < MOSTLY && (term.parts.length > 0 || !hasCognate(term, terms));
-  const work = sources.flatMap(workIn);
-  const unused = work.filter(isUnused);
-  const isReworded = unused.length > work.length * REWORDED_FROM;
-  return Math.max(
-    Math.floor(sumBy(unused, (term) => (isDuty(term) ? 1 : EVERYDAY_WORD))),
-    isReworded ? 1 : 0,
-  );
+/**
+ * Whether `term` is a second compound with the head of one that the line already repeats: in "søfragt og
+ * luftfragt", a source's "søfragt" cannot support both.
+ */
+function isSiblingCompound(term: Term, { claimed, sources, cited }: Reading): boolean {
+  const [modifier] = term.parts;
+  const head = term.parts[term.parts.length - 1];
+  if (!modifier || !head || !isSpecific(modifier) || support(term, cited) >= MOSTLY) return false;
+  if (isEchoed(modifier, { terms: sources.flatMap(({ terms }) => terms), wording: cited })) return false;
+  return claimed.some((other) => other.parts.at(-1)?.form === head.form && holdsWhole(other, cited));
+}
+
+function startsWithVerb(phrase: Term[]): boolean {
+  return isPastTense(phrase.find((term) => !isConjunction(term)));
+}
+
+/** Returns `phrases[index]` without the verb or the prepositional tail that it may share with its neighbours. */
+function getCore(phrases: Term[][], index: number, isNew: (term: Term) => boolean): Term[] {
+  const [phrase = [], next] = phrases.slice(index);
+  const isPredicate = startsWithVerb(phrase);
+  // In "sold cruises and flights", the verb belongs to both objects.
+  if (isPredicate && phrase.length === 2 && next?.some(isConjunction) && !startsWithVerb(next))
+    return phrase.slice(1);
+  // "Collected payment from the customers" is new work, even where the customers are not.
+  const [core = []] = splitBefore(phrase, (term, termIndex) => {
+    const minNewTerms = index > 0 && (isPredicate || phrase[termIndex + 1]?.isName) ? 1 : 2;
+    return term.kind === 'function' && phrase.slice(0, termIndex).filter(isNew).length >= minNewTerms;
+  });
+  return core;
 }
 
 /** Each member of the line's lists, with the words in it that the sources do not echo. */
-function additionsIn(reading: Reading): Addition[] {
+function findAdditions(reading: Reading, unused: UnusedSource): Addition[] {
   const given = { terms: reading.sources.flatMap(({ terms }) => terms), wording: reading.cited };
-  const backed = new Set(reading.claimed.filter((term) => isContent(term) && isEchoed(term, given)));
+  const backed = new Set(
+    reading.claimed.filter(
+      (term) => isContent(term) && isEchoed(term, given) && !isSiblingCompound(term, reading),
+    ),
+  );
   const isGround = (term: Term): boolean => isSpecific(term) && backed.has(term);
   const isNew = (term: Term): boolean =>
     isDuty(term) && !backed.has(term) && (!reading.isTranslated || term.ids.length > 0);
   const claimed = withoutHeading(reading.claimed, isGround);
   const isGrounded = claimed.some(isGround);
-  return splitPhrases(claimed).map((phrase, at) => {
-    // "Collected payment from the customers" is new work, even where the customers are not.
-    const [core = []] = splitBefore(
-      phrase,
-      (term, index) => term.kind === 'function' && phrase.slice(0, index).filter(isNew).length > 1,
-    );
+  return splitPhrases(claimed).map((phrase, at, phrases) => {
+    const isPredicate = startsWithVerb(phrase);
+    const core = unused.termCount === 0 ? getCore(phrases, at, isNew) : phrase;
     return {
       phrase,
       added: phrase.filter(isNew),
       isGrounded,
       isExtra: isGrounded && claimed.some(isConjunction) && !core.some(isGround),
+      isPredicate,
       isResult: at > 0 && LEADS_TO.test(spoken(phrase)),
       isGain: phrase.some((term) => GAINS.has(term.ids[0] ?? '') && !backed.has(term)),
     };
   });
+}
+
+/** Whether the line is a source sentence word for word, followed by the addition's phrase. */
+function extendsVerbatimSource({ phrase }: Addition, { terms, sources }: Reading): boolean {
+  const preceding = terms.filter((term) => isContent(term) && term.end <= (phrase[0]?.start ?? 0));
+  return sources.length === 1 && spoken(preceding) === spoken(sources[0]?.terms.filter(isContent) ?? []);
+}
+
+/** Whether the line takes only a name from its sources, and all of its work from one other fact. */
+function isReattributed(added: Term[], { claimed, cited, others, isTranslated }: Reading): boolean {
+  // A paraphrase in a few common words can occur in another fact by chance.
+  const isDistinctive =
+    added.length >= MIN_DISTINCTIVE_TERMS ||
+    added.some(({ ids, form }) => ids.length === 0 && form.length >= MIN_RARE_WORD_LENGTH);
+  return (
+    !isTranslated &&
+    isDistinctive &&
+    claimed.filter(isDuty).every((term) => added.includes(term)) &&
+    claimed.some((term) => term.isName && holdsWhole(term, cited)) &&
+    others.some(({ wording }) => added.every((term) => holdsWhole(term, wording)))
+  );
 }
 
 /**
@@ -127,15 +156,22 @@ function additionsIn(reading: Reading): Addition[] {
  */
 export function checkAdditions(reading: Reading): Finding[] {
   const { line, cited, others, vacancy, isTranslated } = reading;
-  const additions = additionsIn(reading).filter(({ added }) => added.length > 0);
-  const leftOver = leftOverIn(reading);
-  const surplus = sumBy(additions, ({ added }) => added.length) - leftOver;
+  const unused = measureUnusedSource(reading);
+  const additions = findAdditions(reading, unused).filter(({ added }) => added.length > 0);
+  const allAdded = additions.flatMap(({ added }) => added);
+  if (isReattributed(allAdded, reading)) return [findingAt('moved', allAdded, reading)];
+  const surplus = allAdded.length - unused.budget;
+  const hasNoSource = ({ added, isExtra, isPredicate }: Addition): boolean =>
+    (isExtra && isPredicate && added.length > 1 ? unused.predicateBudget : unused.budget) === 0;
 
-  function isTakenFrom(texts: Passage[], taken: Term[], { phrase, isExtra, isGrounded }: Addition): boolean {
+  function isTakenFrom(texts: Passage[], taken: Term[], addition: Addition): boolean {
+    const { phrase, isExtra, isGrounded } = addition;
     // In a translation, one word may just be a sense that the vocabulary lacks.
     if (taken.length <= (isTranslated ? 1 : 0)) return false;
     const isTermOfTrade = isQuoted(taken, texts, line) || taken.some((term) => isMeans(term, phrase));
-    const isPlainAddition = leftOver === 0 && (isExtra || (isTermOfTrade && isGrounded));
+    const isPlainAddition =
+      hasNoSource(addition) &&
+      ((isExtra && taken.length >= unused.termCount) || (isTermOfTrade && isGrounded));
     const outweighs = taken.length > 1 && surplus > 0 && (isExtra || (texts === others && isTermOfTrade));
     return isPlainAddition || outweighs || taken.some((term) => isMachine(term, cited));
   }
@@ -147,7 +183,9 @@ export function checkAdditions(reading: Reading): Finding[] {
       if (isTakenFrom(texts, taken, addition))
         return [findingAt(texts === others ? 'moved' : 'from_ad', taken, reading)];
     }
-    const isInvented = (isResult && (isGain || surplus > 1)) || (isExtra && added.length > 1);
-    return leftOver === 0 && isInvented ? [findingAt('addition', added, reading)] : [];
+    const isInvented =
+      (isResult && (isGain || surplus > 1)) ||
+      (isExtra && (added.length > 1 || extendsVerbatimSource(addition, reading)));
+    return hasNoSource(addition) && isInvented ? [findingAt('addition', added, reading)] : [];
   });
 }

@@ -3,6 +3,7 @@ import { checkAdditions } from './additionRule';
 import { checkCredentials } from './credentialRule';
 import { checkFigures } from './figureRule';
 import type { Finding } from './finding';
+import { checkInvolvement } from './involvementRule';
 import { checkLevels } from './levelRule';
 import { checkNames } from './nameRule';
 import { checkNegations } from './negationRule';
@@ -16,6 +17,7 @@ const RULES = [
   checkCredentials,
   checkRank,
   checkShare,
+  checkInvolvement,
   checkLevels,
   checkNames,
   checkAdditions,

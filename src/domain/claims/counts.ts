@@ -62,6 +62,8 @@ export function countsTheSame(stated: Count, given: Count): boolean {
 
 export function restates(stated: Count, given: Count, all: Count[]): boolean {
   if (stated.per && given.per && stated.per !== given.per) return false;
+  if (stated.bound === 'over' && given.bound === 'under' && sizeOf(stated) >= sizeOf(given)) return false;
+  if (!stated.unit && given.operands?.includes(stated.value)) return true;
   const isReversed =
     stated.isStartingPoint && !given.isStartingPoint && all[all.indexOf(given) - 1]?.isStartingPoint;
   if (isReversed && !isCalendarYear(stated)) return false;

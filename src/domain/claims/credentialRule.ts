@@ -30,6 +30,7 @@ const ALSO_VERBS = wordSet('registered qualified educated authorised licensed ud
 const APPROVED = wordSet('registreret godkendt approved');
 const BEFORE_ADJECTIVE = wordSet("a an am i'm fully newly");
 const BEFORE_FIELD = wordSet('in i of as som til to');
+const IN_PROGRESS = wordSet('during throughout started began');
 const PAST_TENSE = /(ed|ede|te)$/;
 
 function credentialOf(term: Term, phrase: Term[]): string | undefined {
@@ -37,6 +38,9 @@ function credentialOf(term: Term, phrase: Term[]): string | undefined {
   if (APPROVED.has(term.lower) && phrase[at + 1]?.kind === 'occupation' && isOwnRole(phrase.slice(at + 1), 0))
     return 'authorisation';
   if (term.kind !== 'credential' || term.lower === 'education') return undefined;
+  // "During my apprenticeship" names a period, and claims no completion.
+  if (term.form === 'apprenticeship' && phrase.slice(0, at).some(({ lower }) => IN_PROGRESS.has(lower)))
+    return undefined;
   const describesPerson =
     phrase.slice(at + 1, at + 4).some(({ kind }) => kind === 'occupation') ||
     BEFORE_FIELD.has(phrase[at + 1]?.lower ?? '') ||

@@ -23,13 +23,35 @@ const CATEGORIES: [RegExp, (term: Term) => boolean][] = [
 /** "From 900 to 450" gives a change of 450 and of 50%. */
 function followsFromChange(stated: Count, given: Count[]): boolean {
   return given.some((from, index) => {
-    const to = given.slice(index + 1).find((figure) => !figure.isIncidental);
+    const to = given
+      .slice(index + 1)
+      .find((figure) => !figure.isIncidental && !(from.unit && isCalendarYear(figure)));
     if (!to || !from.isStartingPoint || isCalendarYear(from)) return false;
-    const change = Math.abs(sizeOf(to) - sizeOf(from));
+    // In "from 4 hours to 2" the second figure inherits the unit.
+    const unit = to.unit ?? (to.counted.length === 0 ? from.unit : null);
+    const change = Math.abs(sizeOf({ ...to, unit }) - sizeOf(from));
     if (stated.unit?.dimension === from.unit?.dimension && admits(stated, change)) return true;
     return (
       stated.unit?.dimension === 'percent' && admits(stated, (100 * change) / sizeOf(from), ROUNDING_SLACK)
     );
+  });
+}
+
+/** "9 out of 10" follows from "9/10". */
+function followsFromOperands({ operands }: Count, given: Count[]): boolean {
+  return (
+    !!operands &&
+    given.some((_, index) => operands.every((value, offset) => given[index + offset]?.value === value))
+  );
+}
+
+/** "In two years" follows from a change "from 2 million in 2022 to 2.5 million in 2024". */
+function followsFromChangePeriod(stated: Count, given: Count[]): boolean {
+  if (stated.unit?.size !== YEAR) return false;
+  return given.some((from, index) => {
+    const [startYear, , endYear] = given.slice(index + 1);
+    if (!from.isStartingPoint || !startYear || !endYear) return false;
+    return [startYear, endYear].every(isCalendarYear) && endYear.value - startYear.value === stated.value;
   });
 }
 
@@ -69,6 +91,8 @@ function followsFromList(stated: Count, given: Count[], { sources }: Reading): b
 export function isDerived(stated: Count, given: Count[], reading: Reading): boolean {
   return (
     followsFromChange(stated, given) ||
+    followsFromChangePeriod(stated, given) ||
+    followsFromOperands(stated, given) ||
     followsFromSum(stated, given) ||
     followsFromDates(stated, reading) ||
     followsFromList(stated, given, reading)

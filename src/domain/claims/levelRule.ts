@@ -1,7 +1,7 @@
 import { splitPhrases, spoken } from '../text/clauses';
 import { headOf, type Term } from '../text/terms';
 import { hasConcept, support } from '../text/wording';
-import { anyOf, wordSet } from '../text/wordSet';
+import { anyOf, wordSet, type WordPattern } from '../text/wordSet';
 import type { Finding } from './finding';
 import { findingAt, type Reading } from './reading';
 
@@ -20,7 +20,7 @@ function isOverstated(
   phrase: Term[],
   { claimed, cited, sources, isTranslated }: Reading,
 ): boolean {
-  const says = (pattern: RegExp): boolean => sources.some(({ terms }) => pattern.test(spoken(terms)));
+  const says = (pattern: WordPattern): boolean => sources.some(({ terms }) => pattern.test(spoken(terms)));
   if (term.ids.includes('native') || term.ids.includes('fluent')) {
     return claimed.some(({ kind }) => kind === 'language') && !(term.ids.includes('fluent') && says(FLUENT));
   }

@@ -16,6 +16,7 @@ const ENGLISH_COMMON_WORD =
 const INFLECTED = /(ed|ing|ly|ede|[^aeiou]te|ende|else|isk|ig|en|et)$/;
 const PRODUCT_SHAPE = /[^ -][A-ZÆØÅ\d#+]/;
 const ACRONYM = /^[A-ZÆØÅ&]{2,5}s?$/;
+const DANISH_INSTITUTION_PREFIX = /\b[Tt]he (Royal )?Danish ([A-Z][a-z]+ (and |of |for )?){0,4}$/;
 const AFTER_SUBJECT = wordSet('was is hired employed var er ansatte');
 const EVERYDAY_ACRONYMS = wordSet('IT HR PR QA QC UX UI KPI KPIs B2B B2C');
 
@@ -45,6 +46,15 @@ function replacesAcronym(term: Term, originals: Term[], { terms }: Reading): boo
   return ACRONYM.test(term.text) && originals.some(isDropped);
 }
 
+/** A Danish institution has an English name of its own: "Kriminalforsorgen" is "the Danish Prison Service". */
+function isInDanishInstitutionName(term: Term, { line, terms, sources }: Reading): boolean {
+  const isUntranslated = (name: Term): boolean => terms.some(({ lower }) => lower === name.lower);
+  return (
+    DANISH_INSTITUTION_PREFIX.test(line.slice(0, term.start)) &&
+    sources.some((source) => source.terms.some((name) => name.isName && !isUntranslated(name)))
+  );
+}
+
 /** English gives capitals to titles, subjects and departments, which are translated and not copied. */
 function isTranslationOf(texts: Passage[], term: Term, reading: Reading): boolean {
   const originals = texts
@@ -56,6 +66,7 @@ function isTranslationOf(texts: Passage[], term: Term, reading: Reading): boolea
   const isCommon =
     term.ids.length > 0 ||
     isHeading ||
+    isInDanishInstitutionName(term, reading) ||
     (ENGLISH_COMMON_WORD.test(term.lower) && !isNamedIn(reading.others, term));
   return (reading.language === 'en' && isCommon) || hasCognate(term, originals);
 }

@@ -13,9 +13,23 @@ const RESERVED = anyOf(`without, zero, free, un\\S+ed, avoid\\S*, prevent\\S*, c
   \\S+fri[et]?, undg\\S+, forebyg\\S+, kommende, \\S*studerende, læser, læste, læst, studeret, tager,
   forbereder, påbegyndt, afslutter, færdiggør, tidligere, indtil, interesse, på vej, planlagt`);
 
+const DELEGATION = anyOf(`(coordinat|manag|supervis|overs|arrang|liais|outsourc|refer)\\S+, led, external,
+  (sub)?contractors?, (koordiner|samarbejd|udliciter|ekstern|bestil|henvis)\\S*, ledede, styrede, tilsyn,
+  watched, observed, shadowed, overværede, observerede`);
+
+/** Returns the hedged source terms, except delegated work that the line also presents as delegated. */
+function findHedgedTerms({ sources, terms }: Reading): Set<Term> {
+  const hedges = sources.flatMap((source) => [...hedgesIn(source.terms)]);
+  return new Set(
+    hedges
+      .filter(([, hedge]) => hedge !== 'delegated' || !DELEGATION.test(spoken(terms)))
+      .map(([term]) => term),
+  );
+}
+
 /** What the sources deny, hope for or have only begun may not be stated as a fact. */
 export function checkNegations(reading: Reading): Finding[] {
-  const hedged = new Set(reading.sources.flatMap(({ terms }) => [...hedgesIn(terms).keys()]));
+  const hedged = findHedgedTerms(reading);
   if (hedged.size === 0) return [];
   const doubtful = wordingOf([...hedged]);
   const certain = wordingOf(

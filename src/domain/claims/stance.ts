@@ -81,7 +81,9 @@ function partiesIn(sentence: Term[], { language, isCompany }: Setting): Party[] 
 /** In "With 14 shops, Norvik is ..." the opening describes the company, since the main clause is about it. */
 function leadsUpToCompany(sentence: Term[], parties: Party[]): boolean {
   const isSubject = (at: number): boolean =>
-    sentence.slice(at, at + 1).some(opensClause) || cues.AUXILIARIES.has(sentence[at - 1]?.lower ?? '');
+    sentence.slice(at, at + 1).some(opensClause) ||
+    cues.AUXILIARIES.has(sentence[at - 1]?.lower ?? '') ||
+    cues.DANISH_INVERTED_VERBS.has(sentence[at - 1]?.lower ?? '');
   const at = parties.findIndex((party, index) => party && (party !== 'company' || isSubject(index)));
   return parties[at] === 'company' && sentence.slice(at).some(({ kind }) => kind === 'function');
 }
@@ -89,6 +91,15 @@ function leadsUpToCompany(sentence: Term[], parties: Party[]): boolean {
 function stanceOfDescription(clause: Term[], cites: boolean): Stance {
   const isRecord = clause.some(({ kind, ids }) => kind === 'credential' || cues.OWN_RECORD.has(ids[0] ?? ''));
   return cues.HAVING_READ.test(spoken(clause)) || (!cites && !isRecord) ? 'outlook' : 'claim';
+}
+
+/** "A new ward with 48 beds needs porters who ..." describes the vacancy. */
+function statesNeed(clause: Term[]): boolean {
+  const subject = splitAround(clause, cues.NEEDS)?.before ?? [];
+  return (
+    cues.NOUN_PHRASE_OPENING.test(subject[0]?.lower ?? '') &&
+    !subject.some(({ lower }) => cues.RELATIVE_PRONOUNS.has(lower))
+  );
 }
 
 function openingStance(sentence: Term[], parties: Party[], cites: boolean): Stance {
@@ -103,7 +114,9 @@ function openingStance(sentence: Term[], parties: Party[], cites: boolean): Stan
   const looksAhead =
     cues.WISH.test(spoken(isPersonal ? clause : clause.slice(0, 3))) ||
     cues.THE_VACANCY.test(spoken(clause.slice(0, 4)));
-  return looksAhead || !cites || opening.includes('company') ? 'outlook' : 'claim';
+  return looksAhead || (!isPersonal && statesNeed(clause)) || !cites || opening.includes('company')
+    ? 'outlook'
+    : 'claim';
 }
 
 /** "... and look forward to" and "... og har" go on without repeating the "I". */

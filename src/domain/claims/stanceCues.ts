@@ -56,3 +56,9 @@ export const ANY_EMPLOYER = {
 export const DANISH_PRESENT_TENSE = /^(har|er|vil|kan|skal|går|står|gør|får|[a-zæøå]{2,}er)( |$)/;
 export const PAST_TENSE =
   /^([a-zæøå]+(ed|ede|te)|was|had|have|ran|led|built|made|took|did|sold|taught|var|har|havde|stod)( |$)/;
+
+/** Danish puts the verb before the subject after a fronted phrase: "Som byens ældste bageri står Holm for ...". */
+export const DANISH_INVERTED_VERBS = wordSet('står går gør får viser tilbyder giver ligger spiller virker');
+export const NEEDS = anyOf('requires, calls for, will (need|take|require), kræver, stiller( \\S+)? krav');
+export const NOUN_PHRASE_OPENING = /^(an?|the|e[nt]|de[nt]|at|.+ing)$/;
+export const RELATIVE_PRONOUNS = wordSet('that which who where what der som hvor hvad');

@@ -74,7 +74,10 @@ function readFact(text: string, entry: EntryText, language: Language, heading: s
     ...passage,
     terms,
     wording,
-    prospects: hedges.size === 0 ? wording : wordingOf(own.filter((term) => hedges.get(term) !== 'denied')),
+    prospects:
+      hedges.size === 0
+        ? wording
+        : wordingOf(own.filter((term) => !hedges.has(term) || hedges.get(term) === 'pending')),
     clauses: once(() =>
       isProse && /[,;]/.test(text)
         ? splitBefore(terms, (term) => opensClause(term) && !/[(:]/.test(term.gap)).map(wordingOf)

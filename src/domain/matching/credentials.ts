@@ -49,6 +49,19 @@ function holdsField(field: Meaning[], fact: Fact, wording: Wording): boolean {
   });
 }
 
+/** A listed registration that names no profession covers the one that the applicant is educated in. */
+function omitImpliedProfession(field: Meaning[], fact: Fact, { facts }: Background): Meaning[] {
+  const isBareRegistration =
+    fact.evidence.section === 'certificates' &&
+    hasConcept(fact.wording, 'authorisation') &&
+    fact.terms.every(({ kind, isName }) => kind !== 'occupation' && (kind !== 'subject' || isName));
+  if (!isBareRegistration) return field;
+  const educations = facts.filter(({ evidence }) => evidence.section === 'education');
+  const isEducatedAs = (title: Meaning): boolean =>
+    educations.some((education) => holdsField([title], education, education.wording));
+  return field.filter((meaning) => meaning.kind !== 'occupation' || !isEducatedAs(meaning));
+}
+
 /** One module is not the diploma, and a vendor's certificate is no education in the trade. */
 function isLesserPaper(papers: string[], field: Meaning[], { terms, wording }: Fact): boolean {
   if (!papers.every((id) => LEVELS.includes(id) || id === 'qualification' || id === 'degree')) return false;
@@ -70,7 +83,8 @@ function judgePaper(papers: string[], subject: Subject, background: Background):
       .map((fact) => {
         const shows = (wording: Wording): boolean =>
           papers.some((id) => isPaper(id, fact, wording, field.length > 0)) &&
-          (holdsField(field, fact, wording) || (needed.length > 0 && holdsField(needed, fact, wording)));
+          (holdsField(omitImpliedProfession(field, fact, background), fact, wording) ||
+            (needed.length > 0 && holdsField(needed, fact, wording)));
         if (fact.terms.length > 0 && shows(fact.wording))
           return { score: isLesserPaper(papers, field, fact) ? PARTLY : MET, evidence: [fact.evidence] };
         return fact.prospects !== fact.wording && shows(fact.prospects)

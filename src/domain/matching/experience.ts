@@ -1,6 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import { splitBefore } from '../text/clauses';
-import { isSpecific, type Term } from '../text/terms';
+import type { Meaning } from '../text/meaning';
+import { headOf, isSpecific, type Term } from '../text/terms';
 import {
   holdsWhole,
   isTellingHead,
@@ -20,6 +21,7 @@ type Run = Term[];
 
 /** Another product of the same kind is no evidence for the one that is named. */
 const WRONG_NAME = 0.5;
+const MISSING_HEAD = 0.5;
 const MOST_LINES = 2;
 
 /** "Danish payroll" goes without saying in a profile that is written in Danish. */
@@ -34,6 +36,17 @@ export function neededTerms(subject: Subject, { language }: Background): Term[] 
   });
 }
 
+/**
+ * Whether `wording` has no trace of the title or the object that a subject ends with: projects do not make a
+ * "project engineer", nor rehabilitation "rehabilitation of children". An unlisted word may have an unknown synonym.
+ */
+function lacksHead(runs: Run[], wording: Wording): boolean {
+  const lastRun = runs[runs.length - 1] ?? [];
+  const isAbsent = (meaning: Meaning): boolean => meaning.ids.length > 0 && support(meaning, wording) === 0;
+  const lacksTitle = lastRun.slice(-1).some((term) => term.kind === 'occupation' && isAbsent(headOf(term)));
+  return lacksTitle || (runs.length === 2 && lastRun.every(isAbsent));
+}
+
 function coverage(runs: Run[], wording: Wording): number {
   const held = sumBy(runs, (run) => run.length * supportOfParts(run, wording));
   if (held === 0) return 0;
@@ -45,6 +58,7 @@ function coverage(runs: Run[], wording: Wording): number {
   if (found.every(({ kind }) => kind === 'language' || kind === 'place')) return 0;
   const share = Math.min(held / terms.length, MOSTLY);
   if (lacking.some(isProperName)) return (held / terms.length) * WRONG_NAME;
+  if (lacksHead(runs, wording) && !found.some(isProperName)) return share * MISSING_HEAD;
   // The product is the telling part of "managing Kubernetes clusters in production".
   return found.some(({ kind }) => kind === 'tool') ? Math.max(share, PARTLY) : share;
 }
@@ -78,10 +92,21 @@ function holdsTogether(run: Run, { facts, wording }: Entry): boolean {
   );
 }
 
+/** An activity and its object must share a line: repairing lifts and driving a van is not "repair of vans". */
+function sharesLine(runs: Run[], { facts }: Entry): boolean {
+  const plainRuns = runs.filter((run) => !run.some(isProperName));
+  if (plainRuns.length < 2) return true;
+  const title = facts[1]?.evidence.label ? facts[0]?.wording : undefined;
+  return facts.some(
+    ({ wording }) => coverage(plainRuns, { has: (key) => wording.has(key) || !!title?.has(key) }) === MET,
+  );
+}
+
 function scoreOf(runs: Run[], entry: Entry, isSlight: () => boolean): number {
   const score = entry.section === 'languages' ? 0 : coverage(runs, entry.wording);
   if (score === 0) return 0;
-  const isScattered = score === MET && !runs.every((run) => holdsTogether(run, entry));
+  const isScattered =
+    score === MET && !(runs.every((run) => holdsTogether(run, entry)) && sharesLine(runs, entry));
   return score * (isScattered || isSlight() ? PARTLY : 1);
 }
 

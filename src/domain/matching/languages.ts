@@ -2,26 +2,26 @@ import { splitPhrases, spoken } from '../text/clauses';
 import type { Meaning } from '../text/meaning';
 import { isSpecific, mentions, type Term } from '../text/terms';
 import { support } from '../text/wording';
-import { anyOf } from '../text/wordSet';
+import { anyOf, wordSet, type WordPattern } from '../text/wordSet';
 import type { Background, Fact } from './background';
 import { isAlternative } from './topic';
 import { allOf, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
 
 const WORKING_LEVEL = 3;
 /** The first that fits decides, so that "very basic" and "near native" are read right. */
-const LEVELS: [RegExp, number][] = [
+const LEVELS: [WordPattern, number][] = [
   [anyOf('c[12], near native'), 4],
   [anyOf('b2'), WORKING_LEVEL],
   [
     anyOf(
-      'b1, intermediate, conversational, moderate, fair, middel, mellem\\S*, samtale\\S*, nogenlunde, rimeligt?, hverdags\\S*',
+      'b1, intermediate, conversational, moderate, fair, ok, okay, get by, klare mig, middel, mellem\\S*, samtale\\S*, nogenlunde, rimeligt?, hverdags\\S*',
     ),
     2,
   ],
   [anyOf('native, mother tongue, first language, modersmål\\S*, indfødt'), 5],
   [
     anyOf(
-      'a[12], basics?, beginner, elementary, little, limited, some, school, rusty, few words, lidt, basalt?, basis, begynder\\S*, grundlæggende, smule, skole\\S*, begrænset',
+      'a[12], basics?, beginner, elementary, little, limited, some, school, rusty, few words, phrases, tourist, gcse, (?<!to )learning, lidt, turist\\S*, gloser, få ord, basalt?, basis, begynder\\S*, grundlæggende, smule, skole\\S*, begrænset',
     ),
     1,
   ],
@@ -34,6 +34,7 @@ const LEVELS: [RegExp, number][] = [
 ];
 const OF_LANGUAGE = ['language', 'fluent', 'native', 'communication'];
 
+const UNDERSTANDING = wordSet('understand forstå forstår');
 const USES = [...OF_LANGUAGE, 'talk', 'write', 'read', 'communicator'];
 
 function languageOf(term: Term): Meaning | undefined {
@@ -62,10 +63,17 @@ export function isAboutLanguage(terms: Term[]): boolean {
   return standsAlone && (namesUse || !terms.some(isOther));
 }
 
+/** Whether `terms` claim reading or understanding a language, and neither speaking nor writing it. */
+function isReceptiveOnly(terms: Term[]): boolean {
+  const mentionsAny = (ids: string[]): boolean => terms.some((term) => ids.some((id) => mentions(term, id)));
+  const isReceptive = mentionsAny(['read']) || terms.some(({ form }) => UNDERSTANDING.has(form));
+  return isReceptive && !mentionsAny(['talk', 'write']) && levelIn(terms) === undefined;
+}
+
 function levelHeld(language: Meaning, fact: Fact): number {
   if (support({ ...language, parts: [] }, fact.wording) < 1) return 0;
   if (fact.evidence.section !== 'languages' && !isAboutLanguage(fact.terms)) return 0;
-  return levelOf(language, fact.terms);
+  return isReceptiveOnly(fact.terms) ? WORKING_LEVEL - 1 : levelOf(language, fact.terms);
 }
 
 /** The level that stands beside the language, or else the line's. */

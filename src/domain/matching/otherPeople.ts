@@ -8,7 +8,7 @@ const TEAMS = wordSet('team department');
 const UNDERTAKINGS = ['project', 'move', 'migrate', 'introduce', 'change', 'campaign', 'meeting', 'task'];
 const RESPONSIBLE = { ids: ['responsible'], keys: [conceptKey('responsible')] };
 const LONGEST_OBJECT = 6;
-const DEALING_WITH = anyOf('((to|with) (the|our)|til|med)(?= $)');
+const DEALING_WITH = anyOf('((to|with|by) (the|our)|(til|med|af)( vores)?)(?= $)');
 
 // Having worked with an auditor is not having been one. So the titles of other people get keys of
 // their own, which only a requirement about other people looks for.

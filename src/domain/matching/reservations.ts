@@ -1,9 +1,11 @@
 import { TOOK_PART } from '../claims/shareRule';
-import { spoken } from '../text/clauses';
+import { splitPhrases, spoken } from '../text/clauses';
+import { findOverstatedVerbs } from '../text/involvement';
 import { headOf, implies, mentions, type Term } from '../text/terms';
-import { hasConcept, MOSTLY, support } from '../text/wording';
+import { hasConcept, MOSTLY, support, wordingOf } from '../text/wording';
 import { anyOf } from '../text/wordSet';
 import type { Background, Entry, Fact } from './background';
+import { findAssistedWork, findIncidentalTerms } from './incidentalTerms';
 import { isBarelySpoken } from './languages';
 import type { Subject, Topic } from './topic';
 
@@ -17,8 +19,11 @@ interface Find {
 }
 
 const JUNIORS = ['assistant', 'apprentice', 'volunteer'];
+const SUBORDINATE_RANKS = ['assistant', 'apprentice', 'pupil', 'deputy'];
 const SUITES = ['microsoft office', 'adobe'];
 const BUSINESSES = ['retail', 'ecommerce', 'hospitality'];
+const CONTACT = ['contact', 'collaborate', 'talk'];
+const CLIENT_GROUPS = ['customer', 'b2b', 'b2c', 'authority', 'board', 'supplier'];
 const ONLY_IN_PART = anyOf('only, kun');
 
 function linesHolding(terms: Term[], facts: Fact[]): Fact[] {
@@ -68,6 +73,52 @@ function needsWeakLanguage({ needed, background }: Find): boolean {
   return needed.some((term) => isBarelySpoken(term, background));
 }
 
+/** Whether the entry holds none of `needed` once the terms that `findExcluded` returns are left out. */
+function isHeldOnlyBy(findExcluded: (terms: Term[]) => Term[], { needed, entry }: Find): boolean {
+  const lines = linesHolding(needed, entry.facts);
+  const isExcluded = ({ terms }: Fact): boolean => {
+    const excluded = findExcluded(terms);
+    if (excluded.length === 0) return false;
+    const remaining = wordingOf(terms.filter((term) => !excluded.includes(term)));
+    return needed.every((term) => support(term, remaining) < MOSTLY);
+  };
+  return lines.length > 0 && lines.every(isExcluded);
+}
+
+/** Sending referrals to psychiatry is experience of contact with it, and not of psychiatry. */
+function isIncidentalMention(find: Find): boolean {
+  const asksForContact = find.subject.some((term) =>
+    [...CONTACT, ...CLIENT_GROUPS].some((id) => mentions(term, id)),
+  );
+  return find.entry.section === 'experience' && !asksForContact && isHeldOnlyBy(findIncidentalTerms, find);
+}
+
+/** Assisting in operations is not performing them. */
+function isOnlyAssisted(find: Find): boolean {
+  return find.subject.some((term) => mentions(term, 'perform')) && isHeldOnlyBy(findAssistedWork, find);
+}
+
+/** Using a system is not implementing it. */
+function hasWeakerVerb({ subject, needed, entry }: Find): boolean {
+  if (subject.length < 2) return false;
+  const evidence = linesHolding(needed, entry.facts).flatMap(({ terms }) => terms);
+  return findOverstatedVerbs(subject, evidence).length > 0;
+}
+
+function isSubordinateRank(term: Term): boolean {
+  return SUBORDINATE_RANKS.some((id) => mentions(term, id));
+}
+
+/** An electrician's mate has not worked as an electrician. */
+function hasSubordinateTitle({ needed, entry }: Find): boolean {
+  const title = needed.find(({ kind }) => kind === 'occupation');
+  if (!title || needed.some(isSubordinateRank) || entry.section !== 'experience') return false;
+  const heldTitles = splitPhrases(entry.facts[0]?.terms ?? []).filter(
+    (phrase) => support(title, wordingOf(phrase)) >= MOSTLY,
+  );
+  return heldTitles.length > 0 && heldTitles.every((phrase) => phrase.some(isSubordinateRank));
+}
+
 const RESERVATIONS = [
   isTheoryOrPastime,
   isLimitedSkill,
@@ -75,6 +126,10 @@ const RESERVATIONS = [
   lacksCharge,
   isOneOfSuite,
   needsWeakLanguage,
+  isIncidentalMention,
+  isOnlyAssisted,
+  hasWeakerVerb,
+  hasSubordinateTitle,
 ];
 
 /** Whether the words are there, and yet show less than the ad asks for. */

@@ -16,6 +16,8 @@ export interface Amount {
   scale?: number;
   bound?: Bound;
   isIncidental?: boolean;
+  /** The numerator and denominator of a ratio. */
+  operands?: number[];
 }
 
 const PERCENT = UNITS.get('%');
@@ -51,7 +53,7 @@ const AFTER_SHARE = wordSet(
 );
 const TIMES = new Map(Object.entries({ once: 1, twice: 2, both: 2, begge: 2 }));
 const LARGEST_RATIO = 10;
-const OUT_OF = /^(out of|ud af) /;
+const OUT_OF = /^(out of|ud af)$/;
 
 export function valueIn<Value>(table: [RegExp, Value][], text: string = ''): Value | undefined {
   return table.find(([pattern]) => pattern.test(text))?.[1];
@@ -142,24 +144,29 @@ function amountInWords(words: Word[], language: Language): Amount | null {
   return halfAmount(words, language) ?? impliedAmount(words, language) ?? countedAmount(words, language);
 }
 
+/** Returns the number of words in the ratio connector at `index` ("out of", "in"), or 0 if there is none. */
+function countConnectorWords(words: Word[], index: number): number {
+  const [first, second, third] = words.slice(index, index + 3).map(({ lower }) => lower);
+  if (OUT_OF.test(`${first} ${second}`)) return 2;
+  // "One in five" is a ratio, and "two in six months" is not.
+  return first === 'in' && !UNITS.has(third ?? '') ? 1 : 0;
+}
+
 /** The amount that the words start with. "Nine out of ten" is read as 90%. */
 export function readAmount(words: Word[], language: Language, hasCurrency: boolean): Amount | null {
   const read = (from: number): Amount | null =>
     amountInDigits(words.slice(from), language, hasCurrency) ?? amountInWords(words.slice(from), language);
   const part = read(0);
   if (!part) return null;
-  const isRatio = OUT_OF.test(
-    words
-      .slice(part.length)
-      .map(({ lower }) => lower)
-      .join(' '),
-  );
-  const whole = isRatio ? read(part.length + 2) : null;
-  if (!whole || whole.value <= part.value || whole.value > LARGEST_RATIO) return part;
+  const connectorLength = countConnectorWords(words, part.length);
+  const whole =
+    connectorLength > 0 && words[part.length]?.gap === ' ' ? read(part.length + connectorLength) : null;
+  if (!whole || whole.isIncidental || whole.value <= part.value || whole.value > LARGEST_RATIO) return part;
   return {
     value: (100 * part.value) / whole.value,
-    length: part.length + 2 + whole.length,
+    length: part.length + connectorLength + whole.length,
     unit: PERCENT,
     bound: 'about',
+    operands: [part.value, whole.value],
   };
 }

@@ -1,6 +1,5 @@
 import type { Term } from './terms';
-
-import { wordSet } from './wordSet';
+import { wordSet, type WordPattern } from './wordSet';
 
 const CONTRASTS = wordSet('but although though whereas however selvom skønt dog');
 const CONJUNCTIONS = wordSet('and og samt');
@@ -41,7 +40,7 @@ interface Split {
 }
 
 /** The terms around the first place where an `anyOf` pattern is found. */
-export function splitAround(terms: Term[], pattern: RegExp): Split | null {
+export function splitAround(terms: Term[], pattern: WordPattern): Split | null {
   const match = pattern.exec(spoken(terms));
   if (!match) return null;
   const split: Split = { before: [], found: [], after: [] };

@@ -15,6 +15,8 @@ export interface Figure {
   bound: Bound;
   /** "One" and "first" are seldom meant as figures. They can back one, but claim nothing. */
   isIncidental: boolean;
+  /** The numerator and denominator of a ratio. */
+  operands?: number[];
 }
 
 const BOUNDS: [RegExp, Bound][] = [
@@ -37,6 +39,7 @@ const ENDS_REACH = /^(\d|and$|og$)/;
 const PERCENT_SIGN = /^\+? ?(%|per cent)/;
 const BEFORE_UNIT = /^[ +½.-]{1,2}$/;
 const RANGE = /^ ?(-|–|(down |up )?to|(ned |op )?til) ?$/;
+const IN_YEAR = /(^| )in? (19|20)\d\d$/i;
 const LONGEST_AMOUNT = 10;
 
 /** The "a month" or "monthly" nearest to a figure, looking one way from it. */
@@ -90,6 +93,11 @@ function figureAt(
   };
 }
 
+/** Whether `figure` is the year of "in 2022". */
+function isDate({ start, end }: Figure, text: string): boolean {
+  return IN_YEAR.test(text.slice(Math.max(start - ' in '.length, 0), end));
+}
+
 /** Every figure of a text, in digits or in words, with its unit. */
 export function readFigures(written: string, language: Language): Figure[] {
   const words = readWords(written);
@@ -100,7 +108,12 @@ export function readFigures(written: string, language: Language): Figure[] {
     if (!figure) continue;
     const first = figures[figures.length - 1];
     // In "3-5 years" and "fra 2,4 til 1,1 mio. kr." the first figure has the scale and unit of the second.
-    if (first && !first.unit && RANGE.test(written.slice(first.end, figure.start))) {
+    if (
+      first &&
+      !first.unit &&
+      !isDate(first, written) &&
+      RANGE.test(written.slice(first.end, figure.start))
+    ) {
       const scale = first.value < 1e3 ? (figure.scale ?? 1) : 1;
       figures[figures.length - 1] = {
         ...first,

@@ -1,9 +1,13 @@
 import { isConjunction, opensClause, splitAround, splitBefore, spoken } from './clauses';
 import { isSpecific, mentions, type Term } from './terms';
-import { anyOf } from './wordSet';
+import { findThirdPartyWork } from './thirdPartyWork';
+import { anyOf, type WordPattern } from './wordSet';
 
-/** `denied` is what someone lacks, has lost or only hopes for. `pending` is under way. */
-type Hedge = 'denied' | 'pending';
+/**
+ * `denied` is what someone lacks, has lost or only hopes for. `pending` is under way. `delegated` is
+ * performed by a third party.
+ */
+type Hedge = 'denied' | 'pending' | 'delegated';
 
 export const NEGATION = anyOf(`not(?! only| just| least), cannot, never, neither, yet to, except, apart from,
   other than, bortset fra, undtagen, på nær, lack(s|ing)?, ikke(?! kun| blot| bare| mindst), aldrig, hverken,
@@ -23,14 +27,16 @@ const HOPED =
 const UNDER_WAY = anyOf(`studying, (working|work) towards?, in progress,
   taking \\S+ (\\S+ )?(now|at the moment), tager(?=( \\S+){1,3} (i øjeblikket|lige nu|for tiden)),
   (halfway|partway|midway) through, halvvejs, midt i (min|en|et), under way, underway, enrolled, signed up,
-  booked (for|on|onto), applied for, awaiting, waiting (for|list), pending, expected(?! to [^fgc]),
+  booked (for|on|onto), applied for(?!.* and (got|won|received) ), awaiting, waiting (for|list), pending, expected(?! to [^fgc]),
   expect to, due (in|to (start|be|take|sit)), next (month|year|spring|summer|autumn), næste (måned|år),
   til (foråret|sommer|efteråret), (currently|am|i'm|still|now|started) (learning|taking|completing|doing),
   training (to be|as|for), (?<=^ )learning, (?<!(sætte|satte|sat|kom|komme|kommet) )i gang med, igangværende,
+  (?<=^ | er )i gang(?= $), (?<=^ )(påbegyndt|planlagt|planned|booked)(?= $| \\d),
+  (provisional|learner)(?= (\\S+ )?(licen[cs]e|permit)),
   under uddannelse, studerer, læser (til|på|hd|nu|en), er ved at, (?<=^ )ved at (lære|tage|læse|uddanne),
-  tilmeldt, (søgt|ansøgt) om, afventer, venter på, venteliste, forvente[rst], skal (på|til|starte|tage|op),
+  tilmeldt, (søgt|ansøgt) om(?!.* og (fik|fået) ), afventer, venter på, venteliste, forvente[rst], skal (på|til|starte|tage|op),
   går op til, will (take|sit|start|begin|finish|graduate), about to`);
-const MARKERS: [RegExp, Hedge][] = [
+const MARKERS: [WordPattern, Hedge][] = [
   [LAPSED, 'denied'],
   [UNDER_WAY, 'pending'],
   [NEGATION, 'denied'],
@@ -63,7 +69,7 @@ function subjectOfRemark(earlier: Term[][]): Term[] {
 }
 
 /** The marker's clause from the marker on, or all of it and what it remarks on where nothing follows. */
-function scopeOf(marker: RegExp, clause: Term[], earlier: Term[][]): Term[] {
+function scopeOf(marker: WordPattern, clause: Term[], earlier: Term[][]): Term[] {
   const { before = [], found = [], after = [] } = splitAround(clause, marker) ?? {};
   const isAttribute =
     before.length > 0 && ATTRIBUTE.test(found[0]?.lower ?? '') && namesSomething(after.slice(0, 1));
@@ -84,6 +90,7 @@ function scopeOf(marker: RegExp, clause: Term[], earlier: Term[][]): Term[] {
 export function hedgesIn(terms: Term[]): Map<Term, Hedge> {
   const hedges = new Map<Term, Hedge>();
   splitBefore(terms, opensClause).forEach((clause, index, clauses) => {
+    findThirdPartyWork(clause).forEach((term) => hedges.set(term, 'delegated'));
     const words = spoken(clause);
     for (const [marker, hedge] of MARKERS.filter(([pattern]) => pattern.test(words))) {
       const scope = scopeOf(marker, clause, clauses.slice(Math.max(index - REMARK_REACH, 0), index));

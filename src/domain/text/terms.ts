@@ -45,11 +45,13 @@ export function readTerms(written: string, language: Language): Term[] {
   for (let at = 0, word = words[0]; word; word = words[at]) {
     const { meaning, length } = phraseAt(word, at, words, language);
     at += length;
-    const { form, kind, ids, keys, parts } = meaning;
+    const { form, ids, keys, parts } = meaning;
     const { start, gap, opensSentence } = word;
     const end = words[at - 1]?.end ?? word.end;
-    const canBeName = kind !== 'function' && kind !== 'figure';
     const hasCapital = !opensSentence && isCapitalised(word.text) && !gap.includes(':');
+    // A capitalised compound of general words is a product name: "Workday".
+    const kind = hasCapital && meaning.kind === 'general' && ids.length === 0 ? 'subject' : meaning.kind;
+    const canBeName = kind !== 'function' && kind !== 'figure';
     const isName = kind === 'tool' || (canBeName && (hasCapital || NAME_SHAPE.test(word.text)));
     const text = written.slice(start, end);
     const lower = length > 1 ? form : word.lower;

@@ -1,6 +1,6 @@
 /** Words that frame a claim or a requirement and say nothing about its subject. */
 export const FRAMING = `
-experience, experienced, track record, hands on, background, exposure, used to, accustomed, proven, seasoned = erfaring, erfaren, erfarne, rutine, rutineret, vant, prøve, baggrund, erhvervserfaring
+experience, experienced, track record, proven record, hands on, background, exposure, used to, accustomed, proven, seasoned = erfaring, erfaren, erfarne, rutine, rutineret, vant, prøve, baggrund, erhvervserfaring
 knowledge, know, known, familiar, familiarity, understanding, understand, insight, awareness, grasp, versed, knowledgeable, comfortable, confident = kendskab, viden, kende, forståelse, forstå, indsigt, fortrolig, forstand, styr på, hjemmevant, hjemme i
 skill, skilled, ability, able, capable, capability, competence, competency, competent, proficient, proficiency, command, adept = kompetence, evne, færdighed, kundskab, i stand, beherske, mestre, dygtig, habil, skarp
 good, strong, solid, sound, great, well, broad, wide, high, highly, better, best, effective, successful, practical, professional, commercial experience = god, godt, stærk, solid, bred, høj, bedre, bedst, praktisk, professionel, faglig, fornuftig, sikker

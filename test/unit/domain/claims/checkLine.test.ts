@@ -38,10 +38,28 @@ en | I kept the books in Xero rather than SAP. | Bookkeeping in Xero. | We use S
 da | Uniconta er nyt for mig, men jeg har bogført i Navision. | Bogføring i Navision. | Vi bruger Uniconta.
 en | Two things in your ad stood out. | | We bake bread.
 en | Hired 20 people, including seasonal staff. | Hired 20 people, incl. summer temps. | | Ran a café with 9 staff.
-en | Master's thesis on harbour logistics. | Speciale om havnelogistik`;
+en | Master's thesis on harbour logistics. | Speciale om havnelogistik
+en | One in five callers booked a visit. | 20% of callers booked a visit.
+en | Achieved a 4.8/5 customer rating. | Customers rated me 4.8 out of 5.
+en | Customers rated me 9 out of 10. | Customer rating: 9/10
+en | Cut clearance time by half. | Cut clearance time from 4 hours to 2.
+da | Øgede omsætningen med 25 % på to år. | Omsætningen steg fra 2,0 mio. kr. i 2022 til 2,5 mio. kr. i 2024.
+en | Fitted locks during my apprenticeship. | Apprentice locksmith, fitted locks.
+en | Officer with the Danish Prison and Probation Service. | Betjent i Kriminalforsorgen.
+da | Et nyt akuthus med 48 senge kræver erfarne portører. | Portør i 6 år. | Vi åbner et akuthus med 48 senge.
+da | Som Fyns ældste bageri står Norvik for godt håndværk. | Bager. | Norvik er Fyns ældste bageri.
+en | Maintained accurate records of medication and feeding. | Wrote down all medicines and feeds carefully.
+en | Inspected welds and identified defects. | Inspected welds for cracks. | You will identify defects.
+en | Developed strong Excel skills. | Used Excel every day.
+en | Secured a grant. | Applied for a grant and got it.
+en | Coordinated electrical work by contractors. | Electrical work is done by contractors, and I coordinate them.
+en | Ran payroll for 40 staff. | Payroll for 40 staff was done by me.
+en | At Brightway I handled customer complaints. | Adviser at Brightway: calmed down angry callers. | | Customer complaints at Castell.`;
 
 const INVENTED = {
   figure: `
+en | Cleared over 300 shipments a week. | Cleared up to 300 shipments a week.
+en | One in three callers booked a visit. | 20% of callers booked a visit.
 da | Styrede et budget på 12 mio. kr. | Styrede et budget på 1,2 mio. kr.
 da | Har over ti års erfaring som tandplejer. | Tandplejer, Tandhuset, 2019 - 2025
 en | Saved €40,000 a year. | Saved 40,000 kr. a year.
@@ -68,6 +86,10 @@ da | Godkendt installatør. | Installatør i fem år.
 en | I hold a PhD in chemistry. | MSc Chemistry
 en | Award-winning wedding photographer. | Photographed weddings.`,
   rank: `
+en | Wrote the depot's safety procedures. | Followed the depot's safety procedures.
+da | Implementerede Navision i afdelingen. | Bruger Navision i afdelingen.
+en | Trained staff in manual handling. | Was trained in manual handling.
+da | Vandt DM for frisørelever. | Var nomineret til DM for frisørelever.
 en | Led a crew that fitted LED lamps. | Fitted LED lamps with the crew.
 da | Butikschef i Skoringen. | Souschef i Skoringen.
 da | Udviklede kommunens demensstrategi. | Var med til at udvikle kommunens demensstrategi.
@@ -76,6 +98,10 @@ en | Managed a team of six receptionists. | Worked in a team of six receptionist
 en | Organised the annual conference. | Helped organise the annual conference.
 en | I speak fluent Italian. | Italian: basic`,
   negation: `
+da | Har erfaring med fortoldning. | Fortoldning blev klaret af en anden afdeling.
+da | Jeg laver regnskab. | Ejeren står for regnskab.
+en | I operate the CNC router. | Have watched colleagues operate the CNC router.
+da | Jeg har kranbevis. | Kranbevis: er i gang
 en | I work in payroll. | I like figures, so I'm retraining for payroll.
 da | Koordinerer 6 kolleger og har personaleansvar. | Fordeler opgaver mellem 6 kolleger, når teamlederen er væk, men har ikke personaleansvar.
 da | Jeg har erfaring med udbud. | Udbud har jeg aldrig prøvet.
@@ -84,6 +110,9 @@ en | I hold a first aid certificate. | First aid certificate (ran out in 2021).
 en | I have taught physics. | My goal is to teach physics.
 en | I have experience with payroll. | Did everything in accounts except payroll.`,
   moved: `
+da | Bookede søfragt og luftfragt hos Nordfragt. | Speditør hos Nordfragt: bookede søfragt. | | Bookede luftfragt hos Aircargo.
+en | Sold cruises and package holidays at Sunway Travel. | Sunway Travel: sold package holidays. | | Sold cruises at Blue Sea.
+da | Hos Salon Saks lavede jeg brudeopsætninger. | Frisør hos Salon Saks: dame- og herreklip. | | Hårstudiet: brudeopsætninger.
 da | Passede 60 heste på Askgård. | Passede heste på Askgård. | | Malkede 60 køer på Lundgård.
 en | Built dashboards in Looker at Castell. | Built dashboards at Castell. | | Used Looker at Brightline.
 en | Handled payroll and invoicing at Harlow. | Invoicing at Harlow. | | Payroll at Castell.`,
@@ -92,7 +121,11 @@ da | Rettede buler med induktionsvarmer. | Rettede buler. | Vi bruger induktions
 en | Opened accounts and sold insurance. | Opened accounts. | You will sell insurance.
 en | Norvik hired me as a driver. | Driver at Ashby Milk.
 en | At Norvik I ran the post room. | Ran the post room at Castell.
-en | I would like to bring my Revit skills to Norvik. | Drafter. | We use Revit.`,
+en | I would like to bring my Revit skills to Norvik. | Drafter. | We use Revit.
+da | Servicerede personelevatorer og vareelevatorer. | Servicerede personelevatorer. | Vi har vareelevatorer.`,
+  addition: `
+en | Operated the guillotine and the laminator. | Operated the guillotine.
+en | Booked holidays and resolved supplier disputes. | Booked holidays for families.`,
 };
 
 const rowsOf = (table: string) => table.trim().split('\n');

@@ -50,6 +50,9 @@ const CASES = {
     Erfaring med marketing
     Du taler tysk
     Experience with Salesforce
+    Working knowledge of Workday
+    Erfaring som lønkonsulent
+    Erfaring med afstemning af lagre
     Knowledge of German tax treaties and tariffs`,
   personal: `Du er struktureret og har et godt humør
     Excellent communication and collaboration skills
@@ -82,9 +85,52 @@ test.each([
   ['Experience in payroll', 'Clerk', "I like figures, so I'm retraining for payroll", 'Ran payroll'],
   ['Experience running a shop', 'Shop assistant', 'Served customers', 'Ran the shop on Sundays'],
   ['Du har haft ansvar for indkøb', 'Kontorelev', 'Var med til indkøb', 'Stod for indkøb'],
+  ['Erfaring med fortoldning', 'Speditør', 'Fortoldning klares af en anden afdeling', 'Klarer fortoldning'],
+  ['Erfaring med markedsføring', 'Frisør', 'Ejeren står for markedsføring', 'Står for markedsføring'],
+  ['Experience testing circuits', 'Fitter', 'Watched the electricians test circuits', 'Tested circuits'],
+  ['Erfaring med løn', 'Sekretær', 'Sendte timesedler til løn', 'Sendte lønsedler ud'],
+  ['Experience carrying out repairs', 'Clerk', 'Ordered repairs', 'Ordered parts and did repairs'],
+  ['Erfaring med undervisning', 'Sekretær', 'Deltog i undervisning i GDPR', 'Underviste i GDPR'],
+  ['Experience training others', 'Fitter', 'Trained by Otis', 'Trained two fitters'],
+  ['Experience in the hotel industry', 'Fitter', 'Repaired lifts in hotels', 'Worked in hotels'],
+  ['Erfaring med implementering af Navision', 'Speditør', 'Bruger Navision', 'Indførte Navision'],
+  ['Experience performing surgery', 'Nurse', 'Assisted the vet in surgery', 'Performed minor surgery'],
+  ['Erfaring med salg af pumper', 'Montør', 'Sælger ventiler. Reparerer pumper.', 'Sælger pumper'],
 ])('"%s" is not met by a %s with "%s", but with "%s"', (requirement, role, near, real) => {
   expect(matchOf(requirement, holding(role, near)).status).not.toBe('met');
   expect(matchOf(requirement, holding(role, real)).status).toBe('met');
+});
+
+test.each([
+  ["Electrician's Mate", 'partial'],
+  ['Elektrikerlærling', 'partial'],
+  ['Industrial electrician', 'met'],
+])('the title "%s" makes experience as an electrician %s', (role, expected) => {
+  expect(matchOf('Experience as an electrician', holding(role, '')).status).toBe(expected);
+});
+
+test.each([
+  ['turistniveau', 'missing'],
+  ['a few phrases', 'missing'],
+  ['læser, men taler ikke', 'partial'],
+  ['taler og læser', 'met'],
+])('the level "%s" makes working Spanish %s', (level, expected) => {
+  const profile = withAnswer(BOOKKEEPER, { place: 'language', text: 'Spansk', level });
+  expect(matchOf('Du taler spansk', profile).status).toBe(expected);
+});
+
+test.each(['Provisional driving licence', 'Kørekort: er i gang'])('"%s" is not a driving licence', (text) => {
+  const profile = withAnswer({ ...BOOKKEEPER, items: [] }, { place: 'certificate', text, level: '' });
+  expect(matchOf('Full driving licence', profile).status).toBe('missing');
+});
+
+test.each([
+  ['HCPC registered physiotherapist', 'met'],
+  ['HCPC registered dietitian', 'missing'],
+])('a registration covers only the educated profession: "%s" is %s', (requirement, expected) => {
+  const education = [{ ...BOOKKEEPER.education[0], degree: 'BSc Physiotherapy', endDate: '2018' }];
+  const answer = { place: 'certificate', text: 'Registration with the HCPC', level: '' };
+  expect(matchOf(requirement, withAnswer({ ...BOOKKEEPER, education }, answer)).status).toBe(expected);
 });
 
 test('teaching students does not make one a student', () => {
