@@ -1,4 +1,4 @@
-import { dictionary } from '../text/concepts';
+import { getBroaderIds } from '../text/concepts';
 import type { Meaning } from '../text/meaning';
 import { hasConcept, support, type Wording } from '../text/wording';
 
@@ -32,8 +32,7 @@ export function isEchoed(
 ): boolean {
   if (support(meaning, wording) >= SOME_SUPPORT) return true;
   const isMadeUp = meaning.ids.some(
-    (id) =>
-      (dictionary().byId.get(id)?.broader ?? []).filter((broader) => hasConcept(wording, broader)).length > 1,
+    (id) => getBroaderIds(id).filter((broader) => hasConcept(wording, broader)).length > 1,
   );
   // Temps, cooks and nurses are all "staff".
   const sumsUpPeople = meaning.ids[0] === 'staff' && terms.some(({ kind }) => kind === 'occupation');

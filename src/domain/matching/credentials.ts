@@ -7,7 +7,7 @@ import { anyOf } from '../text/wordSet';
 import type { Background, Fact } from './background';
 import type { Demand } from './demands';
 import { judgeExperience, judgeLists, neededTerms } from './experience';
-import type { Subject } from './topic';
+import { isProperName, type Subject } from './topic';
 import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict';
 
 const LEVELS = ['phd', 'mba', 'master', 'bachelor', 'diploma'];
@@ -49,12 +49,16 @@ function holdsField(field: Meaning[], fact: Fact, wording: Wording): boolean {
   });
 }
 
+function isRegisterName(term: Term): boolean {
+  return term.kind === 'credential' || isProperName(term) || mentions(term, 'danish');
+}
+
 /** A listed registration that names no profession covers the one that the applicant is educated in. */
 function omitImpliedProfession(field: Meaning[], fact: Fact, { facts }: Background): Meaning[] {
   const isBareRegistration =
     fact.evidence.section === 'certificates' &&
     hasConcept(fact.wording, 'authorisation') &&
-    fact.terms.every(({ kind, isName }) => kind !== 'occupation' && (kind !== 'subject' || isName));
+    fact.terms.filter(isContent).every(isRegisterName);
   if (!isBareRegistration) return field;
   const educations = facts.filter(({ evidence }) => evidence.section === 'education');
   const isEducatedAs = (title: Meaning): boolean =>

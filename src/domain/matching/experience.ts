@@ -79,16 +79,19 @@ function linesFor(subject: Term[], facts: Fact[], room: number = MOST_LINES): Fa
   ];
 }
 
+/** Returns `wording` extended with the heading of the entry that has `facts`, if there is one. */
+function addTitle(wording: Wording, facts: Fact[]): Wording {
+  const title = facts[1]?.evidence.label ? facts[0]?.wording : undefined;
+  return title ? { has: (key) => wording.has(key) || title.has(key) } : wording;
+}
+
 /** A compound must stand in one clause, or follow from it and the job's title: "cell" here and "culture" there are nothing. */
 function holdsTogether(run: Run, { facts, wording }: Entry): boolean {
   if (run.length === 1 && run.every((term) => holdsWhole(term, wording))) return true;
   // A title in one word is not pieced together: a nurse who mentions her ward is no "afdelingssygeplejerske".
   const isOneTitle = run.length === 1 && run[0]?.kind === 'occupation';
-  const title = facts[1]?.evidence.label && !isOneTitle ? facts[0]?.wording : undefined;
   return facts.some(({ clauses }) =>
-    clauses().some(
-      (clause) => coverage([run], { has: (key) => clause.has(key) || !!title?.has(key) }) === MET,
-    ),
+    clauses().some((clause) => coverage([run], isOneTitle ? clause : addTitle(clause, facts)) === MET),
   );
 }
 
@@ -96,31 +99,35 @@ function holdsTogether(run: Run, { facts, wording }: Entry): boolean {
 function sharesLine(runs: Run[], { facts }: Entry): boolean {
   const plainRuns = runs.filter((run) => !run.some(isProperName));
   if (plainRuns.length < 2) return true;
-  const title = facts[1]?.evidence.label ? facts[0]?.wording : undefined;
-  return facts.some(
-    ({ wording }) => coverage(plainRuns, { has: (key) => wording.has(key) || !!title?.has(key) }) === MET,
-  );
+  return facts.some(({ wording }) => coverage(plainRuns, addTitle(wording, facts)) === MET);
 }
 
-function scoreOf(runs: Run[], entry: Entry, isSlight: () => boolean): number {
-  const score = entry.section === 'languages' ? 0 : coverage(runs, entry.wording);
-  if (score === 0) return 0;
-  const isScattered =
-    score === MET && !(runs.every((run) => holdsTogether(run, entry)) && sharesLine(runs, entry));
-  return score * (isScattered || isSlight() ? PARTLY : 1);
+function isScattered(runs: Run[], entry: Entry): boolean {
+  return !runs.every((run) => holdsTogether(run, entry)) || !sharesLine(runs, entry);
 }
 
 function judgeSubject(subject: Subject, topic: Topic, background: Background): Verdict {
   const needed = neededTerms(subject, background);
   const runs = splitBefore(needed, (term, at) => term.start !== (needed[at - 1]?.end ?? 0) + 1);
   if (runs.length === 0 || coverage(runs, background.wording) === 0) return NOT_FOUND;
-  const scored = background.entries.map((entry) => ({
-    entry,
-    score: scoreOf(runs, entry, () => showsLess({ subject, needed, topic, entry, background })),
-  }));
-  const best = maxBy(scored, ({ score }) => score);
-  return best
-    ? { score: best.score, evidence: linesFor(subject, best.entry.facts).map(({ evidence }) => evidence) }
+  let bestEntry: Entry | undefined;
+  let bestScore = 0;
+  for (const entry of background.entries) {
+    const maxScore = entry.section === 'languages' ? 0 : coverage(runs, entry.wording);
+    // The checks below can only lower the score, and they cost more than the coverage.
+    if (maxScore <= bestScore) continue;
+    const isWeak =
+      (maxScore === MET && isScattered(runs, entry)) ||
+      showsLess({ subject, needed, topic, entry, background });
+    const score = isWeak ? maxScore * PARTLY : maxScore;
+    if (score > bestScore) {
+      bestEntry = entry;
+      bestScore = score;
+    }
+    if (bestScore === MET) break;
+  }
+  return bestEntry
+    ? { score: bestScore, evidence: linesFor(subject, bestEntry.facts).map(({ evidence }) => evidence) }
     : NOT_FOUND;
 }
 

@@ -22,6 +22,7 @@ const JUNIORS = ['assistant', 'apprentice', 'volunteer'];
 const SUBORDINATE_RANKS = ['assistant', 'apprentice', 'pupil', 'deputy'];
 const SUITES = ['microsoft office', 'adobe'];
 const BUSINESSES = ['retail', 'ecommerce', 'hospitality'];
+const CREATING = ['make', 'introduce', 'write', 'install', 'configure'];
 const CONTACT = ['contact', 'collaborate', 'talk'];
 const CLIENT_GROUPS = ['customer', 'b2b', 'b2c', 'authority', 'board', 'supplier'];
 const ONLY_IN_PART = anyOf('only, kun');
@@ -100,7 +101,7 @@ function isOnlyAssisted(find: Find): boolean {
 
 /** Using a system is not implementing it. */
 function hasWeakerVerb({ subject, needed, entry }: Find): boolean {
-  if (subject.length < 2) return false;
+  if (!subject.slice(0, -1).some((term) => CREATING.some((id) => implies(term, id)))) return false;
   const evidence = linesHolding(needed, entry.facts).flatMap(({ terms }) => terms);
   return findOverstatedVerbs(subject, evidence).length > 0;
 }

@@ -53,10 +53,24 @@ const AFTER_SHARE = wordSet(
 );
 const TIMES = new Map(Object.entries({ once: 1, twice: 2, both: 2, begge: 2 }));
 const LARGEST_RATIO = 10;
-const OUT_OF = /^(out of|ud af)$/;
+const OUT_OF = ['out of', 'ud af'];
+const AMOUNT_START = new RegExp(
+  [/^\d/, ARTICLE, HALF, YEARS_LONG, ...[...SHARES, ...MAGNITUDES].map(([pattern]) => pattern)]
+    .map(({ source }) => source)
+    .join('|'),
+);
 
 export function valueIn<Value>(table: [RegExp, Value][], text: string = ''): Value | undefined {
   return table.find(([pattern]) => pattern.test(text))?.[1];
+}
+
+/** Whether an amount can start at `word`. It lets callers skip most words without parsing them. */
+export function canStartAmount({ lower }: Word, language: Language): boolean {
+  return (
+    AMOUNT_START.test(lower) ||
+    TIMES.has(lower) ||
+    (numberWordValue(lower, language) ?? ordinalValue(lower, language)) !== null
+  );
 }
 
 /** Three digits after a separator are thousands in both languages, since people mix the conventions. */
@@ -147,7 +161,7 @@ function amountInWords(words: Word[], language: Language): Amount | null {
 /** Returns the number of words in the ratio connector at `index` ("out of", "in"), or 0 if there is none. */
 function countConnectorWords(words: Word[], index: number): number {
   const [first, second, third] = words.slice(index, index + 3).map(({ lower }) => lower);
-  if (OUT_OF.test(`${first} ${second}`)) return 2;
+  if (OUT_OF.includes(`${first} ${second}`)) return 2;
   // "One in five" is a ratio, and "two in six months" is not.
   return first === 'in' && !UNITS.has(third ?? '') ? 1 : 0;
 }

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import type { Language } from '../../types/common';
 import { COMPUTING, TOOLS } from './vocabulary/computing';
 import { FRAMING, GENERAL, TRAITS } from './vocabulary/framing';
@@ -31,49 +31,88 @@ export interface Concept {
   id: string;
   kind: ConceptKind;
   broader: string[];
+  entries: Record<Language, string[]>;
 }
 
-interface Dictionary extends Record<Language, Map<string, Concept[]>> {
-  byId: Map<string, Concept>;
-  /** For each word that opens an entry of several words, the most words in one. */
-  phraseLengths: Map<string, number>;
+/** One line of `VOCABULARY`. A text uses few of them, so each is parsed on its first lookup. */
+interface Row {
+  text: string;
+  kind: ConceptKind;
+  concept: Concept | null;
+}
+
+interface Index {
+  /** The first row that lists an entry, in either language. */
+  firstRows: Map<string, Row>;
+  /** All rows of the few entries that have several. */
+  ambiguousRows: Map<string, Row[]>;
+  /** The multi-word entries, by their first word. */
+  phrases: Map<string, string[]>;
+}
+
+function indexRow({ firstRows, ambiguousRows, phrases }: Index, row: Row): void {
+  const broaderIndex = row.text.indexOf(' > ');
+  const definition = broaderIndex < 0 ? row.text : row.text.slice(0, broaderIndex);
+  const entries = definition.replace(' = ', ', ').split(', ');
+  entries.forEach((entry) => {
+    const firstRow = firstRows.get(entry);
+    if (firstRow === row) return;
+    if (firstRow) {
+      const rows = ambiguousRows.get(entry) ?? [firstRow];
+      if (!rows.includes(row)) ambiguousRows.set(entry, [...rows, row]);
+      return;
+    }
+    firstRows.set(entry, row);
+    const spaceIndex = entry.indexOf(' ');
+    if (spaceIndex < 0) return;
+    const firstWord = entry.slice(0, spaceIndex);
+    const siblings = phrases.get(firstWord);
+    if (siblings) siblings.push(entry);
+    else phrases.set(firstWord, [entry]);
+  });
 }
 
 /** Built at first use, so that loading the app does not pay for it. */
-export const dictionary = once((): Dictionary => {
-  const built: Dictionary = { da: new Map(), en: new Map(), byId: new Map(), phraseLengths: new Map() };
-  const enter = (language: Language, entries: string[], concept: Concept): void => {
-    const alone = [concept];
-    entries.forEach((entry) => {
-      built[language].set(entry, built[language].get(entry)?.concat(concept) ?? alone);
-      if (!entry.includes(' ')) return;
-      const words = entry.split(' ');
-      const first = words[0] ?? '';
-      built.phraseLengths.set(first, Math.max(words.length, built.phraseLengths.get(first) ?? 0));
-    });
-  };
+const getIndex = once((): Index => {
+  const index: Index = { firstRows: new Map(), ambiguousRows: new Map(), phrases: new Map() };
   for (const kind of Object.keys(VOCABULARY) as ConceptKind[]) {
-    for (const line of VOCABULARY[kind].flatMap((list) => list.trim().split('\n'))) {
-      const halves = line.split(' > ');
-      const sides = (halves[0] ?? '').split(' = ');
-      const english = sides[0]?.split(', ') ?? [];
-      const concept = { id: english[0] ?? '', kind, broader: halves[1]?.split(', ') ?? [] };
-      built.byId.set(concept.id, concept);
-      enter('en', english, concept);
-      enter('da', sides[1]?.split(', ') ?? [], concept);
+    for (const list of VOCABULARY[kind]) {
+      const lines = list.trim().split('\n');
+      lines.forEach((text) => indexRow(index, { text, kind, concept: null }));
     }
   }
-  return built;
+  return index;
 });
 
-const lineages = new Map<string, string[]>();
+function parseRow({ text, kind }: Row): Concept {
+  const [definition = '', broader] = text.split(' > ');
+  const [english = '', danish] = definition.split(' = ');
+  const entries = { en: english.split(', '), da: danish?.split(', ') ?? [] };
+  return { id: entries.en[0] ?? '', kind, broader: broader?.split(', ') ?? [], entries };
+}
+
+/** Returns the concepts that list `entry` in `language`, in vocabulary order, or undefined if none does. */
+export function findConcepts(entry: string, language: Language): Concept[] | undefined {
+  const { firstRows, ambiguousRows } = getIndex();
+  const firstRow = firstRows.get(entry);
+  if (!firstRow) return undefined;
+  const concepts = (ambiguousRows.get(entry) ?? [firstRow])
+    .map((row) => (row.concept ??= parseRow(row)))
+    .filter(({ entries }) => entries[language].includes(entry));
+  return concepts.length > 0 ? concepts : undefined;
+}
+
+/** Returns the multi-word entries, in either language, that start with `firstWord`. */
+export function findPhrases(firstWord: string): string[] | undefined {
+  return getIndex().phrases.get(firstWord);
+}
+
+/** Returns the ids of the concepts directly above the concept `id`. */
+export const getBroaderIds: (id: string) => string[] = memoize(
+  (id: string) => findConcepts(id, 'en')?.find((concept) => concept.id === id)?.broader ?? [],
+);
 
 /** The id and all that follows from it: whoever knows Postgres knows SQL and a database. */
-export function withBroader(id: string): string[] {
-  const lineage = lineages.get(id) ?? [
-    id,
-    ...(dictionary().byId.get(id)?.broader.flatMap(withBroader) ?? []),
-  ];
-  lineages.set(id, lineage);
-  return lineage;
-}
+export const withBroader: (id: string) => string[] = memoize((id: string) =>
+  [id].concat(getBroaderIds(id).flatMap((broaderId) => withBroader(broaderId))),
+);

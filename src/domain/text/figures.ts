@@ -1,5 +1,5 @@
 import type { Language } from '../../types/common';
-import { readAmount, valueIn, type Amount, type Bound } from './amounts';
+import { canStartAmount, readAmount, valueIn, type Amount, type Bound } from './amounts';
 import { frequencyOf, unitOf, UNITS, type Unit } from './units';
 import { readWords, type Word } from './words';
 import { wordSet } from './wordSet';
@@ -65,7 +65,7 @@ function figureAt(
   language: Language,
 ): (Figure & Pick<Amount, 'length' | 'scale'>) | null {
   const word = words[at];
-  if (!word) return null;
+  if (!word || !canStartAmount(word, language)) return null;
   const before = words.slice(Math.max(at - 3, 0), at).map(({ lower }) => lower);
   if (OTHER.has(word.lower) && !MAKES_SECOND.has(before[before.length - 1] ?? '')) return null;
   const currencyCode = CURRENCY_CODES.has(before[before.length - 1] ?? '') ? before.pop() : undefined;

@@ -1,4 +1,5 @@
 import type { Language } from '../../types/common';
+import { remember } from './remember';
 
 interface Ending {
   ending: string;
@@ -29,11 +30,11 @@ const ENDINGS = {
 
 const SHORTEST_BASE = 3;
 const SHORTEST_STEM = 4;
+const MAX_CACHED_CHARACTERS = 100_000;
 const DOUBLED = /([^aeiouyæøå])\1$/;
 const AMERICAN_IZE = /iz(?=e|ing|ation)/;
 
-/** The word, then the dictionary forms that it could be an inflection of, likeliest first. */
-export function baseForms(written: string, language: Language): string[] {
+function deriveBaseForms(written: string, language: Language): string[] {
   const word = language === 'en' && written.length > 6 ? written.replace(AMERICAN_IZE, 'is') : written;
   const forms = [word];
   ENDINGS[language].get(word.slice(-1))?.forEach(({ ending, replacements }) => {
@@ -47,6 +48,16 @@ export function baseForms(written: string, language: Language): string[] {
   return forms;
 }
 
+const CACHED_BASE_FORMS = {
+  da: remember((word) => deriveBaseForms(word, 'da'), MAX_CACHED_CHARACTERS),
+  en: remember((word) => deriveBaseForms(word, 'en'), MAX_CACHED_CHARACTERS),
+};
+
+/** The word, then the dictionary forms that it could be an inflection of, likeliest first. */
+export function baseForms(word: string, language: Language): readonly string[] {
+  return CACHED_BASE_FORMS[language](word);
+}
+
 /** A form without what spelling and inflection vary: Århus and Aarhus, "tavle" and "tavl". */
 export function stemOf(form: string): string {
   const bare = form.length > SHORTEST_STEM && form.endsWith('e') ? form.slice(0, -1) : form;
@@ -54,6 +65,6 @@ export function stemOf(form: string): string {
 }
 
 /** What a word outside the vocabulary is compared by. */
-export function stemsOf(forms: string[]): string[] {
+export function stemsOf(forms: readonly string[]): string[] {
   return [...new Set(forms.filter((form, index) => index === 0 || form.length >= SHORTEST_STEM).map(stemOf))];
 }

@@ -1,6 +1,6 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import type { Language } from '../../types/common';
-import { dictionary, type Concept, type ConceptKind } from './concepts';
+import { findConcepts, type Concept, type ConceptKind } from './concepts';
 import { baseForms, stemOf, stemsOf } from './inflection';
 import { remember } from './remember';
 
@@ -38,10 +38,16 @@ export function meaningOfConcepts(form: string, concepts: Concept[], parts: Mean
   return { form, kind: concepts[0]?.kind ?? 'subject', ids, keys, parts };
 }
 
+function lookUpEntry(entry: string, language: Language): Meaning | undefined {
+  const concepts = findConcepts(entry, language);
+  return concepts && meaningOfConcepts(entry, concepts);
+}
+
 function lookUp(word: string, language: Language): Meaning | undefined {
-  const entries = dictionary()[language];
-  const form = entries.has(word) ? word : baseForms(word, language).find((base) => entries.has(base));
-  return form === undefined ? undefined : meaningOfConcepts(form, entries.get(form) ?? []);
+  const exactMatch = lookUpEntry(word, language);
+  if (exactMatch) return exactMatch;
+  const form = baseForms(word, language).find((base) => findConcepts(base, language));
+  return form === undefined ? undefined : lookUpEntry(form, language);
 }
 
 function isListed({ ids }: Meaning): boolean {
@@ -54,14 +60,12 @@ function unknown(word: string, language: Language): Meaning {
 
 /** The first part of a compound is a bare word, at most with a linking letter: "salgs-", "børne-". */
 function lookUpFirstPart(part: string, language: Language): Meaning | undefined {
-  const entries = dictionary()[language];
-  const form =
-    entries.has(part) || !LINKING_LETTERS.includes(part.charAt(part.length - 1)) ? part : part.slice(0, -1);
-  const concepts = entries.get(form);
-  if (concepts) return meaningOfConcepts(form, concepts);
+  const form = LINKING_LETTERS.includes(part.charAt(part.length - 1)) ? part.slice(0, -1) : part;
+  const meaning = lookUpEntry(part, language) ?? (form === part ? undefined : lookUpEntry(form, language));
+  if (meaning) return meaning;
   if (part.length < SHORTEST_DISTINCT_STEM) return undefined;
   if (form !== part && DERIVED_FIRST_PART.test(part)) return lookUp(part, language);
-  return dictionary().en.has(part) ? lookUp(part, 'en') : undefined;
+  return lookUpEntry(part, 'en');
 }
 
 function splitAfterKnownPart(word: string, language: Language, allowUnknown: boolean): Meaning[] {
@@ -118,8 +122,8 @@ function analyse(word: string, language: Language): Meaning {
   const other = language === 'da' ? 'en' : 'da';
   const canSplit = word.length >= 2 * SHORTEST_PART && word.length <= LONGEST_COMPOUND;
   // Danish borrows English words freely, and an English text keeps Danish titles and names.
-  const isBorrowed = dictionary()[other].has(word) || word.length > SHORTEST_DISTINCT_STEM;
-  const known = lookUp(word, language) ?? (isBorrowed ? lookUp(word, other) : undefined);
+  const lookUpBorrowed = word.length > SHORTEST_DISTINCT_STEM ? lookUp : lookUpEntry;
+  const known = lookUp(word, language) ?? lookUpBorrowed(word, other);
   if (known) {
     const isOpaque = !canSplit || !['subject', 'occupation', 'credential'].includes(known.kind);
     return isOpaque ? known : { ...known, parts: splitAfterKnownPart(known.form, language, false) };

@@ -1,6 +1,6 @@
 import type { Language } from '../../types/common';
 import { monthNumber } from '../dates/months';
-import { dictionary } from './concepts';
+import { findConcepts, findPhrases } from './concepts';
 import { FUNCTION_WORDS } from './functionWords';
 import { baseForms } from './inflection';
 import { meaningOf, meaningOfConcepts, type Meaning } from './meaning';
@@ -45,8 +45,8 @@ function meaningOfWord({ text, lower }: Word, language: Language): Meaning {
   if (isAcronym) {
     // An acronym is no inflection: "SAS" is not the plural of "SA".
     const letters = text.endsWith('s') ? lower.slice(0, -1) : lower;
-    const isListed = dictionary().en.has(letters) || dictionary().da.has(letters);
-    return isListed || letters.length > LONGEST_ACRONYM
+    const concepts = findConcepts(letters, 'en') ?? findConcepts(letters, 'da');
+    return concepts || letters.length > LONGEST_ACRONYM
       ? meaningOf(letters, language)
       : plain(letters, 'subject');
   }
@@ -62,7 +62,7 @@ function meaningOfPhrase(first: string, words: Word[], language: Language): Mean
   const opening = rest.slice(0, -1).reduce((text, { lower }) => `${text} ${lower}`, first);
   for (const last of baseForms(rest[rest.length - 1]?.lower ?? '', language)) {
     const form = `${opening} ${last}`;
-    const concepts = dictionary()[language].get(form) ?? dictionary().en.get(form);
+    const concepts = findConcepts(form, language) ?? findConcepts(form, 'en');
     if (!concepts) continue;
     const hasParts = concepts[0]?.kind === 'subject' || concepts[0]?.kind === 'occupation';
     const parts = (hasParts ? words : [])
@@ -73,16 +73,19 @@ function meaningOfPhrase(first: string, words: Word[], language: Language): Mean
   return undefined;
 }
 
+/** Returns the word count of the longest entry that could start with `first` and `second`, or 0. */
+function getMaxPhraseLength(first: string, second: Word): number {
+  // Inflection never changes the initial letter.
+  const candidates = findPhrases(first)?.filter((phrase) => phrase[first.length + 1] === second.lower[0]);
+  return candidates ? Math.max(0, ...candidates.map((phrase) => phrase.split(' ').length)) : 0;
+}
+
 /** The longest entry of the vocabulary that starts with a word, or else the word alone. */
 export function phraseAt(word: Word, at: number, words: Word[], language: Language): Phrase {
   const next = words[at + 1];
   if (!next || !INSIDE_PHRASE.has(next.gap)) return { meaning: meaningOfWord(word, language), length: 1 };
   for (const first of baseForms(word.lower, language)) {
-    for (
-      let length = Math.min(dictionary().phraseLengths.get(first) ?? 0, words.length - at);
-      length > 1;
-      length--
-    ) {
+    for (let length = Math.min(getMaxPhraseLength(first, next), words.length - at); length > 1; length--) {
       const meaning = meaningOfPhrase(first, words.slice(at, at + length), language);
       if (meaning) return { meaning, length };
     }

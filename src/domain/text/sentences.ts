@@ -19,7 +19,8 @@ export function tidy(text: string): string {
 }
 
 export function saysSomething(text: string): boolean {
-  return /[\p{L}\d]/u.test(text);
+  // The ASCII test avoids compiling the Unicode letter class for almost every text.
+  return /[a-z\d]/.test(text) || /\p{L}/u.test(text);
 }
 
 export function countWords(text: string): number {

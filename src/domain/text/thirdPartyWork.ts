@@ -11,6 +11,7 @@ const PASSIVE_DELEGATION = anyOf(`(is|are|was|were) (outsourced|contracted out|p
   (er|var|blev) (udliciteret|outsourcet|sendt videre)`);
 const PERFORMING_VERB = anyOf(`do, does, did, handles?, handled, (står|stod|stå) for, klarer, klarede,
   varetager, varetog, (tager|tog) sig af`);
+const PASSIVE_AUXILIARIES = wordSet('is are was were er var blev bliver');
 const OBSERVING_VERBS = wordSet('watched observed overværede observerede');
 const DEFINITE_DETERMINERS = wordSet('the our my vores min mine');
 
@@ -18,8 +19,17 @@ function isCoworker(term: Term | undefined): boolean {
   return !!term && (term.kind === 'occupation' || mentions(term, 'staff'));
 }
 
+/** An auxiliary after its subject, or a Danish s-passive before "af". */
+function isPassiveMarker({ lower }: Term, index: number, clause: Term[]): boolean {
+  return (
+    index > 0 &&
+    (PASSIVE_AUXILIARIES.has(lower) || (lower.endsWith('es') && clause[index + 1]?.lower === 'af'))
+  );
+}
+
 /** "Quotes are prepared by the office". */
 function findDelegatedWork(clause: Term[]): Term[] {
+  if (!clause.some(isPassiveMarker)) return [];
   const subject = splitAround(clause, PASSIVE_DELEGATION)?.before ?? [];
   return subject.slice(subject.findLastIndex(isConjunction) + 1);
 }

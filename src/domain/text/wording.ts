@@ -1,4 +1,4 @@
-import { dictionary, withBroader } from './concepts';
+import { getBroaderIds, withBroader } from './concepts';
 import { conceptKey, type Meaning } from './meaning';
 import { isContent, isSpecific, type Term } from './terms';
 import { wordSet } from './wordSet';
@@ -132,6 +132,6 @@ export function support(meaning: Meaning, wording: Wording): number {
   // A listed compound means more than its one specific part: "customer service" is more than "customer".
   const isSpeltOut = byParts === 1 && meaning.parts.every(isContent);
   const listed = isSpeltOut ? 1 : Math.min(byParts, SAME_ACTIVITY);
-  const activity = meaning.kind === 'occupation' && dictionary().byId.get(meaning.ids[0] ?? '')?.broader[0];
+  const activity = meaning.kind === 'occupation' && getBroaderIds(meaning.ids[0] ?? '')[0];
   return activity && hasConcept(wording, activity) ? Math.max(listed, SAME_ACTIVITY) : listed;
 }
