@@ -13,6 +13,7 @@ import { atMost, bestOf, MET, NOT_FOUND, PARTLY, type Verdict } from './verdict'
 const LEVELS = ['phd', 'mba', 'master', 'bachelor', 'diploma'];
 const WITH_THE_TITLE = ['qualification', 'trade qualification', 'authorisation'];
 const PART_OF_DEGREE = anyOf('\\S*modul(e|es|er)?, enkeltfag');
+const ADVANCED_GRADE = /advanced|avanceret|udvidet/i;
 const VAGUE = ['qualification', 'degree', 'exam'];
 
 /** The kinds of paper that would do. "Degree" adds nothing to "a master's degree". */
@@ -103,6 +104,14 @@ function isListed({ evidence }: Verdict): boolean {
   return evidence[0]?.section === 'education' || evidence[0]?.section === 'certificates';
 }
 
+/** Whether `terms` require the advanced grade of a certificate, and the evidence names no such grade. */
+function lacksAdvancedGrade(terms: Term[], { evidence }: Verdict): boolean {
+  const isRequired = terms.some(
+    ({ lower }, index) => ADVANCED_GRADE.test(lower) && terms[index + 1]?.kind === 'subject',
+  );
+  return isRequired && !evidence.some(({ text }) => ADVANCED_GRADE.test(text));
+}
+
 /** The kind of paper and its field must stand in one line. One that is under way is partly met. */
 export function judgeCredential({ terms, topic }: Demand, background: Background): Verdict {
   const papers = papersAskedFor(terms);
@@ -112,7 +121,7 @@ export function judgeCredential({ terms, topic }: Demand, background: Background
   if (topic.lists.length === 0)
     return isOpen && papers.every((id) => id === 'qualification') ? atMost(PARTLY, anyField) : anyField;
   const verdict = judgeLists(topic, (subject) => judgePaper(papers, subject, background));
-  if (verdict.score > 0) return verdict;
+  if (verdict.score > 0) return lacksAdvancedGrade(terms, verdict) ? atMost(PARTLY, verdict) : verdict;
   // Having held the title suggests the papers, without showing them.
   const isTitle =
     papers.every((id) => WITH_THE_TITLE.includes(id)) &&

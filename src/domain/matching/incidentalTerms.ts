@@ -1,4 +1,4 @@
-import { isConjunction, opensClause, splitBefore, spoken } from '../text/clauses';
+import { isConjunction, opensClause, splitBefore, splitPhrases, spoken } from '../text/clauses';
 import { isSingular } from '../text/roles';
 import { headOf, implies, isContent, isSpecific, mentions, type Term } from '../text/terms';
 import { isPastTense } from '../text/verbs';
@@ -10,10 +10,12 @@ const TRANSFER_VERBS = wordSet(`send sends sent refer refers referred forward fo
 const ORDERING_VERBS = wordSet('order orders ordered bestiller bestilte rekvirerer rekvirerede');
 const DIRECTIONAL_PREPOSITIONS = wordSet('to til');
 const TEMPORAL_PREPOSITIONS = wordSet('after before efter før');
+const COUNTERPART_PREPOSITIONS = wordSet('with by');
 const CLIENT_PREPOSITIONS = wordSet('to for from in at til fra hos i på');
 const PASSIVE_OPENING = /^ ((i|jeg) )?(was|blev) $/;
 const PARTICIPLE = /(ed|t)$/;
 const PLURAL = /(s|er|erne)$/;
+const HELPING_VERB = /^((help|assist)(s|ed|ing)?|hjælper|hjalp|hjulpet|assistere[rtd]e?)$/;
 const ASSISTING = anyOf('assist(s|ed|ing)? (in|at|during), assistere[rtd]e? (ved|under)');
 const WORKPLACES = ['hospitality', 'retail', 'hospital', 'care home', 'school', 'bank', 'dealer', 'pharmacy'];
 const SERVICES = ['repair', 'transport', 'sample', 'imaging', 'interpret', 'translate', 'clean'];
@@ -40,6 +42,16 @@ function isPassiveVerb(term: Term, index: number, clause: Term[]): boolean {
   return index === 0 ? clause[1]?.lower === 'by' : PASSIVE_OPENING.test(spoken(clause.slice(0, index)));
 }
 
+/** "Repaired lifts in hotels" and "delivered to a hotel" name clients. "Cooked in a hotel" names the employer. */
+function findClientWorkplaces(preposition: string, complement: Term[]): Term[] {
+  const isRecipient = DIRECTIONAL_PREPOSITIONS.has(preposition) && complement[0]?.lower !== 'the';
+  return complement.filter(
+    (term) =>
+      impliesAny(term, WORKPLACES) &&
+      (isSingular(term) ? isRecipient && term === complement.at(-1) : PLURAL.test(term.lower)),
+  );
+}
+
 /** Returns the incidental terms that `term`, at `index` in `clause`, governs. */
 function findGovernedTerms(term: Term, index: number, clause: Term[]): Term[] {
   const { lower } = term;
@@ -61,11 +73,16 @@ function findGovernedTerms(term: Term, index: number, clause: Term[]): Term[] {
   // "Sent timesheets to payroll". A named recipient may be a system that the applicant uses.
   if (DIRECTIONAL_PREPOSITIONS.has(lower) && preceding.some((verb) => TRANSFER_VERBS.has(verb.lower)))
     return getComplement(clause, index).filter(({ isName }) => !isName);
-  // "Repaired lifts in hotels" names clients, while "worked in hotels" names employers.
-  if (CLIENT_PREPOSITIONS.has(lower) && preceding.some(({ kind }) => kind === 'subject'))
-    return getComplement(clause, index).filter(
-      (object) => impliesAny(object, WORKPLACES) && !isSingular(object) && PLURAL.test(object.lower),
-    );
+  if (
+    CLIENT_PREPOSITIONS.has(lower) &&
+    preceding.some((word) => isContent(word) && word.kind !== 'occupation')
+  )
+    return findClientWorkplaces(lower, getComplement(clause, index));
+  // "Liaised with the insurance surveyor" is not insurance work.
+  if (lower === 'the' && COUNTERPART_PREPOSITIONS.has(clause[index - 1]?.lower ?? '')) {
+    const [title = []] = splitPhrases(getComplement(clause, index));
+    return title.at(-1)?.kind === 'occupation' ? title.slice(0, -1) : [];
+  }
   return [];
 }
 
@@ -79,7 +96,7 @@ export function findIncidentalTerms(terms: Term[]): Term[] {
 /** Returns the terms that name a professional's work in which the applicant assisted. */
 export function findAssistedWork(terms: Term[]): Term[] {
   return splitBefore(terms, opensClause).flatMap((clause) => {
-    const verbIndex = clause.findIndex((term) => mentions(term, 'help'));
+    const verbIndex = clause.findIndex(({ lower }) => HELPING_VERB.test(lower));
     if (verbIndex < 0) return [];
     const [predicate = []] = splitBefore(clause.slice(verbIndex), isPastTense);
     const assistsProfessional = predicate.slice(1, 3).some(({ kind }) => kind === 'occupation');

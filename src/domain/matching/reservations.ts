@@ -1,12 +1,13 @@
 import { TOOK_PART } from '../claims/shareRule';
-import { splitPhrases, spoken } from '../text/clauses';
+import { opensClause, splitBefore, spoken } from '../text/clauses';
 import { findOverstatedVerbs } from '../text/involvement';
 import { headOf, implies, mentions, type Term } from '../text/terms';
-import { hasConcept, MOSTLY, support, wordingOf } from '../text/wording';
+import { hasConcept, MOSTLY, support, wordingOf, type Wording } from '../text/wording';
 import { anyOf } from '../text/wordSet';
 import type { Background, Entry, Fact } from './background';
 import { findAssistedWork, findIncidentalTerms } from './incidentalTerms';
 import { isBarelySpoken } from './languages';
+import { hasConflictingAction } from './requiredAction';
 import type { Subject, Topic } from './topic';
 
 /** An entry that holds the words of a subject. */
@@ -74,16 +75,14 @@ function needsWeakLanguage({ needed, background }: Find): boolean {
   return needed.some((term) => isBarelySpoken(term, background));
 }
 
-/** Whether the entry holds none of `needed` once the terms that `findExcluded` returns are left out. */
+/** Whether the terms that `findExcluded` returns hold all of `needed`, and the rest of the entry does not. */
 function isHeldOnlyBy(findExcluded: (terms: Term[]) => Term[], { needed, entry }: Find): boolean {
   const lines = linesHolding(needed, entry.facts);
-  const isExcluded = ({ terms }: Fact): boolean => {
-    const excluded = findExcluded(terms);
-    if (excluded.length === 0) return false;
-    const remaining = wordingOf(terms.filter((term) => !excluded.includes(term)));
-    return needed.every((term) => support(term, remaining) < MOSTLY);
-  };
-  return lines.length > 0 && lines.every(isExcluded);
+  const excluded = lines.flatMap(({ terms }) => findExcluded(terms));
+  if (excluded.length === 0) return false;
+  const remaining = lines.flatMap(({ terms }) => terms).filter((term) => !excluded.includes(term));
+  const holdsAll = (wording: Wording): boolean => needed.every((term) => support(term, wording) >= MOSTLY);
+  return holdsAll(wordingOf(excluded)) && !holdsAll(wordingOf(remaining));
 }
 
 /** Sending referrals to psychiatry is experience of contact with it, and not of psychiatry. */
@@ -106,6 +105,12 @@ function hasWeakerVerb({ subject, needed, entry }: Find): boolean {
   return findOverstatedVerbs(subject, evidence).length > 0;
 }
 
+function showsOtherAction({ subject, entry }: Find): boolean {
+  if (entry.section !== 'experience') return false;
+  const [title = [], ...lines] = entry.facts.map(({ terms }) => terms);
+  return hasConflictingAction(subject, title, lines);
+}
+
 function isSubordinateRank(term: Term): boolean {
   return SUBORDINATE_RANKS.some((id) => mentions(term, id));
 }
@@ -113,10 +118,11 @@ function isSubordinateRank(term: Term): boolean {
 /** An electrician's mate has not worked as an electrician. */
 function hasSubordinateTitle({ needed, entry }: Find): boolean {
   const title = needed.find(({ kind }) => kind === 'occupation');
-  if (!title || needed.some(isSubordinateRank) || entry.section !== 'experience') return false;
-  const heldTitles = splitPhrases(entry.facts[0]?.terms ?? []).filter(
-    (phrase) => support(title, wordingOf(phrase)) >= MOSTLY,
-  );
+  if (!title || needed.some(isSubordinateRank)) return false;
+  const heldTitles = splitBefore(
+    entry.facts[0]?.terms ?? [],
+    (term) => term.kind === 'function' || opensClause(term),
+  ).filter((phrase) => support(title, wordingOf(phrase)) >= MOSTLY);
   return heldTitles.length > 0 && heldTitles.every((phrase) => phrase.some(isSubordinateRank));
 }
 
@@ -130,6 +136,7 @@ const RESERVATIONS = [
   isIncidentalMention,
   isOnlyAssisted,
   hasWeakerVerb,
+  showsOtherAction,
   hasSubordinateTitle,
 ];
 

@@ -29,7 +29,8 @@ const UNDER_WAY = anyOf(`studying, (working|work) towards?, in progress,
   (halfway|partway|midway) through, halvvejs, midt i (min|en|et), under way, underway, enrolled, signed up,
   booked (for|on|onto), applied for(?!.* and (got|won|received) ), awaiting, waiting (for|list), pending, expected(?! to [^fgc]),
   expect to, due (in|to (start|be|take|sit)), next (month|year|spring|summer|autumn), næste (måned|år),
-  til (foråret|sommer|efteråret), (currently|am|i'm|still|now|started) (learning|taking|completing|doing),
+  til (foråret|sommer|efteråret), (planned|booked|scheduled) for( the| this)? (spring|summer|autumn|winter),
+  (currently|am|i'm|still|now|started) (learning|taking|completing|doing),
   training (to be|as|for), (?<=^ )learning, (?<!(sætte|satte|sat|kom|komme|kommet) )i gang med, igangværende,
   (?<=^ | er )i gang(?= $), (?<=^ )(påbegyndt|planlagt|planned|booked)(?= $| \\d),
   (provisional|learner)(?= (\\S+ )?(licen[cs]e|permit)),
@@ -53,7 +54,7 @@ const STATUS = anyOf(`yet, it, any, one, myself, finish\\S*, complet\\S*, renew\
 const ATTRIBUTE = /^(expired|lapsed|incomplete|unfinished)$/;
 const REMARK_REACH = 3;
 const STATUS_WORD =
-  /^(finish|renew|pass|graduat|exam|test|final|færdig|afslut|forny|best[åo]|eksam|.*prøven?$)/;
+  /^(finish|renew|pass|graduat|exam|test|final|færdig|afslut|forny|best[åo]|eksam|(.*prøven?|planlagt|planned|scheduled)$)/;
 
 function namesSomething(terms: Term[]): boolean {
   return terms.some((term) => isSpecific(term) && !STATUS_WORD.test(term.lower));

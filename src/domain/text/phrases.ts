@@ -20,6 +20,7 @@ const ACRONYM = /^[A-ZÆØÅ]{2,}s?$/;
 const STRESSED = wordSet('and or not no must all both have you og eller ikke skal både har du');
 /** 5S, 3D and 3PL, but not 3M or 5K, which may be amounts. */
 const NUMBERED_NAME = /^\d(?![MK]$)[A-Z]{1,2}$/;
+const OBJECT_START = /^(an?|the|\d.*|.+[^aiu's]s)$/;
 const LONGEST_ACRONYM = 5;
 const WITHOUT_OWN_SENSE: Meaning['kind'][] = ['function', 'figure', 'framing'];
 /** Names that only their capitals tell from everyday words. */
@@ -80,6 +81,13 @@ function getMaxPhraseLength(first: string, second: Word): number {
   return candidates ? Math.max(0, ...candidates.map((phrase) => phrase.split(' ').length)) : 0;
 }
 
+/** Returns the verb meaning of a participle that is also a trait, if it has an object: "organised a fair". */
+function findTransitiveMeaning({ lower }: Word, next: Word): Meaning | undefined {
+  if (!lower.endsWith('ed') || findConcepts(lower, 'en')?.[0]?.kind !== 'trait') return undefined;
+  const verb = meaningOf(lower.slice(0, -1), 'en');
+  return verb.ids.length > 0 && OBJECT_START.test(next.lower) ? verb : undefined;
+}
+
 /** The longest entry of the vocabulary that starts with a word, or else the word alone. */
 export function phraseAt(word: Word, at: number, words: Word[], language: Language): Phrase {
   const next = words[at + 1];
@@ -93,5 +101,5 @@ export function phraseAt(word: Word, at: number, words: Word[], language: Langua
   const closedUp = next.gap === '-' ? meaningOf(word.lower + next.lower, language) : undefined;
   return closedUp?.ids.length
     ? { meaning: closedUp, length: 2 }
-    : { meaning: meaningOfWord(word, language), length: 1 };
+    : { meaning: findTransitiveMeaning(word, next) ?? meaningOfWord(word, language), length: 1 };
 }

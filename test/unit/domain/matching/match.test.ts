@@ -96,6 +96,13 @@ test.each([
   ['Erfaring med implementering af Navision', 'Speditør', 'Bruger Navision', 'Indførte Navision'],
   ['Experience performing surgery', 'Nurse', 'Assisted the vet in surgery', 'Performed minor surgery'],
   ['Erfaring med salg af pumper', 'Montør', 'Sælger ventiler. Reparerer pumper.', 'Sælger pumper'],
+  ['Erfaring med udvikling af bremser', 'Mekaniker', 'Skifter koblinger og bremser', 'Konstruerer bremser'],
+  ['Experience drafting contracts', 'Clerk', 'Checked contracts', 'Wrote contracts'],
+  ['Du kan køre traktor', 'Mekaniker', 'Skiftede dæk på traktorer', 'Kørte traktor'],
+  ['Experience as a head brewer', 'Brewer', 'Report to the head brewer', 'Worked as head brewer'],
+  ['Experience working in a pub', 'Brewer', 'Deliver to a pub', 'Served beer in a pub'],
+  ['Insurance experience', 'Fitter', 'Liaised with the insurance surveyor', 'Sold insurance'],
+  ['Experience organising events', 'Clerk', 'Stayed organised at events', 'Organised events'],
 ])('"%s" is not met by a %s with "%s", but with "%s"', (requirement, role, near, real) => {
   expect(matchOf(requirement, holding(role, near)).status).not.toBe('met');
   expect(matchOf(requirement, holding(role, real)).status).toBe('met');
@@ -119,10 +126,21 @@ test.each([
   expect(matchOf('Du taler spansk', profile).status).toBe(expected);
 });
 
-test.each(['Provisional driving licence', 'Kørekort: er i gang'])('"%s" is not a driving licence', (text) => {
-  const profile = withAnswer({ ...BOOKKEEPER, items: [] }, { place: 'certificate', text, level: '' });
-  expect(matchOf('Full driving licence', profile).status).toBe('missing');
+test.each([
+  ['First aid at work', 'partial'],
+  ['Advanced first aid', 'met'],
+])('the certificate "%s" makes the advanced grade %s', (text, expected) => {
+  const profile = withAnswer(BOOKKEEPER, { place: 'certificate', text, level: '' });
+  expect(matchOf('Advanced first aid certificate', profile).status).toBe(expected);
 });
+
+test.each(['Kørekort: planlagt til foråret', 'Provisional driving licence', 'Kørekort: er i gang'])(
+  '"%s" is not a driving licence',
+  (text) => {
+    const profile = withAnswer({ ...BOOKKEEPER, items: [] }, { place: 'certificate', text, level: '' });
+    expect(matchOf('Full driving licence', profile).status).toBe('missing');
+  },
+);
 
 test.each([
   ['HCPC registered physiotherapist', 'met'],
