@@ -3,7 +3,7 @@ import { FONT } from './fonts';
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error' | 'accent';
 
-export interface AppTheme extends MD3Theme {
+export interface LapelTheme extends MD3Theme {
   /** `ink` reads on its own `ground` and on the screen's. */
   tones: Record<Tone, { ink: string; ground: string }>;
   /** Laid over a control while it is pressed. */
@@ -27,7 +27,7 @@ function elevation(low: string, middle: string, high: string): MD3Theme['colors'
   return { level0: 'transparent', level1: low, level2: middle, level3: high, level4: high, level5: high };
 }
 
-export const lightTheme: AppTheme = {
+export const lightTheme: LapelTheme = {
   ...MD3LightTheme,
   fonts,
   colors: {
@@ -67,7 +67,7 @@ export const lightTheme: AppTheme = {
   },
 };
 
-export const darkTheme: AppTheme = {
+export const darkTheme: LapelTheme = {
   ...MD3DarkTheme,
   fonts,
   colors: {
@@ -110,6 +110,6 @@ export const darkTheme: AppTheme = {
 /** The logo's colours, the same in light and dark. */
 export const BRAND = { cobalt: '#1746C8', coral: '#FF7A66', white: '#FFFFFF' };
 
-export function useAppTheme(): AppTheme {
-  return useTheme<AppTheme>();
+export function useLapelTheme(): LapelTheme {
+  return useTheme<LapelTheme>();
 }

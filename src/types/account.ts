@@ -35,4 +35,3 @@ export const importLogSchema = z.object({
   day: daySchema,
   count: z.int().nonnegative(),
 });
-export type ImportLog = z.infer<typeof importLogSchema>;

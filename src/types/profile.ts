@@ -31,7 +31,7 @@ export type Profile = z.infer<typeof profileSchema>;
 
 const profilePartSchema = editableSchema.extend({ profileId: idSchema });
 
-export const experienceFieldsSchema = periodSchema.extend({
+const experienceFieldsSchema = periodSchema.extend({
   role: z.string().max(LIMITS.name),
   employer: z.string().max(LIMITS.name),
   description: z.string().max(LIMITS.paragraph),
@@ -41,7 +41,7 @@ export type ExperienceFields = z.infer<typeof experienceFieldsSchema>;
 export const experienceSchema = profilePartSchema.extend(experienceFieldsSchema.shape);
 export type ExperienceEntry = z.infer<typeof experienceSchema>;
 
-export const educationFieldsSchema = periodSchema.extend({
+const educationFieldsSchema = periodSchema.extend({
   institution: z.string().max(LIMITS.name),
   degree: z.string().max(LIMITS.name),
 });
@@ -52,7 +52,7 @@ export type EducationEntry = z.infer<typeof educationSchema>;
 export const ITEM_KINDS = ['skill', 'certificate', 'language', 'project', 'link', 'interest'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
-export const itemFieldsSchema = z.object({
+const itemFieldsSchema = z.object({
   kind: z.enum(ITEM_KINDS),
   label: z.string().max(LIMITS.name),
   detail: z.string().max(LIMITS.line).nullish(),

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { layout, SECTION_GAP } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 
 const PAGE_WIDTH = 440;
 
@@ -14,7 +14,7 @@ interface Props {
 
 /** A narrow, centred page with no header, for what is shown outside the app proper. */
 export function PlainPage({ children, footer }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.background }]}>
       <SafeAreaView role="main" style={layout.fill}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from 'react-native-paper';
 import { layout } from '../../styles/metrics';
-import { useAppTheme, type Tone } from '../../styles/theme';
+import { useLapelTheme, type Tone } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 /** One statement in a list that explains something. */
 export function Point({ icon, title, text, tone = 'info' }: Props): ReactElement {
-  const { ink, ground } = useAppTheme().tones[tone];
+  const { ink, ground } = useLapelTheme().tones[tone];
   return (
     <View style={styles.point}>
       <Avatar.Icon icon={icon} size={36} color={ink} style={{ backgroundColor: ground }} />

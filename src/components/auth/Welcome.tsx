@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Logo } from '../layout/Logo';
 
 export function Welcome({ title, text }: { title: string; text: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <View style={layout.stack}>
       <View style={[layout.row, styles.brand]}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { CORNER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { JOB_STATUSES, type JobStatus } from '../../types/job';
 import { Chip } from '../shared/Chip';
 import { IconAction } from '../shared/IconAction';
@@ -17,7 +17,7 @@ interface Props {
 /** The text lives here and the list follows in a transition, so typing never waits for the list. */
 function SearchBox({ onQuery }: Pick<Props, 'onQuery'>): ReactElement {
   const { t } = useTranslation('jobs');
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts } = useLapelTheme();
   const [text, setText] = useState('');
 
   function search(query: string): void {

@@ -7,7 +7,7 @@ import { applicationOf } from '../../domain/board/status';
 import { formatDay } from '../../domain/dates/format';
 import { useLanguage } from '../../hooks/useLanguage';
 import { layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { JobPosting } from '../../types/job';
 import { MatchTag } from '../match/MatchTag';
 import { Hint } from '../shared/Hint';
@@ -28,7 +28,7 @@ interface Props {
 export const JobCard = memo(function JobCard({ job, today, hasCv, hasLetter }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { ink } = useAppTheme().tones[STATUS_LOOK[job.status].tone];
+  const { ink } = useLapelTheme().tones[STATUS_LOOK[job.status].tone];
   const open = (): void => router.navigate(`/job/${job.id}`);
   return (
     <Panel flush style={[styles.card, { borderLeftColor: ink }]}>

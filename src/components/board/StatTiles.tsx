@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { boardStats } from '../../domain/board/board';
 import { CORNER } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { JobPosting } from '../../types/job';
 
 export const StatTiles = memo(function StatTiles({
@@ -15,7 +15,7 @@ export const StatTiles = memo(function StatTiles({
   today: string;
 }): ReactElement {
   const { t } = useTranslation('jobs');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const stats = boardStats(jobs, today);
   return (
     <View style={styles.tiles}>

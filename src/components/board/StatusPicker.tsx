@@ -5,7 +5,7 @@ import { Icon, Text } from 'react-native-paper';
 import { withStatus } from '../../domain/board/status';
 import { useUserData } from '../../hooks/useUserData';
 import { CORNER, TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { JOB_STATUSES, type JobPosting } from '../../types/job';
 import { Panel } from '../shared/Panel';
 import { Row } from '../shared/Row';
@@ -18,7 +18,7 @@ export function StatusPicker({ job }: { job: JobPosting }): ReactElement {
   const { t } = useTranslation('jobs');
   const data = useUserData();
   const [open, setOpen] = useState(false);
-  const { ink, ground } = useAppTheme().tones[STATUS_LOOK[job.status].tone];
+  const { ink, ground } = useLapelTheme().tones[STATUS_LOOK[job.status].tone];
   const label = t(`status.${job.status}`);
   return (
     <>

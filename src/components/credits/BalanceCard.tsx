@@ -7,11 +7,11 @@ import { formatCredits, GENERATION_COST } from '../../domain/credits';
 import { useBalance } from '../../hooks/useBalance';
 import { useLanguage } from '../../hooks/useLanguage';
 import { CORNER, GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 
 export function BalanceCard(): ReactElement {
   const { t } = useTranslation('credits');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const language = useLanguage();
   const balance = useBalance();
   const documents = documentsFor(balance);

@@ -7,7 +7,7 @@ import { formatDay } from '../../domain/dates/format';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useRecord } from '../../hooks/useRecords';
 import { GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { LedgerEntry } from '../../types/account';
 import { Hint } from '../shared/Hint';
 
@@ -16,7 +16,7 @@ const ICONS = { purchase: 'plus-circle-outline', generate: 'file-document-outlin
 export function HistoryRow({ entry }: { entry: LedgerEntry }): ReactElement {
   const { t } = useTranslation(['credits', 'common']);
   const language = useLanguage();
-  const { ink } = useAppTheme().tones[entry.delta > 0 ? 'success' : 'neutral'];
+  const { ink } = useLapelTheme().tones[entry.delta > 0 ? 'success' : 'neutral'];
   const document = useRecord('documents', entry.documentId ?? '');
   const job = useRecord('jobs', document?.jobId ?? '');
   const sign = entry.delta === 0 ? '' : entry.delta > 0 ? '+' : '−';

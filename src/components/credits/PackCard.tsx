@@ -5,7 +5,7 @@ import { ActivityIndicator, Text } from 'react-native-paper';
 import { documentsFor } from '../../domain/creditPacks';
 import type { PricedPack } from '../../hooks/usePacks';
 import { CORNER, GUTTER, layout, TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 import { Panel } from '../shared/Panel';
 import { Touchable } from '../shared/Touchable';
@@ -20,7 +20,7 @@ interface Props {
 
 export function PackCard({ pack: { credits, price }, busy, disabled, onBuy }: Props): ReactElement {
   const { t } = useTranslation('credits');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const [ground, ink] =
     disabled && !busy
       ? [colors.surfaceDisabled, colors.onSurfaceDisabled]

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 import { CORNER, GUTTER, SECTION_GAP } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 import { Touchable } from '../shared/Touchable';
 import { FILE_LIMITS } from './ReadFailure';
@@ -17,7 +17,7 @@ interface Props {
 
 export function FileCard({ readingName, disabled, onPress }: Props): ReactElement {
   const { t } = useTranslation('cvImport');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <Touchable role="button" disabled={disabled} onPress={() => onPress()} style={styles.ripple}>
       <View aria-live="polite" style={[styles.card, { borderColor: colors.outline }]}>

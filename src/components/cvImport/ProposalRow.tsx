@@ -5,7 +5,7 @@ import { Icon, Text } from 'react-native-paper';
 import { changesTo, type Proposal } from '../../domain/cvImport/proposals';
 import { useLanguage } from '../../hooks/useLanguage';
 import { GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 import { IconAction } from '../shared/IconAction';
 import { Tag } from '../shared/Tag';
@@ -21,7 +21,7 @@ interface Props {
 
 export function ProposalRow({ proposal, ticked, onToggle, onCorrect }: Props): ReactElement {
   const { t } = useTranslation('cvImport');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const language = useLanguage();
   const { part, key, value, stored, standing } = proposal;
   const [title = '', ...details] = linesOf(value, language);

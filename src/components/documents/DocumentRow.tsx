@@ -13,7 +13,7 @@ import { Icon, Text } from 'react-native-paper';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { useDeleteDocument } from '../../hooks/useDeleteDocument';
 import { CONTENT_WIDTH, CORNER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { TailoredDocument } from '../../types/document';
 import type { JobPosting } from '../../types/job';
 import { DocumentCard } from './DocumentCard';
@@ -44,7 +44,7 @@ const SWIPE_TO_DELETE = {
 
 function DeleteBackdrop(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <View aria-hidden style={[layout.fill, layout.row, styles.backdrop, { backgroundColor: colors.error }]}>
       <Icon source="trash-can-outline" size={24} color={colors.onError} />

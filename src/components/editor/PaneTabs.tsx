@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { DocumentType } from '../../types/choices';
 import { Touchable } from '../shared/Touchable';
 
@@ -18,7 +18,7 @@ interface Props {
 
 export const PaneTabs = memo(function PaneTabs({ type, value, onChange }: Props): ReactElement {
   const { t } = useTranslation('editor');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <View role="tablist" style={[styles.tabs, { borderColor: colors.outlineVariant }]}>
       {PANES.map((pane) => (

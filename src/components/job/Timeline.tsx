@@ -6,7 +6,7 @@ import { applicationOf } from '../../domain/board/status';
 import { formatDay } from '../../domain/dates/format';
 import { useLanguage } from '../../hooks/useLanguage';
 import { layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { JobPosting, StatusChange } from '../../types/job';
 import { STATUS_LOOK } from '../board/statusLook';
 import { Hint } from '../shared/Hint';
@@ -18,7 +18,7 @@ import { AppliedDaySheet } from './AppliedDaySheet';
 export function Timeline({ job }: { job: JobPosting }): ReactElement {
   const { t } = useTranslation('jobs');
   const language = useLanguage();
-  const { tones } = useAppTheme();
+  const { tones } = useLapelTheme();
   const [correcting, setCorrecting] = useState(false);
   const sent = applicationOf(job);
   const changes: StatusChange[] = [{ status: 'saved', at: job.createdAt }, ...(job.timeline ?? [])];

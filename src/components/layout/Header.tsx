@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { goBack } from '../../services/navigation';
 import { GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { SyncNotice } from '../settings/SyncNotice';
 import { IconAction } from '../shared/IconAction';
 import { Logo } from './Logo';
@@ -22,7 +22,7 @@ export interface HeaderProps {
 
 export function Header({ title, tab, actions, onBack = goBack }: HeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (

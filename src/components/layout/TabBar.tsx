@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { CORNER, GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Touchable } from '../shared/Touchable';
 import { Logo } from './Logo';
 
@@ -23,7 +23,7 @@ export function TabBar({
   wide,
 }: BottomTabBarProps & { wide: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const highlight = { backgroundColor: colors.primaryContainer };
   const frame = wide
     ? [styles.sidebar, { paddingTop: insets.top, marginLeft: insets.left }]

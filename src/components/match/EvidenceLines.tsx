@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Evidence } from '../../domain/matching/verdict';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 
 interface Props {
   evidence: Evidence[];
@@ -14,7 +14,7 @@ interface Props {
 /** The user's own lines, each with where it stands. */
 export function EvidenceLines({ evidence, unplaced }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const ink = { color: colors.onSurfaceVariant };
   return (
     <>

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import type { RequirementMatch } from '../../domain/matching/match';
 import { tally } from '../../domain/matching/tally';
 import { useMatch } from '../../hooks/useMatch';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { JobPosting } from '../../types/job';
 import { Button } from '../shared/Button';
 import { IconAction } from '../shared/IconAction';
@@ -24,7 +24,7 @@ const ROWS_SHOWN = 3;
 
 export function MatchCard({ job }: { job: Pick<JobPosting, 'id' | 'requirements'> }): ReactElement {
   const { t } = useTranslation('match');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const matches = useMatch(job.requirements);
   const [opened, setOpened] = useState<RequirementMatch | null>(null);
   const close = (): void => setOpened(null);

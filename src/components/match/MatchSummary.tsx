@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Tally } from '../../domain/matching/tally';
 import { layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 import { Meter } from '../shared/Meter';
 import { Notice } from '../shared/Notice';
@@ -12,7 +12,7 @@ import { FIT_LOOKS } from './tones';
 
 export function MatchSummary({ met, total, fit }: Tally): ReactElement {
   const { t } = useTranslation('match');
-  const { tones } = useAppTheme();
+  const { tones } = useLapelTheme();
   const { tone, icon } = FIT_LOOKS[fit];
   if (total === 0) return <Hint>{t('nothingToCount')}</Hint>;
   return (

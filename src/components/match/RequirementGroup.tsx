@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import type { MatchStatus, RequirementMatch } from '../../domain/matching/match';
 import { layout, TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Button } from '../shared/Button';
 import { Hint } from '../shared/Hint';
 import { Touchable } from '../shared/Touchable';
@@ -33,7 +33,7 @@ export function RequirementGroup({
   onPress,
 }: Props): ReactElement | null {
   const { t } = useTranslation('match');
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useLapelTheme();
   const [isUnfolded, setUnfolded] = useState(false);
   const { tone, icon } = STATUS_LOOKS[status];
   const members = matches.filter((match) => match.status === status);

@@ -5,7 +5,7 @@ import { Icon, Text } from 'react-native-paper';
 import { estimatePages, EXPECTED_PAGES, type PageEstimate } from '../../domain/pages/estimatePages';
 import { useManuscript, type DocumentLook } from '../../hooks/useManuscript';
 import { layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { DocumentType } from '../../types/choices';
 import type { DocumentContent } from '../../types/content';
 import { Meter } from '../shared/Meter';
@@ -39,7 +39,7 @@ export function PageIndicator({
   const { pages, fill } = useMemo(() => estimatePages(manuscript), [manuscript]);
   const verdict = verdictOn(content.type, { pages, fill });
   const { tone, icon } = VERDICTS[verdict];
-  const { ink } = useAppTheme().tones[tone];
+  const { ink } = useLapelTheme().tones[tone];
   return (
     <View style={[layout.tightStack, layout.shrink]}>
       <View style={layout.row}>

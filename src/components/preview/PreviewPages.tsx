@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { screenSize } from '../../domain/pages/html';
 import type { PrintJob } from '../../services/pdf/pdfPrinter';
 import { layout, TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { IconAction } from '../shared/IconAction';
 import { PageView } from './PageView';
 
 export function PreviewPages({ job, onShown }: { job: PrintJob; onShown: () => void }): ReactElement {
   const { t } = useTranslation('documents');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const [zoomed, setZoomed] = useState(false);
   const pages = job.pages.length;
   const narrow = useWindowDimensions().width < screenSize(pages).width;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { CORNER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { THEMES, type DocumentType, type Theme } from '../../types/choices';
 import type { Language } from '../../types/common';
 import { Hint } from '../shared/Hint';
@@ -19,7 +19,7 @@ interface Props {
 
 export function ThemePicker({ type, language, value, onChange }: Props): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useLapelTheme();
   const chosen = { borderColor: colors.primary, backgroundColor: tones.info.ground };
   return (
     <View role="radiogroup" aria-label={t('theme')} style={layout.stack}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, type ImageSourcePropType } from 'react-native';
 import { A4 } from '../../domain/pages/page';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { Choices, DocumentType, Theme } from '../../types/choices';
 import type { Language } from '../../types/common';
 
@@ -26,7 +26,7 @@ interface Props extends Pick<Choices, 'type' | 'theme' | 'language'> {
 
 /** A sample's first page. */
 export function ThemePicture({ type, theme, language, width }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const size = { width, height: (width * A4.height) / A4.width };
   return (
     <Image

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { adviceFor, type GeneralTopic } from '../../domain/profile/guidance';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { FullProfile } from '../../types/profile';
 import { Panel } from '../shared/Panel';
 import { Row } from '../shared/Row';
@@ -20,7 +20,7 @@ const PARTS: Record<GeneralTopic, ProfilePart> = {
 
 export function Guidance({ full }: { full: FullProfile }): ReactElement | null {
   const { t } = useTranslation('profile');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const advice = adviceFor(full);
   if (advice.length === 0) return null;
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme, type Tone } from '../../styles/theme';
+import { useLapelTheme, type Tone } from '../../styles/theme';
 
 interface Props {
   icon: string;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Strip({ icon, tone, message, children }: Props): ReactElement {
-  const { ink, ground } = useAppTheme().tones[tone];
+  const { ink, ground } = useLapelTheme().tones[tone];
   useAnnouncement(message);
   return (
     <View

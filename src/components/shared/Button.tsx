@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 import { CORNER, layout, TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Touchable } from './Touchable';
 
 export interface ButtonProps {
@@ -29,7 +29,7 @@ export function Button({
   busy,
   grow,
 }: ButtonProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const [tint, onTint] = destructive ? [colors.error, colors.onError] : [colors.primary, colors.onPrimary];
   const ink = disabled ? colors.onSurfaceDisabled : mode === 'filled' ? onTint : tint;
   return (

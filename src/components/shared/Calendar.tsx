@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import type { Language } from '../../types/common';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -16,7 +16,7 @@ export interface CalendarProps {
 
 export function Calendar({ title, date, language, onClose }: CalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { dark } = useAppTheme();
+  const { dark } = useLapelTheme();
   const [picked, setPicked] = useState(date);
   return (
     <Sheet

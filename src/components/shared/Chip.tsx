@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { layout, TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 
 /** One of a few choices, such as a filter. Taller than Paper's chip, which is too small for a thumb. */
 export function Chip({ label, selected, onPress }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const ink = selected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
   const paint = selected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primaryContainer }

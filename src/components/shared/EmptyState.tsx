@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Text } from 'react-native-paper';
 import { layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Hint } from './Hint';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
-  const { info } = useAppTheme().tones;
+  const { info } = useLapelTheme().tones;
   return (
     <View style={styles.empty}>
       <Avatar.Icon icon={icon} size={72} color={info.ink} style={{ backgroundColor: info.ground }} />

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FONT } from '../../styles/fonts';
 import { CORNER, layout, TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -35,7 +35,7 @@ export function Field({
   onBlur,
   ...input
 }: FieldProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const [focused, setFocused] = useState(false);
   const edge = error ? colors.error : focused ? colors.primary : colors.outline;
   useAnnouncement(error);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native-paper';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 
 interface Props {
   children: ReactNode;
@@ -10,7 +10,7 @@ interface Props {
 
 /** Secondary text. */
 export function Hint({ children, numberOfLines, centred }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <Text
       variant="bodyMedium"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function IconAction({ icon, label, onPress, disabled }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <Touchable
       role="button"

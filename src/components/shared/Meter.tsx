@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme, type Tone } from '../../styles/theme';
+import { useLapelTheme, type Tone } from '../../styles/theme';
 
 interface Props {
   /** From 0 to 1. */
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function Meter({ value, label, tone = 'info' }: Props): ReactElement {
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useLapelTheme();
   const percent = Math.round(Math.min(Math.max(value, 0), 1) * 100);
   return (
     <View

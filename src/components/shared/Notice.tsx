@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CORNER, layout } from '../../styles/metrics';
-import { useAppTheme, type Tone } from '../../styles/theme';
+import { useLapelTheme, type Tone } from '../../styles/theme';
 
 const ICONS: Record<Tone, string> = {
   neutral: 'information-outline',
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function Notice({ message, title, tone = 'info', icon = ICONS[tone], children }: Props): ReactElement {
-  const { ink, ground } = useAppTheme().tones[tone];
+  const { ink, ground } = useLapelTheme().tones[tone];
   useAnnouncement(tone === 'error' || tone === 'success' ? message : undefined);
   return (
     <View

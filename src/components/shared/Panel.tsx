@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CORNER, GUTTER } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 
 interface Props {
   children: ReactNode;
@@ -12,7 +12,7 @@ interface Props {
 
 /** The outlined card. */
 export function Panel({ children, flush, style }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const paint = { borderColor: colors.outlineVariant, backgroundColor: colors.surface };
   return <View style={[styles.panel, paint, !flush && styles.padded, style]}>{children}</View>;
 }

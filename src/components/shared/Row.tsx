@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Hint } from './Hint';
 import { Touchable } from './Touchable';
 
@@ -39,7 +39,7 @@ export function Row({
   destructive,
   children,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const ink = disabled ? colors.onSurfaceDisabled : destructive ? colors.error : undefined;
   return (
     <Touchable

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, SECTION_GAP } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Header, type HeaderProps } from '../layout/Header';
 import { AfterPaint } from './AfterPaint';
 
@@ -17,7 +17,7 @@ interface Props extends HeaderProps {
 }
 
 export function Screen({ children, scroll = true, footer, scrollToTopOn, ...header }: Props): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const insets = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
   const scrolledFor = useRef(scrollToTopOn);

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { IconAction } from './IconAction';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 /** A panel at the foot of the screen, shown for as long as it is mounted. It covers toasts and confirmations. */
 export function Sheet({ title, onClose, children, footer }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { layout } from '../../styles/metrics';
-import { useAppTheme, type Tone } from '../../styles/theme';
+import { useLapelTheme, type Tone } from '../../styles/theme';
 
 interface Props {
   label: string;
@@ -12,7 +12,7 @@ interface Props {
 
 /** A small fact that cannot be tapped. */
 export function Tag({ label, icon, tone = 'neutral' }: Props): ReactElement {
-  const { ink, ground } = useAppTheme().tones[tone];
+  const { ink, ground } = useLapelTheme().tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: ground }]}>
       {icon && <Icon source={icon} size={14} color={ink} />}

@@ -9,7 +9,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { isSecondTap } from '../../services/doubleTap';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 
 interface Props extends PressableProps {
   style?: ViewProps['style'];
@@ -20,7 +20,7 @@ let lastTapped: string | undefined;
 
 /** Shows a press with a ripple on Android and a shade elsewhere. Paper's own works its colours out at every render. */
 export function Touchable({ style, children, onPress, ...pressable }: Props): ReactElement {
-  const { pressShade } = useAppTheme();
+  const { pressShade } = useLapelTheme();
   const id = useId();
 
   function press(event: GestureResponderEvent): void {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../styles/metrics';
-import { useAppTheme } from '../../styles/theme';
+import { useLapelTheme } from '../../styles/theme';
 import { Hint } from '../shared/Hint';
 import type { Step } from './steps';
 
 export function StepHeading({ step, steps }: { step: Step; steps: Step[] }): ReactElement {
   const { t } = useTranslation('wizard');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const reached = steps.indexOf(step);
   useAnnouncement(t(`steps.${step}.title`));
   return (

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { CORNER, layout, TOUCH_TARGET } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import { Touchable } from '../../shared/Touchable';
 import { STANDING_LOOKS } from '../evidence/standingLooks';
 import { useCvEditing, type OpenItem } from './cvEditing';
 
 export const ItemChip = memo(function ItemChip({ section, item }: OpenItem): ReactElement {
   const { t } = useTranslation('editor');
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useLapelTheme();
   const { open } = useCvEditing();
   const { label, detail, origin } = item;
   const { icon, tone } = STANDING_LOOKS[origin];

@@ -5,7 +5,7 @@ import { Icon, Text } from 'react-native-paper';
 import { addPart, type CvList } from '../../../domain/editing/lists';
 import { withSource, type Offer } from '../../../domain/editing/profileParts';
 import { CORNER, layout, TOUCH_TARGET } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import type { Traced } from '../../../types/content';
 import { Button } from '../../shared/Button';
 import { Touchable } from '../../shared/Touchable';
@@ -26,7 +26,7 @@ export function ListFooter<Part extends Traced>({
   onAdd,
 }: Props<Part>): ReactElement {
   const { t } = useTranslation('editor');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   const { apply } = useCvEditing();
   const [unfolded, setUnfolded] = useState(false);
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { standingOf } from '../../../domain/editing/evidence';
 import { GUTTER, layout, TOUCH_TARGET } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import type { Traced } from '../../../types/content';
 import { Hint } from '../../shared/Hint';
 import { Touchable } from '../../shared/Touchable';
@@ -22,7 +22,7 @@ interface Props {
 /** A line, an entry's heading or an item, with a mark for how it came about. Plain copies need none. */
 export function PartRow({ part, text, detail, look = 'plain', onPress }: Props): ReactElement {
   const { t } = useTranslation('editor');
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useLapelTheme();
   const standing = standingOf(part);
   const { icon, tone } = STANDING_LOOKS[standing];
   const shown = text.trim() || t('cv.blank');

@@ -4,12 +4,12 @@ import { StyleSheet, Text as Span } from 'react-native';
 import { Text } from 'react-native-paper';
 import { markAdWording } from '../../../domain/matching/adWording';
 import { FONT } from '../../../styles/fonts';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import { Hint } from '../../shared/Hint';
 
 /** Heavier as well as coloured, so that the mark does not rest on colour alone. */
 function AdMark({ children }: { children: string }): ReactElement {
-  const { ink, ground } = useAppTheme().tones.info;
+  const { ink, ground } = useLapelTheme().tones.info;
   return <Span style={[styles.mark, { color: ink, backgroundColor: ground }]}>{children}</Span>;
 }
 

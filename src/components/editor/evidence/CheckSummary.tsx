@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import type { Tally } from '../../../domain/editing/evidence';
 import { layout } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import { Hint } from '../../shared/Hint';
 import { Tag } from '../../shared/Tag';
 import { OMITTED_LOOK, STANDING_LOOKS } from './standingLooks';
@@ -21,7 +21,7 @@ export const CheckSummary = memo(function CheckSummary({
   ...tally
 }: Tally & { hint?: string }): ReactElement {
   const { t } = useTranslation('editor');
-  const { ink } = useAppTheme().tones.success;
+  const { ink } = useLapelTheme().tones.success;
   const exceptions = EXCEPTIONS.filter(([kind]) => tally[kind] > 0);
   return (
     <View style={styles.summary}>

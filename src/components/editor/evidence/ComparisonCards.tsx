@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Comparison } from '../../../domain/editing/comparison';
 import { GUTTER, layout } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import type { Line, Source } from '../../../types/content';
 import { Hint } from '../../shared/Hint';
 import { Panel } from '../../shared/Panel';
@@ -13,7 +13,7 @@ import { StandingTag } from './StandingTag';
 
 function Before({ label, sources }: { label: string; sources: Source[] }): ReactElement {
   const { t } = useTranslation('editor');
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <View style={[styles.side, { backgroundColor: colors.elevation.level2 }]}>
       <Text variant="labelMedium" style={{ color: colors.onSurfaceVariant }}>
@@ -27,7 +27,7 @@ function Before({ label, sources }: { label: string; sources: Source[] }): React
 }
 
 function After({ label, lines, adText }: { label: string; lines: Line[]; adText: string }): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors } = useLapelTheme();
   return (
     <View style={styles.side}>
       <Text variant="labelMedium" style={{ color: colors.primary }}>

@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import type { Source } from '../../../types/content';
 
 export const SourceQuote = memo(function SourceQuote({ source }: { source: Source }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useLapelTheme();
   const { section, label, kind, text } = source;
   const job = section === 'experience' && kind === 'statement' ? label : null;
   return (

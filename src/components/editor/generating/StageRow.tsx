@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 import { layout } from '../../../styles/metrics';
-import { useAppTheme } from '../../../styles/theme';
+import { useLapelTheme } from '../../../styles/theme';
 import { Hint } from '../../shared/Hint';
 
 export function StageRow({
@@ -14,7 +14,7 @@ export function StageRow({
   stage?: string;
   done: boolean;
 }): ReactElement {
-  const { tones } = useAppTheme();
+  const { tones } = useLapelTheme();
   return (
     <View accessible role="status" style={styles.row}>
       <View aria-hidden style={styles.mark}>
