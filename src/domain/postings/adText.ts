@@ -1,9 +1,11 @@
 import { sha256Hex } from '../hash';
 
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
-// Control characters, soft hyphens, zero-width spaces, direction marks and halves of a surrogate pair.
-const INVISIBLE =
-  /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\ufffc\ud800-\udfff]/gu;
+// Control characters, soft hyphens, zero-width spaces and direction marks.
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\ufffc]/g;
+const SURROGATE_RUN = /[\ud800-\udfff]+/g;
+// The `u` flag skips whole pairs but scans slowly, so this pattern is applied only to a `SURROGATE_RUN`.
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 const ODD_SPACING = /[^\S\n]{2,}|[^\S\n ]/g;
 const NOT_WORDING = /[^\p{L}\p{N}+#]+/gu;
 const HEADING_MARK = /(?<!\p{L})#+/gu;
@@ -12,10 +14,12 @@ const HEADING_MARK = /(?<!\p{L})#+/gu;
 export function tidyAdText(text: string): string {
   return text
     .replace(LINE_BREAK, '\n')
+    .replace(SURROGATE_RUN, (run) => run.replace(LONE_SURROGATE, ''))
     .replace(INVISIBLE, '')
     .normalize('NFC')
     .replace(ODD_SPACING, ' ')
-    .replace(/ ?\n ?/g, '\n')
+    .replaceAll(' \n', '\n')
+    .replaceAll('\n ', '\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 }

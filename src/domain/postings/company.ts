@@ -5,8 +5,8 @@ import { OCCUPATION } from './occupations';
 import { containing, countWords, exactly, isShouted, startingWith } from './phrases';
 
 const LABEL = exactly(`
-  virksomhed(?:snavn)?, firma(?:navn)?, arbejdsgiver, company(?: name)?, employer,
-  (?:hiring )?organi[sz]ation`);
+  virksomhed(?:snavn)?, firma(?:navn)?, arbejdsgiver, annoncør, advertiser,
+  (?:hiring )?(?:company|employer|organi[sz]ation)(?: name| ?/ ?~)?`);
 const LEGAL_FORM = String.raw`(?:A/S|ApS|I/S|P/S|K/S|[Aa]\.?[Mm]\.?[Bb]\.?[Aa]\.?|Ltd\.?|Inc\.?|LLC|GmbH|AB|AS|[Pp]lc)`;
 const ENDS_IN_LEGAL_FORM = new RegExp(`,? ${LEGAL_FORM}$`, 'i');
 const CAPITAL = 'A-ZÀ-ÖØ-Þ';
@@ -23,11 +23,17 @@ const MENTIONS = (
     ],
     [2, `^(?:Om|OM|About|ABOUT|Hvem er|Who is|Why join|Why|Life at|Velkommen til|Welcome to) ${NAME}[:?!]?$`],
     [2, `(?:\\b[Hh]os|(?:^|[.!?] |Here )[Aa]t) ${NAME}`],
+    [2, `(?:^|[.!?] )${NAME} is (?:proud to be )?an [Ee]qual`],
+    [
+      1,
+      `(?:^|[.!?] )${NAME}(?: (?:is committed|offers|provides|tilbyder|opfordrer|ønsker)|['’]s (?:mission|vision)) `,
+    ],
     [2, `^${NAME} (?:logo$|· )`],
     [2, `^(?=${WORD} ${WORD})${NAME} (?:er e[nt]|is an?) `],
     [1, `(?:^|[.!?] )${NAME} (?:er (?:en|et|Danmarks|blandt)|is (?:an?|the|one)) `],
     [1, `(?:\\b[Jj]oin|\\bat|\\bdel af|\\bpart of|(?:^|[.!?] )I|Vi er|We are) ${NAME}`],
     [1, `${NAME}(?<= ${LEGAL_FORM})`],
+    [2, `${NAME}(?<= ${LEGAL_FORM}) (?:søger|seeks|is (?:looking for|seeking|hiring))`],
     [
       1,
       `(?<!${IN_WORD})(${WORD} (?:Kommune|Universitet(?:shospital)?|University(?! of)(?: Hospital| College)?)|Region ${WORD})`,
@@ -47,10 +53,13 @@ const PART_OF_A_COMPANY = containing(
 const LONGEST_NAME_WORDS = 7;
 const ENOUGH_EVIDENCE = 3;
 
+export function stripLegalForm(name: string): string {
+  return name.replace(ENDS_IN_LEGAL_FORM, '');
+}
+
 /** The same for "Nordlys" and "NORDLYS A/S". */
 export function companyKey(name: string): string {
-  return name
-    .replace(ENDS_IN_LEGAL_FORM, '')
+  return stripLegalForm(name)
     .toLowerCase()
     .replace(/^the /, '')
     .replace(/[^\p{L}\p{N}]/gu, '');
@@ -61,12 +70,14 @@ export function areRelated(key: string, other: string): boolean {
   return key.startsWith(other) || other.startsWith(key);
 }
 
-export function isCompanyName(name: string): boolean {
+/** Enough for a name that is labelled as the employer's, which may contain a trade: "Slagter Holm". */
+export function isValidCompanyName(name: string): boolean {
   if (countWords(name) > LONGEST_NAME_WORDS || NOT_A_COMPANY.test(name)) return false;
-  return (
-    ENDS_IN_LEGAL_FORM.test(name) ||
-    !(OCCUPATION.test(name) || PART_OF_A_COMPANY.test(name) || headingTopic(name))
-  );
+  return ENDS_IN_LEGAL_FORM.test(name) || !(PART_OF_A_COMPANY.test(name) || headingTopic(name));
+}
+
+export function isCompanyName(name: string): boolean {
+  return isValidCompanyName(name) && (ENDS_IN_LEGAL_FORM.test(name) || !OCCUPATION.test(name));
 }
 
 /** The names that the text treats as the employer's, the likeliest first. */
@@ -97,7 +108,9 @@ export function labelledCompany(lines: AdLine[]): string | undefined {
     lines.some(({ text }) => text.includes(name) && countWords(text) > LONGEST_NAME_WORDS);
   return labelledFacts(lines, LABEL)
     .slice(0, 5)
-    .find(({ value, hasColon }) => isCompanyName(value) && (hasColon || isBorneOut(value)))?.value;
+    .find(({ value, hasColon }) =>
+      hasColon ? isValidCompanyName(value) : isCompanyName(value) && isBorneOut(value),
+    )?.value;
 }
 
 /** Empty unless one name clearly stands out: the letter opens on it. */

@@ -25,10 +25,12 @@ const APPLICANT = containing(`
   du, dig, din, dit, dine, ansøger~, kandidat~, vedkommende, you, your, candidates?, applicants?, someone,
   (?:en )?person`);
 
+/** "Du skal være med til at ..." describes the work, not the applicant. */
+const NOT_A_DUTY = '(?! (?:~ )?(?:med (?:til|at)|en del af) )';
 const APPLICANT_HAS = containing(`
-  du (?:~ ){0,2}(?:har|er|kan|kommer (?:med|fra)|taler|skriver|behersker|mestrer|besidder|trives|evner|formår|medbringer|arbejder|kommunikerer|kender|formulerer|brænder),
-  (?:har|er|kan|taler|besidder|behersker|trives) du,
-  (?:du (?:skal|bør|må)|(?:skal|bør) du) (?:~ ){0,2}(?:have|være|kunne),
+  du (?:~ ){0,2}(?:har|er${NOT_A_DUTY}|kan|kommer (?:med|fra)|taler|skriver|behersker|mestrer|besidder|trives|evner|formår|medbringer|arbejder|kommunikerer|kender|formulerer|brænder),
+  (?:har|er|kan|taler|besidder|behersker|trives|formår|evner|mestrer) du${NOT_A_DUTY},
+  (?:(?:du|man) (?:skal|bør|må)|(?:skal|bør) (?:du|man)) (?:~ ){0,2}(?:have|være${NOT_A_DUTY}|kunne|besidde|beherske),
   (?:din baggrund|your background) (?:er|kan|is),
   your?(?: ~)? (?:have|are|come (?:from|with)|bring|hold|possess|speak|write|understand|thrive|enjoy|can|work|know|master|communicate),
   you'(?:re|ve), you(?:'ll| will)? (?:~ )?(?:must|should|need|bring),
@@ -51,14 +53,15 @@ const DEMAND = containing(`
 const OPENS_AS_REQUIREMENT = startingWith(`
   som (?:person|menneske|kollega) (?:er|har|trives), personligt (?:er|har), as a person, on a personal,
   (?:~ ){0,2}(?<!(?:har|får?|vores|med|have|gain|get|our|with) (?:~ )?)(?:erfaring (?:med|fra)|kendskab til|experience (?:with|in|from)),
-  gode ~(?:evner|kundskaber), must (?:have|be|hold), fluen~ in,
+  gode ~(?:evner|kundskaber), (?:you )?must (?:have|be|hold), fluen~ in,
+  du (?:skal|bør) (?:~ )?(?:kunne|besidde|beherske),
   (?:minimum|mindst|at least) \\d+ (?:års|years),
   (?:du er|you are an?) (?:[^ ]{1,20} ){0,2}${anyOf(OCCUPATION_WORDS)}(?<!ansvarlig)`);
 
 /** How a list item opens when it names a qualification, with no subject. */
 const BARE_QUALIFICATION = startingWith(`
   (?:[^ ]{1,20} ){0,3}(?:~erfaring (?:med|fra|som|inden|indenfor|i)|kendskab til|experience (?:with|in|from|as|of|working|using)|knowledge of|degree in),
-  (?:har|er|kan|taler|behersker|besidder|trives|have|has|are|is|can), uddannet, flydende,
+  (?:har|er|kan|taler|behersker|besidder|trives|have|has|are|is|can|must), uddannet, flydende,
   gode? (?:til|~evner), (?:gyldigt )?kørekort, ability, able, fluen~, proficien~, familiar~, proven,
   demonstrated, excellent, strong, solid, minimum, mindst, at least, bachelor~, master's`);
 
@@ -74,11 +77,13 @@ const PROCESS = containing(`
   encourage[sd]?(?= (?:you|all|to|appl|every|cand|people)), regardless of, without regard,
   equal[- ](?:employment )?opportunit~, reasonable (?:accommodation|adjustment)s?, (?:any|have) questions,
   (?:please|to) contact, (?:read|learn|know) more, hear(?:ing)? from you, privacy (?:policy|notice), cookies,
-  assess(?:or|ment committee), shortlist~`);
+  assess(?:or|ment committee), shortlist~, (?:the|our) (?:application|hiring|recruitment) process,
+  (?:requires?|requests?|needs?|makes?) (?:~ )?accommodations?, at søge (?:stillingen|jobbet)`);
 
 const OFFER = containing(`
   vi (?:~ )?tilbyder?, tilbyder vi, tilbydes, giver dig, (?:du kan|kan du) (?:~ )?(?:forvente|se frem|glæde),
-  you can (?:expect|look forward), (?:der er|er der) (?:~ )?mulighed~, du får, får du,
+  you can (?:expect|look forward), (?:der er|er der) (?:~ )?mulighed~,
+  (?:du får|får du)(?! (?:~ )?(?:energi|succes|brug for)),
   (?:du bliver|bliver du) (?:en )?del, (?:du har|har du) (?:~ )?mulighed~, overenskomst, pensionsordning,
   løn(?:nen)? (?:efter|og ans|er|fast~|aftales), we(?: ~)? (?:offer|provide),
   you(?:'ll| will)(?: ~)? (?:get|receive|gain|join|be (?:a )?part|be joining|be offered),
@@ -93,11 +98,28 @@ const FUTURE_DUTY = containing(`
   du vil, vil du, du kommer til, kommer du til, du bliver, bliver du,
   (?:du har|har du|du er|er du) (?:~ )?ansvar(?:et|lig)? for, you will(?! (?:~ )?(?:have|need|bring)),
   you'll(?! (?:~ )?(?:have|need|bring)), you are responsible`);
+const SEEKS_SOMEONE = containing(`
+  (?:søger|leder)(?: ~){0,3} (?:en|et), (?:looking for|seeking|seeks?) an?(?! (?:person|candidate|colleague))`);
+const PRAISE = /\b(?:erfaren|experienced|skilled|qualified)\b/gi;
+const RELATIVE_CLAUSE = containing(`(?:der|som) (?:~ )?(?:er|har|kan|brænder|trives), who, with, med`);
 const CONTACT_DETAIL = /\w@\w|https?:\/\/|www\.|^#\w/;
 
 /** About applying, or about what the employer gives: no requirement wherever it stands. */
 export function isAside(text: string): boolean {
   return PROCESS.test(text) || OFFER.test(text) || CONTACT_DETAIL.test(text);
+}
+
+/** Whether `text` opens by stating what the applicant has, which no later clause turns into an aside. */
+export function opensWithQualification(text: string): boolean {
+  const [clause = ''] = text.split(',', 1);
+  return /^(?:du|you) /i.test(clause) && statesRequirement(clause) && !isAside(clause);
+}
+
+/** Whether `text` only announces the vacancy, as in "We are looking for a skilled cook to join us". */
+export function isIntroduction(text: string): boolean {
+  return (
+    SEEKS_SOMEONE.test(text) && !QUALIFICATION.test(text.replace(PRAISE, '')) && !RELATIVE_CLAUSE.test(text)
+  );
 }
 
 export function namesQuality(text: string): boolean {
@@ -120,11 +142,16 @@ export function readsAsQualification(item: string): boolean {
   return BARE_QUALIFICATION.test(item) || statesRequirement(item);
 }
 
+/** Enough for an item in a list of requirements, even one worded like an offer or a step in the process. */
+export function addressesApplicant(item: string): boolean {
+  return readsAsQualification(item) || (APPLICANT_HAS.test(item) && !PROCESS.test(item));
+}
+
 /** Enough for a sentence that stands under a heading such as "About you". */
 export function describesApplicant(text: string): boolean {
   if (statesRequirement(text)) return true;
   if (ABOUT_EMPLOYER.test(text)) return DEMAND.test(text) || APPLICANT_HAS.test(text);
   if (COMPANY_FACT.test(text)) return APPLICANT_HAS.test(text);
   if (FUTURE_DUTY.test(text)) return namesQuality(text);
-  return APPLICANT.test(text) || DEMAND.test(text) || namesQuality(text);
+  return APPLICANT.test(text) || DEMAND.test(text) || namesQuality(text) || BARE_QUALIFICATION.test(text);
 }

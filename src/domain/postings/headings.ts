@@ -47,7 +47,7 @@ const WANTED_LEAD = containing(`
   a (?:plus|bonus), (?:nice|good) to have, bonus (?:points|if)`);
 
 const TASKS_LEAD = containing(`
-  ~opgaver(?:ne)?, ansvarsområde~, dit ansvar, med til at(?=:?$), you will(?=:?$), ansvar(?:lig)? for,
+  ~opgaver(?:ne)?, ansvarsområde~, dit ansvar, med til at(?=:?$), (?:you|candidate|applicant) will(?=:?$), ansvar(?:lig)? for,
   ~beskrivelse, din (?:rolle|hverdag|dag|arbejdsdag), du (?:kommer|vil komme) (?:~ ){0,2}til at,
   (?:skal du|du skal) (?:~ )?(?:lave|arbejde med), responsibilit~, accountabilit~, responsible for, duties,
   tasks, you(?:'ll| will)(?: be)? (?:do|doing|work|working), will you (?:do|be doing), day[- ]to[- ]day,
@@ -69,11 +69,11 @@ const PROCESS_LEAD = containing(`
   applications? (?:must|should), following (?:documents|attachments), kontakte, please contact, to apply:,
   (?:interview|hiring|recruitment|application) process`);
 const OTHER_OPENING = startingWith(`
-  (?:lidt |mere |kort )?om(?! dig| at du), (?:more )?about(?! you(?!r)| \\d), hvem (?:er vi|vi er),
+  (?:lidt |mere |kort )?om(?! dig| at du), (?:(?:learn |read )?more )?about(?! you(?!r)| \\d), hvem (?:er vi|vi er),
   who (?:we are|are we), hvorfor, why, vil du (?:vide|høre) mere, har du spørgsmål, spørgsmål (?:til|om),
   questions (?:about|regarding), (?:er du )?interesseret(?! i at), (?:are you )?interested(?! in), lyder det,
   sådan søger, send (?:din|os), søg, how to apply, ready to, want to know,
-  (?:yderligere|mere|flere|praktiske?|further|more|additional|practical|other|(?:other )?important) (?:info~|oplysninger|details),
+  (?:yderligere|mere|flere|praktiske?|generel~|general|further|more|additional|practical|other|(?:other )?important) (?:info~|oplysninger|details),
   løn[- ]+og, ansættelses~, (?:life|working) at, join (?:us|our), equal (?:employment )?opportunit~, terms of,
   salary, next steps?, (?:din|dit|dine) (?:nye|kommende) (?:arbejdsplads|team|kolleg~|afdeling),
   your (?:new )?(?:team|colleagues|department|application),

@@ -1,3 +1,6 @@
+import { LIMITS } from '../../types/limits';
+import { isolateMarkdownHeadings, restoreFlatText } from './flatText';
+
 const ENDS_SENTENCE = /[.!?:]["”)*]{0,2}$/;
 const NARROWEST_WRAP = 38;
 const WIDEST_WRAP = 135;
@@ -8,13 +11,10 @@ const LONGEST_WORD = 18;
 const LOST_BREAK =
   /[•●▪](?<=..)|\*(?<=[a-zæøå:.].)(?= [A-ZÆØÅ])|#(?<=[^#\n].)(?=#{1,5} )|[A-ZÆØÅ](?<=[a-zæøå]{3}[?!.].)(?=[a-zæøå]+ )/g;
 
-/** No paragraph is this long: it is a whole ad that lost its markup, as some recruiting systems publish it. */
-const SHORTEST_FLAT_TEXT = 1_200;
-const FLAT_HEADING =
-  / ((?:(?:Minimum|Basic|Preferred|Required|Key|Your|Job) )?(?:Qualifications|Requirements|Responsibilities|Benefits)|About [Yy]ou|Who [Yy]ou [Aa]re|What [Ww]e [Oo]ffer|(?:Learn More )?About \p{Lu}\p{L}+|Om (?:dig|os|jobbet|stillingen)|Dine? (?:kvalifikationer|opgaver|profil)|Kvalifikationer|Vi tilbyder):? (?=[\p{Lu}\d])/gu;
-const FLAT_ITEM =
-  / (?=\* )| (?=(?:Must|Ability|Able|Experience|Strong|Excellent|Exceptional|Proven|Demonstrated|Good|Solid|Knowledge|Familiarity|Proficien\w+|Fluen\w+|Understanding|Bachelor\S*|Master['’]s|You|We|Vi|Du|Har|Er|Kan|Erfaring|Kendskab) \p{Ll}|(?<!\b(?:least|of|over|than|with|have|for|minimum|to) )\d[\d+-]{0,4} years)(?<=[\p{Ll})] )/gu;
-const FLAT_ITEM_END = /^([•*] .{20,300}?[a-zæøå]{4}[.!?]) (?=[A-ZÆØÅ])/gm;
+const FLAT_TEXT_THRESHOLDS = [
+  { length: 1_200, share: 0.25 },
+  { length: LIMITS.adMin, share: 0.8 },
+];
 
 /** The column at which a mail or a PDF broke the text, if it did: lines stop near it in mid-sentence. */
 function wrapWidth(rows: string[], startsAnew: (row: string) => boolean): number | null {
@@ -52,17 +52,22 @@ export function unwrap(text: string, startsAnew: (row: string) => boolean): stri
   return rows.map((row, index) => (continues(rows[index - 1] ?? '', row) ? ' ' : '\n') + row).join('');
 }
 
-function restoreFlatText(row: string): string {
-  return row
-    .replace(LOST_BREAK, '\n$&')
-    .replace(FLAT_HEADING, '\n\n$1\n')
-    .replace(FLAT_ITEM, '\n')
-    .replace(FLAT_ITEM_END, '$1\n');
+/** Whether `row` is an ad that lost its line breaks, as some recruiting systems publish it, and not a paragraph. */
+function isFlatText(row: string, textLength: number): boolean {
+  return FLAT_TEXT_THRESHOLDS.some(({ length, share }) => row.length >= Math.max(length, textLength * share));
+}
+
+function insertLostBreaks(text: string): string {
+  return text.replace(LOST_BREAK, '\n$&');
 }
 
 export function restoreBreaks(text: string): string {
   return text
     .split('\n')
-    .map((row) => (row.length < SHORTEST_FLAT_TEXT ? row.replace(LOST_BREAK, '\n$&') : restoreFlatText(row)))
+    .map((row) =>
+      isFlatText(row, text.length)
+        ? restoreFlatText(insertLostBreaks(isolateMarkdownHeadings(row)))
+        : insertLostBreaks(row),
+    )
     .join('\n');
 }

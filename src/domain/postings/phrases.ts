@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 const LETTER = 'a-zà-öø-ÿ';
 
 /** `\b` knows no æ, ø or å. */
@@ -6,7 +8,9 @@ export const WORD_END = `(?![${LETTER}\\d])`;
 
 /** A pattern for a comma-separated list of phrases, in which `~` stands for the rest of a word: `~erfaring~`. */
 export function anyOf(list: string): string {
-  const phrases = list.trim().split(/,\s+/);
+  const [compounds, phrases] = partition(list.trim().split(/,\s+/), (phrase) => phrase.startsWith('~'));
+  // With one shared `~`, the engine backtracks through a word once instead of once per phrase.
+  if (compounds.length > 0) phrases.unshift(`~(?:${compounds.map((phrase) => phrase.slice(1)).join('|')})`);
   return `(?:${phrases.join('|').replaceAll('~', `[${LETTER}]{0,30}`).replaceAll("'", "['’]")})`;
 }
 
@@ -35,5 +39,7 @@ export function isShouted(text: string): boolean {
 }
 
 export function countWords(text: string): number {
-  return text.split(' ').length;
+  let count = 1;
+  for (let index = text.indexOf(' '); index >= 0; index = text.indexOf(' ', index + 1)) count++;
+  return count;
 }

@@ -3,9 +3,19 @@ import { LIMITS } from '../../types/limits';
 import { splitSentences } from '../text/sentences';
 import { shorten } from './adText';
 import { leadsOn, toBlocks, type List } from './blocks';
-import { describesApplicant, isAside, namesQuality, readsAsQualification, statesRequirement } from './cues';
+import {
+  addressesApplicant,
+  describesApplicant,
+  isAside,
+  isIntroduction,
+  namesQuality,
+  opensWithQualification,
+  readsAsQualification,
+  statesRequirement,
+} from './cues';
 import { announcedTopic, headingTopic, type Topic } from './headings';
 import type { AdLine } from './lines';
+import { OCCUPATION } from './occupations';
 import { containing } from './phrases';
 
 /** Where the reader stands in the ad. */
@@ -24,12 +34,13 @@ const ENOUGH_WITHOUT_QUESTIONS = 4;
 
 function fromSentences(sentences: string[], topic: Topic | null): string[] {
   const isRequirement = topic === 'wanted' ? describesApplicant : statesRequirement;
-  return sentences.filter((text) => isRequirement(text) && !isAside(text));
+  return sentences.filter((text) => isRequirement(text) && (!isAside(text) || opensWithQualification(text)));
 }
 
 /** "Du er uddannet pædagog og:" asks for something itself, before its list does. */
 function fromLeadIn(text: string): string[] {
-  return ONLY_INTRODUCES.test(text) || headingTopic(text) ? [] : fromSentences([text], null);
+  if (ONLY_INTRODUCES.test(text) || headingTopic(text)) return [];
+  return namesQuality(text) || OCCUPATION.test(text) ? fromSentences([text], null) : [];
 }
 
 /** A list that no known heading announces is judged by what its items say. */
@@ -46,9 +57,17 @@ function isWantedList({ items, bulleted }: List, { topic, announced }: Place): b
 function fromList(list: List, place: Place): string[] {
   if (place.announced && place.topic === 'other' && list.bulleted) return [];
   if (!isWantedList(list, place)) return fromSentences(list.items, place.topic);
+  const isAnnounced = place.announced && place.topic === 'wanted' && list.bulleted;
+  const overridesAside = (text: string): boolean =>
+    isAnnounced ? addressesApplicant(text) : namesQuality(text) && readsAsQualification(text);
   return list.items
     .flatMap((item) => (item.length > LONGEST_WHOLE_ITEM ? splitSentences(item) : item))
-    .filter((text) => !isAside(text) || (namesQuality(text) && readsAsQualification(text)));
+    .filter((text) => !isAside(text) || overridesAside(text));
+}
+
+/** A paragraph that opens on the offer or the process ends a requirements section that no heading closes. */
+function endsRequirements([first = '']: string[], { topic, announced }: Place): boolean {
+  return topic === 'wanted' && !announced && isAside(first) && !statesRequirement(first);
 }
 
 function findAll(lines: AdLine[]): string[] {
@@ -73,8 +92,8 @@ function findAll(lines: AdLine[]): string[] {
     }
     const [, label = '', rest = ''] = RUN_IN_HEADING.exec(block.text) ?? [];
     const labelled = headingTopic(label);
-    const topic = labelled ?? place.topic;
     const sentences = splitSentences(labelled ? rest : block.text);
+    const topic = labelled ?? (endsRequirements(sentences, place) ? null : place.topic);
     const next = blocks[index + 1];
     const beforeBullets = next?.kind === 'list' && next.bulleted;
     const isLeadIn =
@@ -87,12 +106,12 @@ function findAll(lines: AdLine[]): string[] {
   });
 }
 
-/** What the ad asks of the applicant, in its own words and order. Its teasing questions count only if it says little else. */
+/** What the ad asks of the applicant, in its own words and order. Questions and introductions count only if it says little else. */
 export function findRequirements(lines: AdLine[]): string[] {
   const tidied = findAll(lines).map((text) =>
     shorten(upperFirst(text.replace(/(?:,? (?:og|and))?[,;:]$/, '')), LIMITS.line),
   );
   const all = uniqBy(tidied.filter(Boolean), (text) => text.toLowerCase());
-  const stated = all.filter((text) => !text.endsWith('?'));
+  const stated = all.filter((text) => !text.endsWith('?') && !isIntroduction(text));
   return (stated.length < ENOUGH_WITHOUT_QUESTIONS ? all : stated).slice(0, LIMITS.requirements);
 }

@@ -106,6 +106,13 @@ describe.each(READINGS)('$title', ({ text, ...reading }) => {
     expect(read(paste(text))).toEqual(reading);
   });
 
+  test.each([
+    ['with its bullets', text],
+    ['without its bullets', text.replaceAll('• ', '')],
+  ])('on one line %s keeps every field but the full title', (_name, source) => {
+    expect(read(source.replace(/\n+/g, ' '))).toEqual({ ...reading, title: expect.any(String) });
+  });
+
   test('in capitals keeps its requirements and deadline, and guesses no contact', () => {
     expect(read(text.toUpperCase())).toMatchObject({
       requirements: reading.requirements.map((line) => line.toUpperCase()),
