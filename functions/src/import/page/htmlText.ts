@@ -1,3 +1,4 @@
+import { load } from 'cheerio';
 import { compile } from 'html-to-text';
 import { tidyAdText } from '../../../../src/domain/postings/adText';
 import { restoreBreaks } from '../../../../src/domain/postings/lineBreaks';
@@ -22,22 +23,28 @@ const convert = compile({
 const LONGEST_FIELD = 300_000;
 const BREAKING_TAG = /<\/?(?:p|br|li|div|h\d)\b/i;
 const ESCAPED_BREAK = /(?:\\r)?\\n/g;
+const ESCAPED_BLANK_LINE = /\\n(?:\\r)?\\n/;
 const ESCAPED_TAG = /&lt;\/?(?:p|br|li|div|h\d|strong)\b/i;
 
 /** Plain text with its paragraphs, and a bullet before each list item. */
 export function htmlToText(html: string): string {
-  return tidyAdText(convert(html))
+  const text = convert(html);
+  return tidyAdText(ESCAPED_BLANK_LINE.test(text) ? text.replace(ESCAPED_BREAK, '\n') : text)
     .replace(/^•\n+/gm, '• ')
     .replace(/^(• .*)\n\n(?=•)/gm, '$1\n');
+}
+
+/** Removes tags and decodes entities, keeping line breaks. Much faster than `htmlToText`, which lays out each word. */
+function stripInlineMarkup(html: string): string {
+  return tidyAdText(/[<&]/.test(html) ? load(html, { xml: { xmlMode: false } }).text() : html);
 }
 
 /** Structured data holds HTML, HTML that was escaped once more, or plain text with line breaks. */
 export function fieldToText(value: string): string {
   const source = value.slice(0, LONGEST_FIELD).replace(ESCAPED_BREAK, '\n');
   const html = ESCAPED_TAG.test(source) && !BREAKING_TAG.test(source) ? convert(source) : source;
-  return BREAKING_TAG.test(html)
-    ? htmlToText(html)
-    : restoreBreaks(htmlToText(html.replaceAll('\n', '<br>')));
+  if (BREAKING_TAG.test(html)) return htmlToText(html);
+  return restoreBreaks(stripInlineMarkup(html));
 }
 
 export function oneLine(text: string | undefined): string {

@@ -1,8 +1,10 @@
 import { isText, type AnyNode, type Element, type ParentNode } from 'domhandler';
 import { maxBy, sumBy } from 'es-toolkit';
+import { tidyAdText } from '../../../../src/domain/postings/adText';
 import { countOwnLines } from '../../../../src/domain/postings/otherAds';
+import { removeBoilerplate } from './boilerplate';
 import { htmlToText } from './htmlText';
-import { holdsText, isHidden, namesOf, type Outline } from './outline';
+import { holdsText, isHidden, labelLines, namesOf, type Outline } from './outline';
 
 /** How much of a page stands inside one element. */
 interface Weight {
@@ -21,9 +23,9 @@ const SHORTEST_PROSE = 40;
 /** Anything longer is a link that was never closed. */
 const LONGEST_LINK = 1_000;
 
-const FURNITURE_TAGS = new Set(['nav', 'footer', 'aside', 'dialog', 'form']);
+const FURNITURE_TAGS = new Set(['nav', 'footer', 'aside', 'dialog', 'form', 'label']);
 const FURNITURE_NAME =
-  /\b(?:\w*cookie\w*|consent|gdpr|onetrust|coi|modal|dialog|popup|overlay|nav(?:bar|igation)?|\w*menu|breadcrumbs?|footer|contentinfo|complementary|side ?bar|share|sharing|social|related|similar|recommend\w*|also viewed|newsletter|subscribe|job ?(?:alert|agent)|log ?in|sign ?(?:in|up)|skip|btn|button|toolbar|tooltip|comments?)\b/;
+  /\b(?:\w*cookie\w*|consent|gdpr|onetrust|coi|modal|dialog|popup|overlay|nav(?:bar|igation)?|\w*menu|breadcrumbs?|footer|contentinfo|complementary|side ?bar|share|sharing|social|related|similar|recommend\w*|also viewed|newsletter|subscribe|job ?(?:alert|agent)|log ?in|sign ?(?:in|up)|skip|btn|button|toolbar|tooltip|carousel|material (?:icons|symbols)|comments?)\b/;
 const FOLDED_SECTION = /accordion|collaps|tab ?pane|read ?more/;
 const TEXT_TAGS = new Set(['p', 'ul', 'ol']);
 
@@ -32,6 +34,11 @@ const SHARE_THAT_IS_THE_AD = 0.55;
 /** The shares that a child must hold to stand for its parent, and the most text that may lie loose beside it. */
 const TO_NARROW = { prose: 0.85, adWords: 0.85, looseProse: 150 };
 const TO_NARROW_AROUND_TITLE = { prose: 0.5, adWords: 0.8, looseProse: 400 };
+
+/** A linked e-mail address or phone number is part of the ad's text. */
+function isNavigationLink({ name, attribs: { href } }: Element): boolean {
+  return name === 'a' && href !== undefined && !/^(?:mailto:[^?]|tel:)/i.test(href);
+}
 
 function weigh(node: AnyNode, weights: Map<AnyNode, Weight>, inItem: boolean = false): Weight {
   const weight = { text: 0, prose: 0, linkText: 0, links: 0, adWords: 0 };
@@ -50,7 +57,7 @@ function weigh(node: AnyNode, weights: Map<AnyNode, Weight>, inItem: boolean = f
       weight.links += inner.links;
       weight.adWords += inner.adWords;
     }
-    if (node.name === 'a' && 'href' in node.attribs && weight.text < LONGEST_LINK) {
+    if (isNavigationLink(node) && weight.text < LONGEST_LINK) {
       Object.assign(weight, { text: 0, prose: 0, linkText: weight.text, links: 1, adWords: 0 });
     }
   }
@@ -66,9 +73,14 @@ function isInput(node: AnyNode): boolean {
   );
 }
 
+function isScriptLink({ name, attribs }: Element): boolean {
+  return name === 'a' && /^(?:#$|javascript:|mailto:\?)/i.test(attribs.href ?? '');
+}
+
 function isFurniture(element: Element, { links, linkText, text }: Weight): boolean {
   if (FURNITURE_TAGS.has(element.name) || (links >= (text === 0 ? 2 : 3) && linkText > 2 * text)) return true;
-  if (element.children.some(isInput)) return true;
+  if (element.children.some(isInput) || isScriptLink(element)) return true;
+  if (element.name === 'div' && links > 0 && text === 0) return true;
   const names = namesOf(element);
   return FURNITURE_NAME.test(names) || (isHidden(element) && !FOLDED_SECTION.test(names));
 }
@@ -121,5 +133,7 @@ export function extractMainText({ $ }: Outline, heading: Element | undefined): M
   };
   const container = narrow(root);
   const lines = htmlToText($.html(container.children)).split('\n');
-  return { text: lines.slice(0, countOwnLines(lines)).join('\n').trim(), container };
+  const title = heading ? labelLines(heading).join(' ') : '';
+  const adLines = removeBoilerplate(lines.slice(0, countOwnLines(lines)), title);
+  return { text: tidyAdText(adLines.join('\n')), container };
 }

@@ -3,6 +3,7 @@ import { isTag, isText, type AnyNode, type Element } from 'domhandler';
 import { Refusal } from '../../../../src/types/refusal';
 import type { FetchedPage } from '../fetchPage';
 import { oneLine } from './htmlText';
+import { exceedsMarkupLimits } from './markupLimits';
 
 /** A parsed page, with what several readers need gathered in one pass. */
 export interface Outline {
@@ -14,7 +15,6 @@ export interface Outline {
   titles: string[];
 }
 
-const MOST_TAGS = 100_000;
 const DEEPEST_NESTING = 500;
 const MOST_TEXT = 600_000;
 const LONGEST_LABEL = 1_000;
@@ -22,12 +22,18 @@ const NEVER_TEXT = new Set(
   'script style noscript template svg iframe select textarea button title object video'.split(' '),
 );
 const INLINE = new Set('a b strong i em u span font small sup sub abbr time mark'.split(' '));
+const NAMING_ATTRIBUTES =
+  'id class role data-testid data-test data-qa data-cy data-automation data-automation-id'.split(' ');
 const HIDING_CLASS = /(?:^| )(?:hidden|hide|d-none|is-hidden|ng-hide|sr-only|visually-?hidden)(?: |$)/;
 const SHOWN_WHEN_WIDE = /\b(?:sm|md|lg|xl)[:-](?:block|flex|grid|inline)/;
 const HIDING_STYLE = /display: ?none|visibility: ?hidden/i;
 
+function isAccordionHeader({ name, parent }: Element): boolean {
+  return name === 'button' && !!parent && isTag(parent) && /^h[2-6]$/.test(parent.name);
+}
+
 export function holdsText(node: AnyNode): node is Element {
-  return isTag(node) && !NEVER_TEXT.has(node.name);
+  return isTag(node) && (!NEVER_TEXT.has(node.name) || isAccordionHeader(node));
 }
 
 export function isHidden({ attribs }: Element): boolean {
@@ -41,7 +47,7 @@ export function isHidden({ attribs }: Element): boolean {
 
 /** What the markup calls an element, as lower-case words: `jobTitle` and `job__title` both give "job title". */
 export function namesOf({ attribs }: Element): string {
-  return [attribs.id, attribs.class, attribs.role, attribs['data-testid'], attribs['data-automation-id']]
+  return NAMING_ATTRIBUTES.map((attribute) => attribs[attribute])
     .filter(Boolean)
     .join(' ')
     .slice(0, LONGEST_LABEL)
@@ -70,14 +76,8 @@ export function labelLines(element: Element): string[] {
   return visibleLines(element.children, LONGEST_LABEL);
 }
 
-function countTags(bytes: Buffer): number {
-  let count = 0;
-  for (let at = bytes.indexOf(0x3c); at >= 0; at = bytes.indexOf(0x3c, at + 1)) count++;
-  return count;
-}
-
 export function outlinePage({ bytes, contentType, url }: FetchedPage): Outline {
-  if (countTags(bytes) > MOST_TAGS) throw new Refusal('page_too_large');
+  if (exceedsMarkupLimits(bytes)) throw new Refusal('page_too_large');
   const $ = loadBuffer(bytes, {
     // Picks htmlparser2, which is several times as fast as the default parser.
     xml: { xmlMode: false, encodeEntities: 'utf8' },
@@ -92,8 +92,10 @@ export function outlinePage({ bytes, contentType, url }: FetchedPage): Outline {
     for (const node of nodes) {
       if (isText(node)) textLength += node.data.trim().length;
       if (depth > DEEPEST_NESTING || textLength > MOST_TEXT) throw new Refusal('page_too_large');
-      if (isTag(node)) elements.push(node);
-      if (holdsText(node)) gather(node.children, depth + 1);
+      if (!isTag(node)) continue;
+      elements.push(node);
+      // A button's label is not ad text, but it may be the employer's name.
+      if (node.name === 'button' || holdsText(node)) gather(node.children, depth + 1);
     }
   };
   gather($.root().contents().toArray(), 0);

@@ -1,5 +1,5 @@
 import type { Element } from 'domhandler';
-import { countBy, maxBy, uniqBy } from 'es-toolkit';
+import { countBy, escapeRegExp, maxBy, uniqBy } from 'es-toolkit';
 import { headingTopic } from '../../../../src/domain/postings/headings';
 import { OCCUPATION } from '../../../../src/domain/postings/occupations';
 import { END_OF_AD } from '../../../../src/domain/postings/otherAds';
@@ -24,6 +24,8 @@ const NO_TITLE = exactly(`
   ledig stilling, home, forside, menu, .*(?:cookie|[{]{2}).*, log (?:in|ind|på), sign in,
   (?:save|share|gem|del) .*`);
 const SEPARATOR = / [-–—|·•»/] | ?\| ?| :: /;
+const TITLE_LABEL =
+  /^(?:(?:job ?)?tit(?:le|el)|job(?:annonce)?|position|vacancy|(?:ledig )?stilling): ?(?=.)/i;
 const TITLE_NAME = /\b(?:job|position|posting|vacancy|stilling) ?(?:title|titel|name|headline)\b/;
 const HEADING_POINTS = new Map(Object.entries({ h1: 3.25, h2: 1, h3: 0.5 }));
 const POINTS = { plainLine: 0.25, namedTitle: 1.5, repeated: 2.75, occupation: 3.5, list: -3.5 };
@@ -43,6 +45,12 @@ export function splitTitle(title: string): { parts: string[]; company?: string }
     parts: (groups?.title ?? title).split(SEPARATOR).filter(Boolean),
     company: groups?.company?.split(SEPARATOR).at(-1),
   };
+}
+
+/** Removes a field label before `title` and the employer's name after it. */
+export function trimTitle(title: string, company: string): string {
+  const companySuffix = new RegExp(` (?:at|hos|[-–—|@]) ${escapeRegExp(company)}$`, 'i');
+  return title.replace(TITLE_LABEL, '').replace(companySuffix, '');
 }
 
 function isNamedTitle(element: Element): boolean {
@@ -92,12 +100,18 @@ export function findPageTitle(page: Outline, ownLines: string[]): Candidate | un
       !(headingTopic(text) || isSiteName(text, page) || split.some(({ company }) => company === text))
     );
   };
-  return maxBy(
-    [...own, ...lines, ...parts].filter(mayBeTitle),
-    ({ text, points }) =>
-      points +
-      (isRepeated(text) ? POINTS.repeated : 0) +
-      (OCCUPATION.test(text) ? POINTS.occupation : 0) +
-      (LIST_TITLE.test(text) ? POINTS.list : 0),
-  );
+  const scored = [...own, ...lines, ...parts].filter(mayBeTitle).map((candidate) => ({
+    ...candidate,
+    points:
+      candidate.points +
+      (isRepeated(candidate.text) ? POINTS.repeated : 0) +
+      (OCCUPATION.test(candidate.text) ? POINTS.occupation : 0) +
+      (LIST_TITLE.test(candidate.text) ? POINTS.list : 0),
+  }));
+  return maxBy(scored, ({ points }) => points);
+}
+
+/** A subheading that names no occupation and is not in the tab's title may be any section's heading. */
+export function isWeakTitle({ points }: Candidate): boolean {
+  return points < POINTS.namedTitle;
 }

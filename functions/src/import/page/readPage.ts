@@ -18,7 +18,7 @@ import { isExpired } from './expiry';
 import { oneLine } from './htmlText';
 import { extractMainText } from './mainText';
 import { outlinePage, visibleLines, type Outline } from './outline';
-import { findPageTitle, LIST_TITLE } from './pageTitle';
+import { findPageTitle, isWeakTitle, LIST_TITLE, trimTitle } from './pageTitle';
 import { contentFailure, replyFailure } from './refusals';
 import { isMiddleman } from './siteNames';
 import { findPostings, postingText, type Posting } from './structuredData';
@@ -76,13 +76,15 @@ export function readPage(fetched: FetchedPage, today: string): JobAd {
   const requirements = findRequirements(lines);
   const title = posting?.title || pageTitle?.text || findTitle(lines);
   const isDeclaredAd = !!posting?.title && text.length >= LIMITS.adMin;
-  const failure = isDeclaredAd ? null : contentFailure(page, { ...main, title, text, requirements });
+  const evidence = { ...main, title, heading: pageTitle?.heading, text, requirements };
+  const failure = isDeclaredAd ? null : contentFailure(page, evidence);
   if (failure) throw new Refusal(failure);
 
   const company = statedCompany || chooseEmployer(page, clues, { title, text, lines, pageLines: facts });
   const listedUntil = daySchema.safeParse(posting?.validThrough.slice(0, 10)).data;
+  const titleInText = !posting?.title && pageTitle && isWeakTitle(pageTitle) ? findTitle(lines) : '';
   return {
-    title,
+    title: trimTitle(titleInText || title, company),
     company,
     text,
     requirements,

@@ -1,4 +1,4 @@
-import type { AnyNode } from 'domhandler';
+import type { AnyNode, Element } from 'domhandler';
 import { headingTopic } from '../../../../src/domain/postings/headings';
 import { OCCUPATION } from '../../../../src/domain/postings/occupations';
 import { containing } from '../../../../src/domain/postings/phrases';
@@ -33,6 +33,10 @@ const SEEKS = containing(`
 
 const JOB_ADDRESS = /job|stilling|vacanc|position|career|karriere|annonce/i;
 const JOBS_IN_A_LIST = 4;
+const SEARCH_TITLE = containing(`
+  ^[\\d.,]+\\+? (?:[^ ]+ ){0,5}(?:jobs?|stillinger|results|resultater), search (?:jobs|results), job search,
+  søgeresultat~, jobsøgning`);
+const MIN_SEARCH_RESULTS = 8;
 /** A list gives each job a teaser of at most about this many characters. */
 const LONGEST_TEASER = 700;
 
@@ -62,6 +66,7 @@ function countJobLinks(nodes: AnyNode[]): number {
 
 interface Evidence extends MainText {
   title: string;
+  heading: Element | undefined;
   requirements: string[];
 }
 
@@ -78,10 +83,20 @@ function readsAsAd(page: Outline, { title, text, requirements }: Evidence): bool
   if (text.length < LIMITS.adMin || topics < 2) return false;
   const points = topics + Math.min(requirements.length, 4);
   const hasAdHeadings = countAdHeadings(text) > 0;
-  if (OCCUPATION.test(title) && !LIST_TITLE.test(title))
-    return points >= (hasAdHeadings || SEEKS.test(text) ? 3 : 6);
   if (LIST_TITLE.test(title)) return hasAdHeadings && points >= 8;
-  return (hasAdHeadings || SEEKS.test(text)) && topics >= 3 && points >= 6;
+  const hasAdLayout = hasAdHeadings || SEEKS.test(text);
+  if (!OCCUPATION.test(title)) return hasAdLayout && topics >= 3 && points >= 6;
+  // The FAQ and the staff stories on a careers page name occupations too.
+  const isCareersPage = page.titles.some((name) => LIST_TITLE.test(name) && !name.includes(title));
+  return hasAdLayout ? points >= 3 : points >= 6 && !isCareersPage;
+}
+
+/** A search page may show its first result in full, after the list. The link does not identify that job. */
+function isSearchWithPreview({ titles, elements }: Outline, { heading, title }: Evidence): boolean {
+  const isSearchTitle = (text: string): boolean => SEARCH_TITLE.test(text) && !text.startsWith(title);
+  if (!heading || !titles.some(isSearchTitle)) return false;
+  const linksAbove = elements.slice(0, elements.indexOf(heading)).filter(({ name }) => name === 'a');
+  return countJobLinks(linksAbove) >= MIN_SEARCH_RESULTS;
 }
 
 /** Why a page without structured data is not one job ad, or null if it is. */
@@ -90,6 +105,7 @@ export function contentFailure(page: Outline, evidence: Evidence): PageFailure |
   const jobLinks = countJobLinks(container.children);
   const isMostlyTeasers = jobLinks >= JOBS_IN_A_LIST && text.length / jobLinks < LONGEST_TEASER;
   if (isMostlyTeasers && (countAdHeadings(text) < 2 || LIST_TITLE.test(title))) return 'job_list';
+  if (isSearchWithPreview(page, evidence)) return 'job_list';
   if (readsAsAd(page, evidence)) return null;
 
   const namesList = page.titles.some((name) => LIST_TITLE.test(name));

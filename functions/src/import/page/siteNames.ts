@@ -20,7 +20,7 @@ export function isMiddleman(name: string): boolean {
 const BOARD_NAME =
   /job|career|karriere|stilling|vacanc|work|remote|recruit|rekrutter|talent|hir(?:e|ing)|vikar/i;
 const BOARD_MENU =
-  /^(?:for (?:employers|arbejdsgivere|virksomheder)|post a job|(?:opret|indryk) (?:job)?annonce)/i;
+  /^(?:for (?:employers|arbejdsgivere|virksomheder)|employers|employer site|post (?:a )?job|(?:browse|top) companies|company reviews|(?:opret|indryk) (?:job)?annonce)/i;
 
 /** Whether a site that we don't know seems to carry other employers' ads. */
 export function seemsABoard(name: string, pageLines: AdLine[]): boolean {

@@ -24,6 +24,7 @@ const TEXT_PROPERTIES = [
 ];
 const JOB_POSTING = /JobPosting/i;
 const DEEPEST_NESTING = 8;
+const MAX_NAME_LENGTH = 1_000;
 const MOST_ITEMS = 20;
 const LONGEST_REPAIRED = 200_000;
 
@@ -59,8 +60,10 @@ function fromJsonLd({ $, elements }: Outline): Posting[] {
   const namesById = new Map(
     things.flatMap((thing) => (thing['@id'] && thing.name ? [[thing['@id'], thing.name]] : [])),
   );
-  const nameOf = (value: unknown): string =>
-    oneLine(fieldToText(wordsOf(value) || wordsOf(isPlainObject(value) && namesById.get(value['@id']))));
+  const nameOf = (value: unknown): string => {
+    const name = wordsOf(value) || wordsOf(isPlainObject(value) && namesById.get(value['@id']));
+    return oneLine(fieldToText(name.slice(0, MAX_NAME_LENGTH)));
+  };
 
   return things
     .filter((thing) => JOB_POSTING.test(wordsOf(thing['@type'])))
