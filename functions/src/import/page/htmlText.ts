@@ -1,4 +1,5 @@
 import { load } from 'cheerio';
+import { unescape } from 'es-toolkit';
 import { compile } from 'html-to-text';
 import { tidyAdText } from '../../../../src/domain/postings/adText';
 import { restoreBreaks } from '../../../../src/domain/postings/lineBreaks';
@@ -24,6 +25,8 @@ const LONGEST_FIELD = 300_000;
 const BREAKING_TAG = /<\/?(?:p|br|li|div|h\d)\b/i;
 const ESCAPED_BREAK = /(?:\\r)?\\n/g;
 const ESCAPED_BLANK_LINE = /\\n(?:\\r)?\\n/;
+/** A tag, or an entity that `unescape` does not decode. */
+const NEEDS_PARSER = /<|&(?!(?:amp|lt|gt|quot|#39);)[#\w]/;
 const ESCAPED_TAG = /&lt;\/?(?:p|br|li|div|h\d|strong)\b/i;
 
 /** Plain text with its paragraphs, and a bullet before each list item. */
@@ -36,7 +39,9 @@ export function htmlToText(html: string): string {
 
 /** Removes tags and decodes entities, keeping line breaks. Much faster than `htmlToText`, which lays out each word. */
 function stripInlineMarkup(html: string): string {
-  return tidyAdText(/[<&]/.test(html) ? load(html, { xml: { xmlMode: false } }).text() : html);
+  return tidyAdText(
+    NEEDS_PARSER.test(html) ? load(html, { xml: { xmlMode: false } }).text() : unescape(html),
+  );
 }
 
 /** Structured data holds HTML, HTML that was escaped once more, or plain text with line breaks. */
