@@ -48,7 +48,7 @@ export function finishReading({ draft, unplaced }: CvReading): CvReading {
     summary: fit(summary, LIMITS.paragraph),
   };
   const experience = draft.experience.map((job) => {
-    overflow.push(...job.achievements.slice(LIMITS.achievements));
+    for (const line of job.achievements.slice(LIMITS.achievements)) overflow.push(line);
     return {
       role: fit(job.role, LIMITS.name),
       employer: fit(job.employer, LIMITS.name),

@@ -3,14 +3,16 @@ export const REDACTED = '[removed]';
 
 /** With the same separator twice, or "2011-09-2015" would be the 20th of November. */
 const BIRTH_DATE = /(?:0[1-9]|[12]\d|3[01])([./ -]?)(?:0[1-9]|1[0-2])\1\d\d/.source;
+/** The source of a pattern for DDMMYY, the first six digits of a CPR number. */
+export const CPR_DATE = /(?:0[1-9]|[12]\d|3[01])(?:0[1-9]|1[0-2])\d\d/.source;
 const DASH = String.raw`\s?[-‐‑–—]\s?`;
 const CPR_SHAPES = [
   String.raw`\d{6}${DASH}\d{4}`,
   String.raw`${BIRTH_DATE}[-‐‑–—]\d{4}`,
-  String.raw`(?:0[1-9]|[12]\d|3[01])(?:0[1-9]|1[0-2])\d\d[\s./]?\d{4}`,
+  String.raw`${CPR_DATE}(?:[./]|\s{0,3}(?:[-‐‑–—]\s{0,3})?)\d{4}`,
 ];
 const CPR_NUMBER = new RegExp(String.raw`(?<!\d)(?:${CPR_SHAPES.join('|')})(?!\d)`, 'g');
-const LABELLED_CPR_NUMBER = /(\b(?:cpr|personn)[\p{L}.: -]{0,14})\d[\d ./–-]{8,16}\d/giu;
+const LABELLED_CPR_NUMBER = /(\b(?:cpr|personn)[\p{L}.:\s-]{0,14})\d[\d ./–-]{8,16}\d/giu;
 
 const EMAIL_ADDRESS =
   /(?<![\p{L}\d._%+-])[\p{L}\d._%+-]{1,64}(?:(?:@| ?[[(](?:at|a|snabel-a)[\])] ?| snabel-a )[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){0,6}\.|(?: at | ?[[(]at[\])] ?)[\p{L}\d-]{1,63} [[(]?dot[\])]? )\p{L}{2,24}/gu;

@@ -8,6 +8,7 @@ import { rowsOf, type Span } from './spans';
 /** The share of the page's height, at top and bottom, where running headers and footers stand. */
 const MARGIN = 0.13;
 const PAGE_COUNT = /^\d{1,2}$|(?:^|[ –-])\d ?\/ ?\d$|(?:page|side) ?\d{1,2}(?: ?(?:of|af|\/) ?\d{1,2})?$/i;
+const PRINT_DATE = /^(?:udskrevet|genereret|printed|generated)\b.{0,25}\d{4}$/i;
 
 function textOf(row: Span[]): string {
   return row.map(({ text }) => text).join(' ');
@@ -31,7 +32,9 @@ export function withoutMargins(pages: { spans: Span[]; height: number }[]): Span
       const namesDocument =
         text.length < 80 &&
         (text.search(DOCUMENT_TITLE) === 0 || (name.length > 5 && fold(text).includes(name)));
-      return namesDocument || PAGE_COUNT.test(text) || counts[keyOf(row)] !== 1 ? [] : row;
+      return namesDocument || PAGE_COUNT.test(text) || PRINT_DATE.test(text) || counts[keyOf(row)] !== 1
+        ? []
+        : row;
     });
   });
 }

@@ -1,6 +1,7 @@
 import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { LIMITS } from '../../../../src/types/limits';
 import { Refusal } from '../../../../src/types/refusal';
+import { addDrawnBullets, findDots, type OperatorList } from './drawnBullets';
 import type { Box } from './spans';
 import { isTracked, untracker } from './tracking';
 
@@ -13,7 +14,8 @@ export interface Page {
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 
-type PdfPage = Awaited<ReturnType<PdfDocument['getPage']>>;
+/** A glyph, or the spacing between two. */
+type TextOperand = { unicode: string } | number;
 
 // pdf.js trims its font data with this method, which Node has only from version 21.
 if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
@@ -25,11 +27,11 @@ if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
   });
 }
 
-async function withoutTracking(boxes: Box[], page: PdfPage): Promise<Box[]> {
+async function withoutTracking(boxes: Box[], { fnArray, argsArray }: OperatorList): Promise<Box[]> {
   if (!boxes.some(({ text }) => isTracked(text))) return boxes;
-  const [{ OPS }, { fnArray, argsArray }] = await Promise.all([getResolvedPDFJS(), page.getOperatorList()]);
-  const glyphs: ({ unicode: string } | number)[] = fnArray.flatMap((operator, index) =>
-    operator === OPS.showText ? argsArray[index][0] : [],
+  const { OPS } = await getResolvedPDFJS();
+  const glyphs = fnArray.flatMap((operator, index) =>
+    operator === OPS.showText ? (argsArray[index]?.[0] as TextOperand[]) : [],
   );
   const untrack = untracker(glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)).join(''));
   return boxes.map((box) => (isTracked(box.text) ? { ...box, text: untrack(box.text) } : box));
@@ -47,8 +49,10 @@ async function readPage(pdf: PdfDocument, number: number): Promise<Page> {
     return [{ text: item.str, left, right: left + item.width, y: top, size, font: item.fontName, order }];
   });
   const annotations: { url?: string }[] = await page.getAnnotations();
+  const operators = await page.getOperatorList();
+  const dots = findDots(operators, viewport.transform, await getResolvedPDFJS());
   return {
-    boxes: await withoutTracking(boxes, page),
+    boxes: addDrawnBullets(await withoutTracking(boxes, operators), dots),
     height: viewport.height,
     links: annotations.flatMap(({ url }) => url ?? []),
   };

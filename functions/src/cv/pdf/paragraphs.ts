@@ -1,10 +1,17 @@
 import { groupBy, maxBy, sumBy } from 'es-toolkit';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
 import { cellOf, lineOf, tidy, type Cell, type Line } from '../../../../src/domain/cvImport/text/line';
-import { isBrokenPeriod, isPeriod } from '../../../../src/domain/cvImport/text/periods';
+import { findPeriod, isBrokenPeriod, isPeriod } from '../../../../src/domain/cvImport/text/periods';
 import { joinWrapped } from '../../../../src/domain/cvImport/text/wrapping';
 import { rowsOf, styleOf, type Span } from './spans';
-import { continuesAddress, continuesHeading, continuesText, type Paragraph } from './wraps';
+import {
+  continuesAddress,
+  continuesAtMonth,
+  continuesHeading,
+  continuesLabel,
+  continuesText,
+  type Paragraph,
+} from './wraps';
 
 // Distances, as shares of the font size.
 const PLAIN_LEADING = 1.2;
@@ -42,7 +49,9 @@ function wrapOnto(open: Paragraph[], span: Span): boolean {
   const whole = near.find(
     (paragraph) =>
       isBrokenPeriod(tidy(paragraph.runs.join(' ').slice(-LONGEST_PERIOD)), span.text) ||
-      continuesHeading(paragraph, span),
+      continuesHeading(paragraph, span) ||
+      continuesAtMonth(paragraph, span) ||
+      continuesLabel(paragraph, span),
   );
   const above =
     whole ??
@@ -59,7 +68,19 @@ function wrapOnto(open: Paragraph[], span: Span): boolean {
   return true;
 }
 
-/** Browsers draw a list's bullets instead of writing them, so only the indent tells of them. */
+/** The paragraphs that stay open at `datedRow`. A new period ends the cells that stood beside the previous one. */
+function closePreviousEntry(open: Paragraph[], datedRow: readonly Span[]): Paragraph[] {
+  const continuesPeriod = open.some((paragraph) =>
+    datedRow.some(
+      (span) => isBrokenPeriod(paragraph.last.text, span.text) || continuesAtMonth(paragraph, span),
+    ),
+  );
+  if (continuesPeriod) return open;
+  const hasRange = datedRow.some(({ text }) => findPeriod(text)?.isRange);
+  return open.filter(({ inTable, isBesidePeriod }) => !inTable && !(hasRange && isBesidePeriod));
+}
+
+/** Where a list's bullets are images or missing, only the indent tells of them. */
 function indentedSpans(rows: Span[][]): Set<Span> {
   const indented = new Set<Span>();
   let flushRow: Span[] = [];
@@ -87,9 +108,7 @@ export function linesOf(spans: readonly Span[]): Line[] {
     const { y = 0, size = 1 } = row[0] ?? {};
     open = open.filter(({ last }) => y - last.y <= 2 * MAX_LEADING * last.size);
     const isDated = row.some(({ text }) => isPeriod(text));
-    if (isDated && !open.some(({ last }) => row.some(({ text }) => isBrokenPeriod(last.text, text)))) {
-      open = open.filter(({ inTable }) => !inTable);
-    }
+    if (isDated) open = closePreviousEntry(open, row);
     const paragraphs = row.flatMap((span, index): Paragraph[] => {
       if (wrapOnto(open, span)) return [];
       const inTable = isDated && row.length >= MIN_TABLE_CELLS;
@@ -108,6 +127,7 @@ export function linesOf(spans: readonly Span[]): Line[] {
           runs: [...span.runs],
           edge: edgeOf(span, row[index + 1], column),
           inTable,
+          isBesidePeriod: isDated,
           ...look,
         },
       ];

@@ -1,5 +1,11 @@
 import { EMAIL } from '../../../../src/domain/cvImport/text/addresses';
-import { cellOf, lineOf, plainText, type Line } from '../../../../src/domain/cvImport/text/line';
+import {
+  cellOf,
+  lineOf,
+  markBlockStart,
+  plainText,
+  type Line,
+} from '../../../../src/domain/cvImport/text/line';
 import { fold } from '../../../../src/domain/cvImport/text/words';
 import { withSentencesJoined } from '../../../../src/domain/cvImport/text/wrapping';
 import { Refusal } from '../../../../src/types/refusal';
@@ -15,16 +21,12 @@ const MIN_LETTERS = 40;
 const MAX_SPANS_PER_PAGE = 800;
 const PROFILE_LINK = /^https?:\/\/(?:\w+\.)?(?:linkedin\.com\/in|github\.com)\/[^/]+\/?$/i;
 
-function opening([first, ...rest]: Line[]): Line[] {
-  return first ? [{ ...first, opensBlock: true }, ...rest] : [];
-}
-
 /** The main text runs on from page to page, so sidebars are read after all of it. */
 function inReadingOrder(pages: Block[][]): Line[] {
   const blocks = pages.flat();
   const read = (wanted: (block: Block) => boolean): Line[] =>
     withSentencesJoined(blocks.filter(wanted).flatMap(({ spans }) => linesOf(spans)));
-  return [...read(({ place }) => place !== 'side'), ...opening(read(({ place }) => place === 'side'))];
+  return [...read(({ place }) => place !== 'side'), ...markBlockStart(read(({ place }) => place === 'side'))];
 }
 
 /** The first page's links to the writer's mailbox and profiles, where the text does not spell them out. */
@@ -36,7 +38,7 @@ function hiddenAddresses(links: string[], text: string): Line[] {
       (link) => PROFILE_LINK.test(link) && !letters.includes(fold(link.replace(/^.*?\/\/(?:www\.)?/, ''))),
     );
   const mailbox = EMAIL.test(text) ? [] : links.flatMap((link) => /^mailto:([^?]+)/.exec(link)?.[1] ?? []);
-  return opening([...mailbox, ...profiles].flatMap((address) => lineOf([cellOf([address])], 0)));
+  return markBlockStart([...mailbox, ...profiles].flatMap((address) => lineOf([cellOf([address])], 0)));
 }
 
 export async function linesOfPdf(bytes: Uint8Array): Promise<Line[]> {

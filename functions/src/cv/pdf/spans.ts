@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { countBy, sortBy } from 'es-toolkit';
 import { tidy, withoutBullet } from '../../../../src/domain/cvImport/text/line';
 import { mendLetters, wordBoxes } from './glyphs';
 
@@ -26,12 +26,15 @@ export interface Span extends Box {
 // Distances, as shares of the font size.
 const SAME_BASELINE = 0.4;
 const WORD_GAP = 0.13;
+const TAB_STOP_GAP = 0.45;
 const FIELD_GAP = 0.6;
 const CELL_GAP = 0.95;
 const SEPARATOR_GAP = 1.3;
 const BULLET_GAP = 3;
 /** Neighbours that are drawn further apart than this belong to different columns, however close they stand. */
 const MAX_ORDER_STEP = 8;
+/** This many boxes with the same left edge make a table column. */
+const MIN_BOXES_AT_TAB_STOP = 5;
 
 const SEPARATOR = /^[·•|–—-]/;
 
@@ -86,16 +89,19 @@ function append(span: Span, box: Box, gap: number): void {
   if (/\p{L}/u.test(box.text) || span.runs.length === 1) span.lastFont = box.font;
 }
 
-function runsOn(span: Span, previous: Box, box: Box, gap: number): boolean {
+function runsOn(span: Span, previous: Box, box: Box, gap: number, isAtTabStop: boolean): boolean {
   if (isBulletMark(span.text)) return gap <= BULLET_GAP;
   if (gap <= WORD_GAP) return true;
   const isNewFont = box.font !== span.lastFont;
   if (isNewFont && Math.abs(box.order - previous.order) > MAX_ORDER_STEP) return false;
   if (SEPARATOR.test(box.text)) return gap <= SEPARATOR_GAP;
+  if (isAtTabStop && !span.bullet) return gap <= TAB_STOP_GAP;
   return gap <= (isNewFont && !span.bullet && !SEPARATOR.test(previous.text) ? FIELD_GAP : CELL_GAP);
 }
 
 export function spansOf(boxes: readonly Box[]): Span[] {
+  const getLeftEdge = ({ left }: Box): string => left.toFixed(1);
+  const countByLeftEdge = countBy(boxes, getLeftEdge);
   const spans: Span[] = [];
   for (const row of rowsOf(wordBoxes(boxes).filter(({ text }) => tidy(text) || text === '\0'))) {
     for (const [index, box] of row.entries()) {
@@ -103,7 +109,8 @@ export function spansOf(boxes: readonly Box[]): Span[] {
       // Some files make bold type or a shadow by drawing the text twice.
       if (previous?.text === box.text && box.left - previous.left < box.size * 0.1) continue;
       const gap = span ? (box.left - span.right) / Math.min(box.size, span.size) : 0;
-      if (span && previous && runsOn(span, previous, box, gap)) append(span, box, gap);
+      const isAtTabStop = (countByLeftEdge[getLeftEdge(box)] ?? 0) >= MIN_BOXES_AT_TAB_STOP;
+      if (span && previous && runsOn(span, previous, box, gap, isAtTabStop)) append(span, box, gap);
       else spans.push(open(box));
     }
   }

@@ -1,8 +1,10 @@
 import { EMAIL } from '../../../../src/domain/cvImport/text/addresses';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
+import { findBareLabel } from '../../../../src/domain/cvImport/text/labels';
 import { findPeriod, isPeriod } from '../../../../src/domain/cvImport/text/periods';
 import { DEGREE, LEGAL_FORM, ORGANISATION, TITLE } from '../../../../src/domain/cvImport/text/vocabulary';
 import { wordsOf } from '../../../../src/domain/cvImport/text/words';
+import { monthNumber } from '../../../../src/domain/dates/months';
 import { styleOf, type Span } from './spans';
 
 /** A span with the lines that it wraps onto. */
@@ -18,17 +20,25 @@ export interface Paragraph {
   standsOut: boolean;
   /** One of several narrow cells beside a period, where even a name of two words wraps. */
   inTable: boolean;
+  isBesidePeriod: boolean;
 }
 
 const LEADS_ON =
-  'a|an|and|as|at|by|for|from|in|of|on|or|the|to|with|af|eller|en|et|fra|hos|i|med|og|på|som|til';
-const UNFINISHED = new RegExp(`(?:[,&]| /|, (?!19|20)\\d{4}|\\p{L}-|\\([^()]{1,80}| (?:${LEADS_ON}))$`, 'u');
+  'a|an|and|as|at|by|for|from|in|of|on|or|the|to|with|af|eller|en|et|fra|hos|i|med|og|på|som|til|ved';
+const UNFINISHED = new RegExp(
+  `(?:[,&]| /|, (?!19|20)\\d{4}|\\p{L}(?:-| [|–-])|\\([^()]{1,80}| (?:${LEADS_ON}))$`,
+  'u',
+);
 const STARTS_SMALL = /^(?:\p{Ll}(?!\p{Lu})|[(&])/u;
 const ADDRESS = /@|:\/\/|www\.|\.com\//;
 const LABELLED = /^[^:]{1,30}: /;
 /** In characters. A line this long is running text, even where a wider one stands in its column. */
 const LONG_LINE = 50;
 const MIN_WORDS_IN_PROSE = 5;
+const NAME_SEPARATOR = /, | (?:[·|•/–-]|at|hos|ved) /;
+const MAX_WORDS_IN_NAME_ENDING = 3;
+/** Completes a period whose last year is on a line that has not been read yet. */
+const PLACEHOLDER_YEAR = 2000;
 /** Browsers round each baseline to a pixel. */
 const LEADING_TOLERANCE = 0.1;
 
@@ -48,14 +58,37 @@ export function continuesAddress(above: Paragraph, next: Span): boolean {
   return !EMAIL.test(ending) || /^\.?[a-z]{1,2}$/.test(next.text);
 }
 
+function isDirectlyBelow(above: Span, below: Span): boolean {
+  return styleOf(above) === styleOf(below) && above.left < below.right && above.right > below.left;
+}
+
 export function continuesHeading({ last }: Paragraph, next: Span): boolean {
-  const isUnder = styleOf(last) === styleOf(next) && last.left < next.right && last.right > next.left;
-  if (!isUnder || last.bullet || !/\p{L}/u.test(last.text)) return false;
+  if (!isDirectlyBelow(last, next) || last.bullet || !/\p{L}/u.test(last.text)) return false;
   const isJoinedByAnd = /(?:&| and| og)$/i.test(last.text) || /^(?:&|and|og) /i.test(next.text);
   return (
     (isJoinedByAnd || !headingKind(last.text) || /^work$/i.test(last.text)) &&
     !!headingKind(`${last.text} ${next.text}`)
   );
+}
+
+/** A form's label, such as "Name and address of employer", that wraps in its narrow column. */
+export function continuesLabel({ last, runs }: Paragraph, next: Span): boolean {
+  return (
+    isDirectlyBelow(last, next) && STARTS_SMALL.test(next.text) && !!findBareLabel(`${runs[0]} ${next.text}`)
+  );
+}
+
+function endsInMonth(text: string): boolean {
+  return monthNumber(text.split(/[ –—-]/).at(-1) ?? '') !== null;
+}
+
+/** A period that wraps at the name of a month, as in "april 2011 -", "december", "2017". */
+export function continuesAtMonth({ last, runs }: Paragraph, next: Span): boolean {
+  if (!isDirectlyBelow(last, next)) return false;
+  const [text = ''] = runs;
+  if (!endsInMonth(next.text)) return endsInMonth(last.text) && isPeriod(`${text} ${next.text}`);
+  const isIncomplete = endsInMonth(last.text) || /[–—-]$/.test(last.text);
+  return isIncomplete && isPeriod(`${text} ${next.text} ${PLACEHOLDER_YEAR}`);
 }
 
 function cannotContinue({ last }: Paragraph, next: Span): boolean {
@@ -76,9 +109,21 @@ function areTwoNames(one: string, other: string): boolean {
   return (isTitle(one) && ORGANISATION.test(other)) || (ORGANISATION.test(one) && isTitle(other));
 }
 
+/** Whether `nextLine` is the rest of the organisation in a heading such as "Title | Organisation". */
+function completesOrganisation(line: string, nextLine: string): boolean {
+  const [period, nextPeriod] = [findPeriod(line), findPeriod(nextLine)];
+  if (period && (period.before || nextPeriod)) return false;
+  const hasTitle = (text: string): boolean => TITLE.test(text) || DEGREE.test(text);
+  const [title = '', ...others] = (period?.after ?? line).split(NAME_SEPARATOR);
+  const endingWordCount = wordsOf(nextPeriod?.before ?? nextLine).length;
+  const isEnding = endingWordCount > 0 && endingWordCount <= MAX_WORDS_IN_NAME_ENDING && !hasTitle(nextLine);
+  return isEnding && hasTitle(title) && others.length > 0 && !others.some(hasTitle) && !/[.:]$/.test(line);
+}
+
 /** A full line and then a capital letter: only the spacing and the words can tell. */
 function continuesWithCapital({ last, leading, standsOut, inTable }: Paragraph, next: Span): boolean {
   const isTight = (next.y - last.y) / next.size < leading + LEADING_TOLERANCE;
+  if (isTight && !next.text.includes(':') && completesOrganisation(last.text, next.text)) return true;
   const isFinished = /[.!?:]$| [·|•] /.test(last.text) || LABELLED.test(next.text);
   if (!isTight || isFinished || [last, next].some(({ text }) => findPeriod(text)?.isRange)) return false;
   const [words = 0, nextWords = 0] = [last, next].map(({ text }) => wordsOf(text).length);

@@ -1,10 +1,25 @@
-import { range, uniqBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
+import { findPhone } from '../../../../src/domain/cvImport/text/addresses';
 import { headingKind } from '../../../../src/domain/cvImport/text/headings';
-import { cellOf, lineOf, textOf, type Cell, type Line } from '../../../../src/domain/cvImport/text/line';
+import {
+  cellOf,
+  lineOf,
+  markBlockStart,
+  textOf,
+  type Cell,
+  type Line,
+} from '../../../../src/domain/cvImport/text/line';
 import { isBrokenPeriod, isPeriod } from '../../../../src/domain/cvImport/text/periods';
-import { hasContent } from '../../../../src/domain/cvImport/text/words';
+import { hasContent, trimMarks } from '../../../../src/domain/cvImport/text/words';
 import { Refusal } from '../../../../src/types/refusal';
 import { openWordFile, type WordNode } from './document';
+import { BLOCK_MARKERS } from './mergeParts';
+
+/** The body, a sidebar, or a page header or footer. */
+interface Block {
+  isMargin: boolean;
+  nodes: WordNode[];
+}
 
 interface Piece {
   text: string;
@@ -14,8 +29,11 @@ interface Piece {
 /** mammoth gives no sizes from styles, so Word's own defaults stand in. */
 const STYLE_SIZES: Record<string, number> = { title: 28, 'heading 1': 16, 'heading 2': 13, 'heading 3': 12 };
 const BODY_SIZE = 11;
+/** Word's own limit. Reading across takes time in proportion to columns times lines. */
+const MAX_TABLE_COLUMNS = 63;
 const MARKS: Record<string, string> = { tab: '\t', break: '\n' };
-const PAGE_LABEL = /^(?:page|side)?[\d\s/|]*(?:of|af)?[\d\s]*$/i;
+const PAGE_LABEL = /^(?:page|side)?[\d\s/|]{0,12}(?:of|af)?[\d\s]{0,4}$/i;
+const PAGE_NUMBER = /\b(?:page|side)(?: \d{1,2})?(?: ?(?:of|af|\/) ?\d{0,2})?$/i;
 
 function piecesOf(node: WordNode, run: WordNode): Piece[] {
   const text = node.type === 'text' ? node.value : MARKS[node.type];
@@ -88,7 +106,8 @@ function tableRowLines(row: WordNode): (Line | null)[] {
       null,
     ]);
   }
-  if (!texts.some(isMargin)) return columns.flatMap((column) => [...column, null]);
+  if (!texts.some(isMargin) || columns.length > MAX_TABLE_COLUMNS)
+    return columns.flatMap((column) => [...column, null]);
   const height = Math.max(0, ...columns.map((column) => column.length));
   const lines = range(height).map(
     (index) =>
@@ -114,13 +133,35 @@ function linesOf(nodes: WordNode[]): Line[] {
   );
 }
 
+function splitIntoBlocks(nodes: readonly WordNode[]): Block[] {
+  const blocks: Block[] = [{ isMargin: false, nodes: [] }];
+  for (const node of nodes) {
+    const isMargin = node.name === BLOCK_MARKERS.margin;
+    if (isMargin || node.name === BLOCK_MARKERS.content) blocks.push({ isMargin, nodes: [] });
+    else blocks.at(-1)?.nodes.push(node);
+  }
+  return blocks;
+}
+
+function removePageNumber(line: Line): Line[] {
+  if (PAGE_LABEL.test(textOf(line)) && !findPhone(textOf(line))) return [];
+  const cells = line.cells.map((cell) =>
+    PAGE_NUMBER.test(cell.text) ? cellOf([trimMarks(cell.text.replace(PAGE_NUMBER, ''))], cell) : cell,
+  );
+  return lineOf(cells, line.gap);
+}
+
 export async function linesOfWord(bytes: Uint8Array): Promise<Line[]> {
-  const { header, body, footer } = await openWordFile(bytes);
-  const margin = (nodes: WordNode[]): Line[] =>
-    uniqBy(linesOf(nodes), textOf)
-      .filter((line) => !PAGE_LABEL.test(textOf(line)))
-      .map((line) => ({ ...line, opensBlock: true }));
-  const lines = [...margin(header), ...linesOf(body), ...margin(footer)];
+  // The first page and the other pages each have a header, often with the same text.
+  const marginTexts = new Set<string>();
+  const lines = splitIntoBlocks(await openWordFile(bytes)).flatMap(({ isMargin, nodes }) => {
+    if (!isMargin) return markBlockStart(linesOf(nodes));
+    const newLines = linesOf(nodes)
+      .flatMap(removePageNumber)
+      .filter((line) => !marginTexts.has(textOf(line)));
+    for (const line of newLines) marginTexts.add(textOf(line));
+    return markBlockStart(newLines);
+  });
   if (lines.length === 0) throw new Refusal('no_text');
   return lines;
 }

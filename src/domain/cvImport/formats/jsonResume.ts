@@ -7,7 +7,11 @@ import { Refusal } from '../../../types/refusal';
 import { finishReading } from '../finish';
 import { linkItem, withScheme } from '../text/addresses';
 import { leftOver } from '../text/found';
-import { findPeriod } from '../text/periods';
+import { findPeriod, hasMonthFirstDate } from '../text/periods';
+import { assertExportLength } from './textLimit';
+
+/** Validation expands each entry to every known field, so the file size alone does not bound its memory. */
+const MAX_JSON_VALUES = 20_000;
 
 const text = z
   .union([z.string(), z.number()])
@@ -58,7 +62,7 @@ const entries = z
   .transform((value) => value ?? []);
 
 const placeSchema = z.object({ address: text, postalCode: text, city: text, region: text });
-const resumeSchema = z.object({
+const resumeSchema = z.looseObject({
   basics: z
     .object({
       name: text,
@@ -86,16 +90,37 @@ const resumeSchema = z.object({
 });
 type Resume = z.infer<typeof resumeSchema>;
 
-function parse(json: string): Resume {
-  let data: unknown;
+function parseJson(json: string): unknown {
+  let valueCount = 0;
   try {
-    data = JSON.parse(json);
-  } catch {
-    throw new Refusal('damaged');
+    return JSON.parse(json, (_key, value: unknown) => {
+      if (++valueCount > MAX_JSON_VALUES) throw new Refusal('too_much_text');
+      return value;
+    });
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('damaged');
   }
+}
+
+/** The strings at any depth of `value`, except embedded images. */
+function collectStrings(value: unknown): string[] {
+  if (typeof value === 'string') return value.startsWith('data:') ? [] : [value];
+  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(collectStrings) : [];
+}
+
+/** The format allows sections of the author's own, which have no field in a profile. */
+function readCustomSections(resume: Resume): string[] {
+  return Object.entries(resume).flatMap(([key, section]) =>
+    Array.isArray(section) && !(key in resumeSchema.shape) ? leftOver(key, collectStrings(section)) : [],
+  );
+}
+
+function parse(json: string): Resume {
+  const data = parseJson(json);
   const isResume = isPlainObject(data) && ('basics' in data || 'work' in data);
   const resume = isResume ? resumeSchema.safeParse(data).data : undefined;
   if (!resume) throw new Refusal('not_json_resume');
+  assertExportLength(collectStrings(resume).join('').length);
   return resume;
 }
 
@@ -135,11 +160,16 @@ function itemsOf({ basics, skills, certificates, languages, projects, interests 
 export function readJsonResume(json: string): CvReading {
   const resume = parse(json);
   const { name, label, email, phone, summary, location = '' } = resume.basics;
-  const unplaced: string[] = [];
+  const unplaced = readCustomSections(resume);
+  const isMonthFirst = [...resume.work, ...resume.volunteer, ...resume.education].some((entry) =>
+    hasMonthFirstDate(`${entry.startDate} ${entry.endDate}`),
+  );
 
   function periodOf(entry: Entry, owner: string): Period {
     const [startDate, endDate] = [entry.startDate, entry.endDate].map((written) => {
-      const date = partialDateSchema.safeParse(written.split('T')[0]).data ?? findPeriod(written)?.startDate;
+      const date =
+        partialDateSchema.safeParse(written.split('T')[0]).data ??
+        findPeriod(written, isMonthFirst)?.startDate;
       if (!date) unplaced.push(...leftOver(owner, [written]));
       return date ?? null;
     });

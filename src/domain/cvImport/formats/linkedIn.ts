@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
 import type { CvReading } from '../../../types/callables/readCv';
@@ -12,6 +12,7 @@ import { splitDetails } from '../text/history';
 import { cellOf } from '../text/line';
 import { findPeriod } from '../text/periods';
 import { unpack } from './archive';
+import { assertExportLength } from './textLimit';
 
 /** Only these are unpacked. An export also holds the user's messages and contacts. */
 export const LINKEDIN_TABLE =
@@ -44,6 +45,7 @@ function rowsOf(bytes: Uint8Array): CsvRow[] {
 
 export function readLinkedInExport(bytes: Uint8Array): CvReading {
   const files = [...unpack(bytes, LINKEDIN_TABLE)];
+  assertExportLength(sumBy(files, ([, content]) => content.length));
   const tables = new Map(
     files.map(([name, content]) => [LINKEDIN_TABLE.exec(name)?.[1]?.toLowerCase(), rowsOf(content)]),
   );

@@ -3,7 +3,7 @@ import type { ItemFields, ProfileFields } from '../../../types/profile';
 import { EMAIL, findPhone, findWebAddress, linkItem } from './addresses';
 import { readLabelledItems } from './items';
 import { textOf, type Line } from './line';
-import { DOCUMENT_TITLE, findName } from './name';
+import { DOCUMENT_TITLE, findName, NAME_LABEL } from './name';
 import { couldBeTown, isKnownPlace, placeLikelihood } from './places';
 import { TITLE } from './vocabulary';
 import { alternatives, anyWord, hasContent, trimMarks, wordsOf } from './words';
@@ -20,17 +20,19 @@ const CHANNEL_LABELS = anyWord(
   'giu',
 );
 const PLACE_LABEL = new RegExp(
-  `^(?:${alternatives('address location city adresse bopæl by(?=:)')})(?::| ) ?`,
+  `^(?:${alternatives('address location city adresse bopæl by(?=:) post(?:nr\\.?|nummer)(?:(?:_og_|_?[/&]_?)by)?')})(?::| ) ?`,
   'iu',
 );
 const HEADLINE_LABEL =
   /^(?:title|titel|stilling|desired employment[^:]*|occupational field|job applied for): /i;
 const STREET =
-  /^\p{L}[\p{L}. ]{0,40}(?:vej|gade|all[eé]|boulevard|plads|vænget?|parken|stræde|torv|bakken|toften) \d|^\d+ [\p{L} ]{2,40} (?:street|st|road|rd|avenue|ave|lane|drive)\b/iu;
-const OTHER_LABEL = /^(?:født|fødselsdato|alder|date of birth|nationality|nationalitet|sprog|kørekort)$/i;
+  /^\p{L}[\p{L}. ]{0,40}(?:vej|gade|all[eé]|boulevard|plads|vænge|park|stræde|torv|bakke|toft|have|vang|sti|høj|mark)(?:e?[nt])? \d{1,3}(?!\d)|^\d+ [\p{L} ]{2,40} (?:street|st|road|rd|avenue|ave|lane|drive)\b/iu;
+const OTHER_LABEL =
+  /^(?:født|fødselsdato|alder|civilstand|born|age|date of birth|nationality|nationalitet|sprog|kørekort)$/i;
 const POSTCODE = /^(?:dk-)?\d{4} /i;
 const SEPARATOR = / ?[|•·] ?| [—–/-] /;
 const MAX_HEADLINE_WORDS = 14;
+const FIRST_PERSON_SENTENCE = /^(?:jeg|i am|i have) .{20,}[.!]$/i;
 
 /** A table sets a label and its value in two cells. */
 function phrasesOf(texts: string[]): string[] {
@@ -75,7 +77,7 @@ function takeLocation(parts: string[], hasChannel: boolean, { profile }: Contact
   const rest: string[] = [];
   for (const part of parts) {
     const fits = profile.location
-      ? STREET.test(profile.location) && POSTCODE.test(part)
+      ? STREET.test(profile.location) && POSTCODE.test(part.replace(PLACE_LABEL, ''))
       : isAddress(part) || (mayBeBare && couldBeTown(part) && /^\p{Lu}\p{L}/u.test(part));
     if (fits) profile.location = trimMarks(`${profile.location}, ${part.replace(PLACE_LABEL, '')}`);
     else rest.push(part);
@@ -84,7 +86,7 @@ function takeLocation(parts: string[], hasChannel: boolean, { profile }: Contact
 }
 
 function saysMoreThanLabels(text: string): boolean {
-  return hasContent(text.replace(CHANNEL_LABELS, '').replace(DOCUMENT_TITLE, ''));
+  return hasContent(text.replace(NAME_LABEL, '').replace(CHANNEL_LABELS, '').replace(DOCUMENT_TITLE, ''));
 }
 
 function placeParts(phrase: string, followsName: boolean, reading: ContactReading): void {
@@ -105,7 +107,8 @@ function isContactLine(text: string): boolean {
 }
 
 function placePhrase(phrase: string, followsName: boolean, reading: ContactReading): void {
-  const isProse = wordsOf(phrase).length > MAX_HEADLINE_WORDS && phrase.split(SEPARATOR).length < 3;
+  const isLong = wordsOf(phrase).length > MAX_HEADLINE_WORDS && phrase.split(SEPARATOR).length < 3;
+  const isProse = isLong || FIRST_PERSON_SENTENCE.test(phrase);
   const labelled = readLabelledItems(phrase);
   if (labelled.length > 0) reading.items.push(...labelled);
   else if (isProse && !isContactLine(phrase)) reading.profile.summary += `\n${phrase}`;

@@ -59,7 +59,8 @@ function entryOf(group: RowGroup, lexicon: Lexicon, order: number): Entry {
     period: heading.find((row) => row.period)?.period ?? null,
     extras: extras.filter((text) => !title.endsWith(text)),
     details: [...group.heading.slice(length), ...group.details].filter(({ text }) => text),
-    leadsWithOrganisation: naming.order < 0 && !heading[0]?.text.includes(title),
+    leadsWithOrganisation:
+      naming.order < 0 && !heading.find((row) => row.segments.length > 0)?.text.includes(title),
     titleAlone:
       used.length === 1 && title && !lexicon.organisation.test(organisation)
         ? (organisation && used[0]?.text) || title

@@ -4,12 +4,22 @@ import { nameEntry } from './entryNames';
 import type { Row, Segment } from './entryRows';
 import { hasBothNames } from './entryStarts';
 import { endsSentence } from './phrases';
+import { placeLikelihood } from './places';
 import type { Lexicon } from './vocabulary';
 
 /** Three words or more with a capital only in the first, as no name is written. */
 const LOWER_CASE_PHRASE = /^\p{Lu}\S*(?: \p{Ll}\S*){2,}$/u;
+/** A Danish duty is a noun and a preposition, as in "Fejlfinding på CTS-anlæg". */
+const DUTY_PHRASE = /^\p{L}+ (?:af|på|til|for|med) /iu;
 
-export function segmentsOf({ heading }: RowGroup): Segment[] {
+/** A row such as "2019 - 2021 Leeds, England" above one that has both names. A dash may be part of one title. */
+function startsWithPeriodAndPlace([first, second]: readonly Row[]): boolean {
+  if (!first?.period || !second || / [–-] /.test(second.text)) return false;
+  return first.segments.every(({ text }) => placeLikelihood(text) !== 'no') && hasBothNames([second]);
+}
+
+export function segmentsOf(group: RowGroup): Segment[] {
+  const heading = group.heading.slice(startsWithPeriodAndPlace(group.heading) ? 1 : 0);
   const dated = heading.findIndex((row) => row.period);
   const isComplete =
     dated > 0 && heading[dated]?.segments.length === 0 && hasBothNames(heading.slice(0, dated));
@@ -61,7 +71,9 @@ function depthOf(group: RowGroup, lexicon: Lexicon): number {
 }
 
 function readsAsDetail({ text, indented }: Row, lexicon: Lexicon): boolean {
-  return indented || endsSentence(text) || (LOWER_CASE_PHRASE.test(text) && !lexicon.title.test(text));
+  const isPhrase =
+    LOWER_CASE_PHRASE.test(text) || (DUTY_PHRASE.test(text) && !lexicon.organisation.test(text));
+  return indented || endsSentence(text) || (isPhrase && !lexicon.title.test(text));
 }
 
 /** A short line of detail can pass for a name. Its own form tells, or else that the other entries have no name so far down. */

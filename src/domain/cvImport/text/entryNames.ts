@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, upperFirst } from 'es-toolkit';
 import type { Segment } from './entryRows';
 import { AT, organisationScore, titleScore } from './nameScores';
 import { isKnownPlace, placeLikelihood } from './places';
@@ -16,14 +16,16 @@ interface Naming {
 }
 
 const MAX_SEGMENTS = 6;
-const EMPLOYED_AS = /^(?:ansat|arbejde[rt]|arbejdede|worked|working|employed) (?:som|as) (?:an? )?/i;
+const EMPLOYED_AS =
+  /^(?:(?:ansat|arbejde[rt]|arbejdede|worked|working|employed) (?:som|as)(?: an?)?|(?:uddannet|udlært) som) /i;
 /** Where one segment may hold both names, and how much each joint speaks for cutting there. */
 const JOINTS = [
   { pattern: / (?:at|hos|@) /gi, weight: 1, titleFirst: true },
-  { pattern: / (?:ved|på|fra|from) /gi, weight: -1.2, titleFirst: true },
+  { pattern: / (?:(?:ved|på|fra|from) |v\/ ?)/gi, weight: -1.2, titleFirst: true },
   { pattern: / (?:i|for|with) /gi, weight: -2.4, titleFirst: true },
   { pattern: /[,:] /g, weight: -0.9, titleFirst: false },
-  { pattern: /\. (?![a-zæøå])| \/ | \((?=[^()]+\)$)/g, weight: -1.6, titleFirst: false },
+  { pattern: / \/ /g, weight: -1.3, titleFirst: false },
+  { pattern: /\. (?![a-zæøå])| \((?=[^()]+\)$)/g, weight: -1.6, titleFirst: false },
   { pattern: / (?=\p{Lu})/gu, weight: -3.2, titleFirst: true },
 ];
 
@@ -90,7 +92,7 @@ export function nameEntry(all: Segment[], lexicon: Lexicon, usualOrder: number):
     segments.indexOf(segment) * 0.3 + (segment.trailing ? 0.35 : 0);
   const scored = [...readings(segments, lexicon)].map((naming) => ({
     ...naming,
-    title: naming.title.replace(EMPLOYED_AS, ''),
+    title: EMPLOYED_AS.test(naming.title) ? upperFirst(naming.title.replace(EMPLOYED_AS, '')) : naming.title,
     organisation: naming.organisation.replace(AT, ''),
     score:
       naming.score +

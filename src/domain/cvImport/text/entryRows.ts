@@ -1,9 +1,11 @@
 import { dropRightWhile, partition, takeRightWhile } from 'es-toolkit';
-import { withoutLabel, type Label } from './labels';
+import { readLabels, type Label } from './labels';
 import { cellOf, CLEAR_GAP, textOf, type Cell, type Line } from './line';
+import { readNarrative } from './narrative';
 import { isBrokenPeriod, isDuration, isPeriod, type FoundPeriod } from './periods';
 import { datingPeriod, endsSentence, fieldsOf, isProse, isTitle, splitRunOn } from './phrases';
 import { couldBeTown, placeLikelihood } from './places';
+import { readTables } from './tables';
 import { trimMarks } from './words';
 
 /** A piece of an entry's heading that may be its title, its organisation, a place or something else. */
@@ -114,10 +116,12 @@ export function rowsOf(lines: readonly Line[]): Row[] {
   const bulletsMayHead = !!opening?.bullet;
   const rows: Row[] = [];
   let hasMargin: boolean = false;
-  for (const [index, line] of withStackedDatesJoined(lines).entries()) {
-    const { cells: all, name } = withoutLabel(line);
+  const labelledLines = readLabels(readNarrative(lines) ?? readTables(withStackedDatesJoined(lines)));
+  for (const [index, line] of labelledLines.entries()) {
+    const { cells: all, label: name } = line;
     const cells = all.filter((cell) => !isDuration(cell.text));
-    const dated = datedCell(cells, lines[index + 1]?.cells[0], bulletsMayHead);
+    const dated =
+      name === 'detail' ? undefined : datedCell(cells, labelledLines[index + 1]?.cells[0], bulletsMayHead);
     const headsList = bulletsMayHead && (!!dated || (!!opening.style && cells[0]?.style === opening.style));
     const [details, heads] = partition(cells, (cell) => {
       if (name || cell === dated) return name === 'detail';

@@ -11,6 +11,7 @@ interface Pattern {
 }
 
 const MAX_LEAD = 3;
+const FIELD_SEPARATOR = /[,(|·–]| (?:-|at|hos|ved|på|fra) /i;
 
 export function mentions(row: Row | undefined, words: RegExp): boolean {
   return row?.segments.some((segment) => words.test(segment.text)) ?? false;
@@ -24,6 +25,14 @@ export function hasBothNames(rows: readonly Row[]): boolean {
   return rows.flatMap((row) => row.segments).filter(({ text }) => placeLikelihood(text) === 'no').length >= 2;
 }
 
+/** A detail that ends in a date, such as "Årets sælger 2022", is set unlike the section's first dated row. */
+function isDatedDetail(row: Row, first: Row): boolean {
+  if (row.period?.isRange) return false;
+  if (row.indented && !first.indented) return true;
+  const isSetAlike = !!first.period?.before && row.style === first.style;
+  return !isSetAlike && row.segments.length === 1 && !FIELD_SEPARATOR.test(row.text);
+}
+
 /** The rows that date an entry. "Dean's list, 2015-2017" under a degree does not. */
 function anchorsOf(rows: readonly Row[], lexicon: Lexicon): number[] {
   const lead = rows.findIndex((row) => row.period);
@@ -32,7 +41,8 @@ function anchorsOf(rows: readonly Row[], lexicon: Lexicon): number[] {
     const [row, top] = [rows[index], rows[index - lead]];
     if (!row?.period || !first?.period) return false;
     if (row === first || !row.period.before) return true;
-    if (row.period.before.includes(':'))
+    if (isDatedDetail(row, first)) return false;
+    if (row.period.before.includes(':') && !first.period.before.includes(':'))
       return row.style === first.style && mentions(row, lexicon.organisation);
     if (namesEntry(row, lexicon)) return true;
     if (!first.period.before || row.style !== first.style) return false;

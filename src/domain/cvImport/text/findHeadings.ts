@@ -2,7 +2,7 @@ import { groupBy, maxBy, uniq } from 'es-toolkit';
 import { headingKind, isHistory, subjectOf, type SectionKind } from './headings';
 import { textOf, type Cell, type Line } from './line';
 import { isPeriod } from './periods';
-import { TITLE } from './vocabulary';
+import { ORGANISATION, TITLE } from './vocabulary';
 import { isCapitals, wordsOf } from './words';
 
 /** A line that is short enough to be a heading. */
@@ -22,6 +22,11 @@ interface Convention {
   mayShareLine: boolean;
   /** Looks that several other headings share, as in a sidebar. */
   otherLooks: string[];
+  hasExperienceHeading: boolean;
+  /** Most headings have blank space above them. */
+  isSpaced: boolean;
+  /** Plain text in which only a blank line sets the headings apart. */
+  requiresGap: boolean;
 }
 
 /** The section that a line would otherwise belong to. */
@@ -32,9 +37,13 @@ interface Current {
 }
 
 const MAX_HEADING_WORDS = 6;
+/** The blank space, in lines, that sets a heading apart from the text above. */
+const HEADING_GAP = 0.5;
 const RESUME_TITLE = /^r[eé]sum[eé]$/i;
 /** These are never labels inside a job, as "Projects" and "Tools" can be. */
 const ALWAYS_SECTIONS: SectionKind[] = ['language', 'interest', 'references'];
+const LIST_SECTIONS: SectionKind[] = ['skill', 'certificate', 'interest'];
+const WORK_STEM = /erfaring|ansættelse|\b(?:job|arbejde|karriere|experience|employment|work|career)/i;
 
 function candidateOf(line: Line): Candidate | null {
   const [cell] = line.cells;
@@ -56,10 +65,16 @@ function conventionOf(candidates: Candidate[], lines: readonly Line[]): Conventi
   if (!model) return null;
   const smaller = lines.filter(({ cells }) => (cells[0]?.size ?? 0) < model.cell.size);
   const isLargest = smaller.length >= (lines.length - main.length) * 0.85;
+  const isUnmarked = !model.cell.style && !isCapitals(model.cell.text) && !model.cell.text.endsWith(':');
+  const isSpaced =
+    known.filter(({ line }) => line.gap >= HEADING_GAP).length >= Math.max(3, known.length * 0.7);
   return {
     model,
     kinds: kindsIn(main),
     isReserved: known.length >= (isLargest ? main.length * 0.4 : Math.max(2, main.length * 0.7)),
+    hasExperienceHeading: kindsIn(candidates).includes('experience'),
+    isSpaced,
+    requiresGap: isUnmarked && isSpaced,
     mayShareLine: known.some(({ line }) => line.cells.length > 1),
     otherLooks: groups.flatMap((group) => (kindsIn(group).length >= 2 ? (group[0]?.look ?? []) : [])),
   };
@@ -75,7 +90,9 @@ function kindByLook({ line, cell }: Candidate, convention: Convention, current: 
   if (!style && !text.endsWith(':') && !(isCapitals(text) && text.length > 5)) return null;
   const ending = isCapitals(text) ? headingKind(wordsOf(text).at(-1) ?? '') : null;
   if (!convention.isReserved && (!ending || ending === current.kind)) return null;
-  return subjectOf(text) ?? (current.look ? 'other' : null);
+  // An employer's name may be set like a heading, but follows the line above without a gap.
+  const isPartOfEntry = isHistory(current.kind) && convention.isSpaced && line.gap < HEADING_GAP;
+  return subjectOf(text) ?? (current.look && !isPartOfEntry ? 'other' : null);
 }
 
 /** A heading's word in another look than the headings' is often just a label inside a section. */
@@ -91,16 +108,29 @@ function opensSection(
   if (current.kind === 'top' || current.kind === 'other' || ALWAYS_SECTIONS.includes(kind)) return true;
   const model = convention.model.cell;
   const isPeer = cell.size >= model.size && (isCapitals(cell.text) || !isCapitals(model.text));
-  const isSetOff = line.gap >= 0.5;
+  const isSetOff = line.gap >= HEADING_GAP;
   if (isHistory(kind)) return !convention.kinds.includes(kind) || (isPeer && kind !== current.kind);
   if (isHistory(current.kind)) return isPeer && isSetOff && !cell.text.endsWith(':');
   return isPeer || isSetOff || convention.otherLooks.includes(look);
 }
 
+/** Where no known heading announces the jobs, a few words about work that are spaced like a heading do. */
+function isImprovisedExperienceHeading({ line, cell }: Candidate, convention: Convention): boolean {
+  if (convention.hasExperienceHeading || line.gap < HEADING_GAP || cell.bullet || line.cells.length > 1)
+    return false;
+  const [firstSubject = ''] = cell.text.split(/ (?:og|and|&) /i);
+  const namesEntry = TITLE.test(firstSubject) || ORGANISATION.test(cell.text);
+  return WORK_STEM.test(cell.text) && !namesEntry && !/[\d@.]/.test(cell.text);
+}
+
 function kindOf(candidate: Candidate, convention: Convention, current: Current): SectionKind | null {
-  const { kind, look, cell } = candidate;
+  const { kind, look, cell, line } = candidate;
   // "Volunteer" among the jobs is a job.
   if (kind === current.kind && !cell.style && TITLE.exec(cell.text)?.[0] === cell.text) return null;
+  // "Training" in a list of skills is a skill.
+  const isListItem = convention.requiresGap && line.gap < HEADING_GAP && LIST_SECTIONS.includes(current.kind);
+  if (isListItem && kind && !isHistory(kind) && !ALWAYS_SECTIONS.includes(kind)) return null;
+  if (!kind && !current.isEmpty && isImprovisedExperienceHeading(candidate, convention)) return 'experience';
   if (look === convention.model.look) return kind ?? kindByLook(candidate, convention, current);
   return kind && opensSection(candidate, kind, convention, current) ? kind : null;
 }

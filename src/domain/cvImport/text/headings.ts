@@ -13,31 +13,33 @@ const SUBJECTS: [SectionKind, string][] = [
   ],
   [
     'summary',
-    `summary(?:ofqualifications)? profile profil(?:tekst)? objectives? about(?:myself|me)? ommig(?:selv)? statement overview
-    introduction introduktion intro resum[eé] sammenfatning oversigt hvemerjeg karrieremål biography bio goal`,
+    `summary(?:ofqualifications)? profile profil(?:tekst)? objectives? about(?:myself|me)? whoami (?:lidtom|om|beskrivelseaf)mig(?:selv)? statement overview
+    introduction introduktion intro resum[eé] sammenfatning oversigt hvemerjeg karrieremål målsætning personligbeskrivelse biography bio goal`,
   ],
   [
     'experience',
     `experiences? employments? (?:work|career|job|professional)(?:history|background) positions(?:held)? internships appointments
     volunteering volunt(?:eer|ary)work (?:erhvervs|arbejds|job|ledelses|undervisnings)?erfaring(?:er)? ansættelse(?:r|shistorik|sforhold)?
-    beskæftigelser? erhvervs(?:mæssig)?(?:baggrund|forløb) karriereforløb frivilligtarbejde (?:studie|fritids)jobs? praktik(?:ophold|forløb|ker) stillinger jobhistorik`,
+    beskæftigelser? erhvervs(?:mæssig)?(?:baggrund|forløb|karriere) (?:karriere|arbejds|job)(?:forløb|historik|oversigt) arbejds(?:pladser|steder)
+    frivilligtarbejde (?:studie|fritids)jobs? praktik(?:ophold|forløb|ker) stillinger`,
   ],
   [
     'education',
     `educations? (?:academic|educational)(?:background|history|qualifications?) academics studies schooling degrees
-    uddannelse(?:r|s(?:mæssig)?baggrund|sforløb|shistorik)? skolegang`,
+    uddannelse(?:r|s(?:mæssig)?baggrund|sforløb|shistorik)? skole(?:gang|uddannelse|baggrund)`,
   ],
   [
     'skill',
     `skills?(?:set)? competenc(?:ies|es|e) expertise technologies tools strengths techstack proficiencies abilities programming(?:languages)?
-    (?:kerne|nøgle|spids)?kompetencer færdigheder kvalifikationer qualifications kundskaber kendskab værktøjer styrker egenskaber`,
+    (?:kerne|nøgle|spids)?kompetencer færdigheder kvalifikationer qualifications kundskaber kendskab værktøjer styrker egenskaber
+    ^(?:it|edb|system)erfaring ekspertise(?:områder)? kompetence(?:områder|profil)`,
   ],
   [
     'certificate',
     `certifications? certificates? licen[sc]es? licensure courses trainings? credentials professionaldevelopment
-    kurser kursus certificeringer certifikater efteruddannelser? beviser autorisation(?:er)? licenser kørekort`,
+    kurser kursus(?:aktivitet(?:er)?|oversigt)? certificeringer certifikater (?:efter|efterogvidere)uddannelser? beviser autorisation(?:er)? licenser kørekort`,
   ],
-  ['language', 'languages? sprog(?:kundskaber|kompetencer|færdigheder)?'],
+  ['language', 'languages? (?:fremmed)?sprog(?:lige)?(?:kundskaber|kompetencer|færdigheder)?'],
   ['project', 'projects? projekter'],
   [
     'link',
@@ -62,7 +64,7 @@ const QUALIFIERS = `and og of professional work(?:ing)? relevant related selecte
   executive computer digital it software foreign spoken driving previous earlier job extracurricular side opensource
   communication interpersonal organi[sz]ational managerial history details highlights practical engineering
   relevante? faglige? personlige? professionel(?:le)? tekniske? udvalgte? øvrige? anden andre mine? kort tidligere frivillig
-  erhvervsmæssig klinisk digitale seneste`;
+  erhvervsmæssig klinisk digitale seneste nuværende edb akademisk international`;
 
 const ALONE: Record<string, SectionKind> = {
   work: 'experience',
@@ -74,10 +76,14 @@ const ALONE: Record<string, SectionKind> = {
   karriere: 'experience',
   erhverv: 'experience',
   it: 'skill',
+  edb: 'skill',
+  om: 'summary',
   personligt: 'interest',
 };
 
 const MAX_HEADING_LETTERS = 48;
+const ORDER_NOTE =
+  /\((?:[^()]{0,20}(?:først|first|kronologisk|chronological)|uddrag|udvalg\p{L}{0,2}|selected)\)/u;
 const SUBJECT_PATTERNS = SUBJECTS.map(([kind, words]) => ({
   kind,
   inside: new RegExp(alternatives(words), 'u'),
@@ -89,7 +95,7 @@ const WHOLE_HEADING = new RegExp(
 
 /** Letters only, so that "2. Work experience:" and "W O R K  E X P E R I E N C E" read alike. */
 function lettersOf(text: string): string {
-  return text.toLowerCase().replace(/\P{L}/gu, '');
+  return text.toLowerCase().replace(ORDER_NOTE, '').replace(/\P{L}/gu, '');
 }
 
 /** The section that a heading's first subject names, whatever other words it has. */

@@ -4,8 +4,9 @@ import { findWebAddress } from './addresses';
 import { readEntries, type Entry } from './entries';
 import { leftOver, type Found } from './found';
 import type { Cell, Line } from './line';
+import { isTitle } from './phrases';
 import { placeLikelihood, splitOffPlace } from './places';
-import { DEGREE, EDUCATION_WORDS, JOB_WORDS, SCHOOL, TITLE } from './vocabulary';
+import { DEGREE, DEPARTMENT, EDUCATION_WORDS, JOB_WORDS, SCHOOL, TITLE } from './vocabulary';
 import { wordsOf } from './words';
 
 /** Bullets are achievements. Where there are none, indented paragraphs are, or else several plain ones. */
@@ -37,6 +38,15 @@ function covers({ period }: Entry, inner: Entry): boolean {
   );
 }
 
+/** Splits "Sygeplejerske, Medicinsk Afdeling" into the role and the department or town. */
+function splitOffWorkplace(title: string): { role: string; workplace: string } {
+  const [role = '', ...rest] = title.split(', ');
+  const workplace = rest.join(', ');
+  const isWorkplace =
+    (DEPARTMENT.test(workplace) || placeLikelihood(workplace) === 'yes') && !TITLE.test(workplace);
+  return isWorkplace ? { role, workplace } : { role: title, workplace: '' };
+}
+
 export function readJobs(lines: readonly Line[]): Found<ExperienceFields> {
   const found: Found<ExperienceFields> = { values: [], unplaced: [] };
   const entries = readEntries(lines, JOB_WORDS);
@@ -57,9 +67,10 @@ export function readJobs(lines: readonly Line[]): Found<ExperienceFields> {
       const { name, rest } = entry.isExact ? { name: employer, rest: '' } : splitOffPlace(employer);
       const [links, details] = partition(entry.details, ({ text }) => findWebAddress(text) === text);
       const dates = { startDate: period?.startDate ?? null, endDate: period?.endDate ?? null };
-      found.values.push({ role: title, employer: name, ...dates, ...splitDetails(details) });
+      const { role, workplace } = entry.isExact ? { role: title, workplace: '' } : splitOffWorkplace(title);
+      found.values.push({ role, employer: name, ...dates, ...splitDetails(details) });
       found.unplaced.push(
-        ...leftOver(name || title, [rest, ...entry.extras, ...links.map(({ text }) => text)]),
+        ...leftOver(name || title, [workplace, rest, ...entry.extras, ...links.map(({ text }) => text)]),
       );
     } else found.unplaced.push(...leftOver('', [organisation, ...allText(entry)]));
   }
@@ -72,14 +83,19 @@ function splitSchool(text: string): { name: string; rest: string } {
   return name ? { name, rest: pieces.filter((piece) => piece !== name).join(', ') } : splitOffPlace(text);
 }
 
+/** A degree that is set as a detail under its school. A vocational one goes by the name of its trade. */
+function findListedDegree({ details }: Entry): string {
+  const isDegree = (text: string): boolean => DEGREE.test(wordsOf(text)[0] ?? '') || isTitle(text);
+  return details.slice(0, 2).find(({ text }) => isDegree(text))?.text ?? '';
+}
+
 export function readEducation(lines: readonly Line[]): Found<EducationFields> {
   const found: Found<EducationFields> = { values: [], unplaced: [] };
   const entries = readEntries(lines, EDUCATION_WORDS);
   let sharedSchool = '';
   for (const entry of entries) {
     const { organisation, period } = entry;
-    const listedDegree = entry.details.slice(0, 2).find(({ text }) => DEGREE.test(wordsOf(text)[0] ?? ''));
-    const title = entry.title || (listedDegree?.text ?? '');
+    const title = entry.title || findListedDegree(entry);
     const isNamed = DEGREE.test(title) || SCHOOL.test(organisation) || (title && organisation);
     if (!isNamed && !(period && (title || organisation))) {
       found.unplaced.push(...leftOver('', [organisation, ...allText(entry)]));

@@ -16,6 +16,6 @@ export function item(
 }
 
 export function addDetail(target: ItemFields, text: string): void {
-  const joint = /[.!?]$/.test(target.detail ?? '') ? ' ' : ', ';
+  const joint = /[.!?]/.test(target.detail?.at(-1) ?? '') ? ' ' : ', ';
   target.detail = compact([target.detail, trimMarks(text)]).join(joint) || null;
 }

@@ -1,3 +1,4 @@
+import { capitalize, partition } from 'es-toolkit';
 import { ITEM_KINDS, type ItemFields, type ItemKind } from '../../../types/profile';
 import { splitSentences } from '../../text/sentences';
 import { findWebAddress, linkItem } from './addresses';
@@ -8,7 +9,7 @@ import { isAboutLanguage, isLanguageName, LANGUAGE_GRID, languagesIn } from './l
 import { textOf, type Line } from './line';
 import { readTitled } from './titledItems';
 import { LANGUAGE_NAME } from './vocabulary';
-import { alternatives, hasContent, trimMarks, wordsOf } from './words';
+import { alternatives, anyWord, hasContent, trimMarks, wordsOf } from './words';
 
 const DETAIL = /^(.+?)(?: \(([^()]+)\)$|(?::| [–—-]) (.+)$)/;
 const LEVEL = new RegExp(
@@ -18,6 +19,8 @@ const LEVEL = new RegExp(
 );
 const SPEAKS = /(?:^| )(?:jeg|vi|i (?:am|have|like|love|enjoy)) (?![^(]*\))/i;
 const MAX_LISTED_WORDS = 6;
+const LICENCE_CATEGORY = anyWord('[A-D][12]?E? AM [Jj]a [Yy]es', 'u');
+const DRIVING_LICENCE = /^(?:kørekort|driv(?:ing|er['’]?s) licen[cs]e)/i;
 
 function withDetail(kind: ItemKind, text: string): ItemFields {
   const [, label = text, bracketed, trailing] = DETAIL.exec(text) ?? [];
@@ -27,7 +30,12 @@ function withDetail(kind: ItemKind, text: string): ItemFields {
 /** "Excel, SAP og Navision" is three things, while a sentence with commas is one. */
 function listed(kind: ItemKind, text: string): ItemFields[] {
   return splitSentences(text).flatMap((sentence) => {
-    const parts = sentence.replace(/\.$/, '').split(LIST_SEPARATOR).filter(hasContent);
+    // One slash joins a pair, as in "UX / UI". More make a list.
+    const isSlashed = !/[,(]/.test(sentence) && sentence.split(' / ').length > 2;
+    const parts = sentence
+      .replace(/\.$/, '')
+      .split(isSlashed ? ' / ' : LIST_SEPARATOR)
+      .filter(hasContent);
     if (
       SPEAKS.test(sentence) ||
       parts.some((part) => wordsOf(part.replace(/\(.*/, '')).length > MAX_LISTED_WORDS)
@@ -44,8 +52,7 @@ function listed(kind: ItemKind, text: string): ItemFields[] {
 export function readLabelledItems(text: string): ItemFields[] {
   const [, label = '', value = ''] = LABELLED.exec(text) ?? [];
   const kind = ITEM_KINDS.find((candidate) => candidate === headingKind(label));
-  if (/^(?:kørekort|driv(?:ing|er['’]?s) licen[cs]e)/i.test(label))
-    return [item('certificate', label, value)];
+  if (DRIVING_LICENCE.test(label)) return [item('certificate', label, value)];
   if (kind === 'language') return LANGUAGE_NAME.test(value) ? languagesIn(value) : listed('skill', value);
   return kind && kind !== 'link' ? listed(kind, value) : [];
 }
@@ -77,11 +84,19 @@ function readList(kind: ItemKind, phrase: string): Found<ItemFields> {
   return { values: members, unplaced: [label] };
 }
 
+/** Whether `phrase` is a first-person sentence under a keyword that has a line to itself. */
+function explainsKeyword(phrase: string, keyword: string): boolean {
+  const isKeyword = wordsOf(keyword).length <= 3 && !/[,.:|]/.test(keyword);
+  return isKeyword && SPEAKS.test(phrase) && !LABELLED.test(phrase);
+}
+
 function readLists(kind: ItemKind, lines: readonly Line[]): Found<ItemFields> {
   const found: Found<ItemFields> = { values: [], unplaced: [] };
-  for (const phrase of lines.flatMap(phrasesOf)) {
+  const phrases = lines.flatMap(phrasesOf);
+  for (const [index, phrase] of phrases.entries()) {
     const above = found.values.at(-1);
-    if (above && !above.detail && LEVEL.exec(phrase)?.[0] === phrase) addDetail(above, phrase);
+    const isDetail = LEVEL.exec(phrase)?.[0] === phrase || explainsKeyword(phrase, phrases[index - 1] ?? '');
+    if (above && !above.detail && isDetail) addDetail(above, phrase);
     else if (LANGUAGE_GRID.test(phrase)) found.unplaced.push(phrase);
     else {
       const { values, unplaced } = readList(kind, phrase);
@@ -101,7 +116,9 @@ function readLanguages(lines: readonly Line[]): Found<ItemFields> {
     const levelsOfAbove = above.length === line.cells.length && above.every(({ detail }) => !detail);
     if (named.length > 0) found.values.push(...named);
     else if (levelsOfAbove && !line.cells[0]?.bullet)
-      above.forEach((language, index) => addDetail(language, line.cells[index]?.text ?? ''));
+      above.forEach((language, index) =>
+        addDetail(language, line.cells[index]?.text.replace(/^\(([^()]*)\)$/, '$1') ?? ''),
+      );
     else if (readLabelledItems(text).length > 0) found.values.push(...readLabelledItems(text));
     else found.unplaced.push(text);
     above = named;
@@ -119,7 +136,17 @@ function readLinks(lines: readonly Line[]): Found<ItemFields> {
   return found;
 }
 
-export function readItems(kind: ItemKind, lines: readonly Line[]): Found<ItemFields> {
+/** A category such as "B" means nothing alone, so `heading` becomes its label. */
+function readDrivingLicence(heading: string, lines: readonly Line[]): Found<ItemFields> {
+  const [categoryLines, otherLines] = partition(lines, (line) => LICENCE_CATEGORY.test(textOf(line)));
+  const categories = categoryLines.map(textOf).join(', ');
+  const found = readTitled('certificate', otherLines);
+  if (categories) found.values.unshift(item('certificate', capitalize(heading), categories));
+  return found;
+}
+
+export function readItems(kind: ItemKind, lines: readonly Line[], heading: string = ''): Found<ItemFields> {
+  if (DRIVING_LICENCE.exec(heading)?.[0] === trimMarks(heading)) return readDrivingLicence(heading, lines);
   if (kind === 'language') return readLanguages(lines);
   if (kind === 'link') return readLinks(lines);
   if (kind === 'certificate' || kind === 'project') return readTitled(kind, lines);

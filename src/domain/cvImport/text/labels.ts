@@ -1,40 +1,78 @@
+import { mapValues } from 'es-toolkit';
 import { cellOf, type Cell, type Line } from './line';
 import { isPeriod } from './periods';
 import { alternatives } from './words';
 
-const label = (words: string): RegExp => new RegExp(`^(?:${alternatives(words)})(?: ?: ?|$)`, 'iu');
-const LABELS = {
-  title:
-    label(`(?:job_)?title position role designation occupation(?:_or_position_held)? degree (?:title_of_)?qualification(?:_awarded)?
-    (?:\\p{L}+_eller_)?stilling(?:sbetegnelse)? uddannelsens\\S*_betegnelse (?:job)?titel rolle uddannelse grad`),
-  organisation:
-    label(`company employer organi[sz]ation institution school name_and_(?:address|type)_of_[\\p{L}_]{1,60}
-    virksomhed arbejds(?:giver|plads|sted) firma skole uddannelses(?:sted|institution) \\p{L}+s_navn_og_(?:adresse|type)`),
-  place: label('location city sted by lokation'),
-  period: label('dates? period years? duration periode år(?:stal)? dato tidsrum'),
-  detail:
-    label(`(?:main_activities_and_|key_)?responsibilities (?:key_)?achievements(?:/tasks)? duties tasks description
+const LABEL_WORDS = {
+  title: `(?:job_)?title position(?:_held)? role designation occupation(?:_or_position_held)? degree
+    (?:title_of_)?qualification(?:_awarded)? (?:\\p{L}{1,30}_eller_)?stilling(?:sbetegnelse)? uddannelsens\\S{0,30}_betegnelse
+    (?:job)?(?:titel|funktion) ansat_som(?=:|$) rolle uddannelse grad eksamen (?:opnået_)?kvalifikation`,
+  organisation: `(?:company|employer)(?:_name)? organi[sz]ation institution school university
+    name_and_(?:address|type)_of_(?:employer|organi[sz]ation(?:_providing_education(?:_and_training)?)?)
+    \\p{L}{1,30}s_navn_og_(?:adresse|type) virksomhed arbejds(?:giver|plads|sted) ansættelsessted ansat_(?:hos|i|ved)(?=:|$)
+    firma(?:navn)? skole uddannelses(?:sted|institution)`,
+  place: 'location city sted by lokation',
+  period: `dates? period years? duration (?:ansættelses|uddannelses|tids)?periode år(?:stal)? dato(?:er)? tidsrum varighed`,
+  detail: `(?:main_activities_and_|key_)?responsibilities (?:key_)?achievements(?:/tasks)? duties tasks description
     type_of_business_or_sector virksomhedstype_eller_sektor principal_subjects[^:]{0,40}
-    (?:primære_|vigtigste_)?(?:arbejds)?opgaver(?:_og_ansvar\\p{L}*)? ansvar(?:sområder)? resultater beskrivelse`),
+    (?:primære_|vigtigste_)?(?:arbejds)?opgaver(?:_og_(?:ansvar\\p{L}*|resultater))? ansvar(?:sområder)?(?:_og_(?:opgaver|resultater))?
+    arbejdsområder (?:opnåede_|udvalgte_)?resultater (?:job|stillings)?beskrivelse`,
 };
-export type Label = keyof typeof LABELS;
+export type Label = keyof typeof LABEL_WORDS;
 
-function labelOf(text: string): Label | undefined {
-  return (Object.keys(LABELS) as Label[]).find((name) => LABELS[name].test(text));
+export interface LabelledLine extends Line {
+  /** Set where a label or a column caption says what the cells are. The label's own text is removed. */
+  label?: Label;
 }
 
-/** Takes a label such as "Stilling:" off the start of a line, and says which it was. */
-export function withoutLabel(line: Line): { cells: Cell[]; name?: Label } {
+const LABEL_NAMES = Object.keys(LABEL_WORDS) as Label[];
+const createPatterns = (ending: string): Record<Label, RegExp> =>
+  mapValues(LABEL_WORDS, (words) => new RegExp(`^(?:${alternatives(words)})(?:${ending})`, 'iu'));
+const LABELS = createPatterns(' ?: ?|$');
+/** For a form whose label column was merged with its values, as it is in text copied from a PDF. */
+const MERGED_LABELS = createPatterns(' ?: ?| |$');
+
+function findLabel(text: string, patterns: Record<Label, RegExp> = LABELS): Label | undefined {
+  return LABEL_NAMES.find((label) => patterns[label].test(text));
+}
+
+/** The label that `text` is, if it holds no value as well. */
+export function findBareLabel(text: string): Label | undefined {
+  return LABEL_NAMES.find((label) => LABELS[label].exec(text)?.[0] === text);
+}
+
+function hasMergedPeriodLabel({ cells: [first] }: Line): boolean {
+  const text = first?.text ?? '';
+  return (
+    MERGED_LABELS.period.test(text) && !findLabel(text) && isPeriod(text.replace(MERGED_LABELS.period, ''))
+  );
+}
+
+function removeLabel(line: Line, patterns: Record<Label, RegExp>): LabelledLine {
   const [first, ...rest] = line.cells;
-  const name = labelOf(first?.text ?? '');
-  if (!first || !name) return { cells: line.cells };
-  const value = first.text.replace(LABELS[name], '');
-  if (value) return { name, cells: [cellOf([value], first), ...rest] };
-  const isTableHead = rest.some((cell) => labelOf(cell.text));
+  const label = findLabel(first?.text ?? '', patterns);
+  if (!first || !label) return line;
+  const value = first.text.replace(patterns[label], '');
+  if (value) return { ...line, label, cells: [cellOf([value], first), ...rest] };
   // A lone "Duties:" says nothing, but it ends the heading above it.
-  if (name === 'detail' && rest.length === 0) return { name, cells: [cellOf([])] };
-  if (isTableHead || (rest.length === 0 && first.text.endsWith(':'))) return { cells: [] };
-  return rest.length === 1 && (name === 'period' || !isPeriod(rest[0]?.text ?? ''))
-    ? { name, cells: rest }
-    : { cells: line.cells };
+  if (label === 'detail' && rest.length === 0) return { ...line, label, cells: [cellOf([])] };
+  const isTableHead = rest.some((cell) => findBareLabel(cell.text));
+  if (isTableHead || (rest.length === 0 && first.text.endsWith(':'))) return { ...line, cells: [] };
+  const hasValue = rest.length === 1 && (label === 'period' || !isPeriod(rest[0]?.text ?? ''));
+  return hasValue ? { ...line, label, cells: rest } : line;
+}
+
+/** "Stilling: Kok" and "Periode: 2019" side by side become a line each. */
+function splitLabelledCells(line: Line): Line[] {
+  const hasLabelAndValue = ({ text }: Cell): boolean => !!findLabel(text) && !findBareLabel(text);
+  if (line.cells.length < 2 || !line.cells.every(hasLabelAndValue)) return [line];
+  return line.cells.map((cell, index) => ({ cells: [cell], gap: index === 0 ? line.gap : 0 }));
+}
+
+/** Moves a label such as "Stilling:" from the start of each line to its `label`. */
+export function readLabels(lines: readonly LabelledLine[]): LabelledLine[] {
+  const patterns = lines.some(hasMergedPeriodLabel) ? MERGED_LABELS : LABELS;
+  return lines.flatMap((line) =>
+    line.label ? line : splitLabelledCells(line).map((part) => removeLabel(part, patterns)),
+  );
 }

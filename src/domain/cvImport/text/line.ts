@@ -1,4 +1,4 @@
-import { withoutCpr } from '../cpr';
+import { removeSplitCpr, withoutCpr } from '../cpr';
 import { hasContent } from './words';
 
 /** Text that stands together: a paragraph, a table cell, or what lies between two wide gaps. */
@@ -78,8 +78,27 @@ export function lineOf(cells: readonly Cell[], gap: number): Line[] {
   const kept = cells
     .map((cell, index) => (isMark(cells[index - 1]) ? { ...cell, bullet: true } : cell))
     .filter((cell) => hasContent(cell.text) && !isMark(cell));
-  if (kept.length > 1 && NUMBERING.test(kept[0]?.text ?? '')) kept.shift();
+  const [first, second] = kept;
+  if (first && second && NUMBERING.test(first.text) && !NUMBERING.test(second.text)) kept.shift();
   return kept.length > 0 ? [{ cells: kept, gap }] : [];
+}
+
+/** `cellOf` removes a CPR number inside one cell. This removes those that are split across cells or lines. */
+export function removeCprAcrossCells(lines: readonly Line[]): Line[] {
+  const texts = removeSplitCpr(lines.flatMap(({ cells }) => cells.map(({ text }) => text)));
+  let cellIndex = 0;
+  return lines.flatMap((line) => {
+    const cells = line.cells.flatMap((cell) => {
+      const text = texts[cellIndex++] ?? '';
+      if (text === cell.text) return cell;
+      return hasContent(text) ? cellOf([text], cell) : [];
+    });
+    return cells.length > 0 ? { ...line, cells } : [];
+  });
+}
+
+export function markBlockStart([first, ...rest]: readonly Line[]): Line[] {
+  return first ? [{ ...first, opensBlock: true }, ...rest] : [];
 }
 
 export function textOf(line: Line): string {

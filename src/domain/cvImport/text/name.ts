@@ -13,12 +13,18 @@ interface FoundName {
 
 export const DOCUMENT_TITLE =
   /(?<!\p{L})(?:curriculum vitae|c\.?v\.?|r[eé]sum[eé]|europass)(?: (?:for|of|af))?(?!\p{L})/giu;
-const NAME_LABEL =
+export const NAME_LABEL =
   /^(?:(?:full |fulde )?(?:name|navn)|(?:(?:first ?name|surname|fornavn|efternavn)(?:\([se]\))?(?: ?\/ ?)?){2})(?::| |$)/i;
 const NAME_WORD = /^["“(]?\p{L}[\p{L}.'’-]*["”)]?$/u;
 const SEPARATOR = /[|•·,—:]| [–-] | (?=(?:[BM]\.?Sc|Ph\.?D|MBA)\b)/;
 const MAX_NAME_WORDS = 6;
-const MAX_LINES = 80;
+const MAX_CELLS = 160;
+const MAX_PIECES_PER_CELL = 12;
+const NAME_PART_LABELS = [
+  /^(?:fornavne?|(?:first|given) ?names?)(?:\([se]\))?(?:: ?|$)/i,
+  /^(?:mellemnavne?|middle ?names?)(?:\([se]\))?(?:: ?|$)/i,
+  /^(?:efternavne?|(?:sur|last ?|family )names?)(?:\([se]\))?(?:: ?|$)/i,
+];
 
 /** As it would be spelled in an e-mail address, in both the short way and the long. */
 function spellings(word: string): string[] {
@@ -43,9 +49,26 @@ function likeness(name: string, email: string): number {
   return (inEmail ? 4 : 0) - (isOther ? 4 : 0) - (words.length === 1 ? 3.5 : 0);
 }
 
+/** A form gives the first name and the surname a field each. */
+function findNameInFields(cells: readonly Cell[]): FoundName | null {
+  const remains = new Map<Cell, string>();
+  const parts = NAME_PART_LABELS.flatMap((label) => {
+    const index = cells.findIndex(({ text }) => label.test(text));
+    const labelCell = cells[index];
+    const valueCell = labelCell?.text.replace(label, '') ? labelCell : cells[index + 1];
+    if (!labelCell || !valueCell) return [];
+    remains.set(labelCell, '').set(valueCell, '');
+    return valueCell.text.replace(label, '');
+  });
+  const isHeaderRow = parts.some((part) => NAME_PART_LABELS.some((label) => label.test(part)));
+  return parts.length > 1 && !isHeaderRow ? { name: inOrdinaryCase(parts.join(' ')), remains } : null;
+}
+
 /** The name is what is labelled so, or else what is large, early and echoed in the e-mail address. */
 export function findName(lines: readonly Line[], email: string): FoundName {
-  const cells = lines.slice(0, MAX_LINES).flatMap((line) => line.cells);
+  const cells = lines.flatMap((line) => line.cells).slice(0, MAX_CELLS);
+  const nameInFields = findNameInFields(cells);
+  if (nameInFields) return nameInFields;
   const largest = Math.max(
     ...cells.map((cell) => (cell.text.replace(DOCUMENT_TITLE, '').length > 3 ? cell.size : 0)),
   );
@@ -56,9 +79,10 @@ export function findName(lines: readonly Line[], email: string): FoundName {
     const isLabelled = NAME_LABEL.test(cell.text) || previous?.text.replace(NAME_LABEL, '') === '';
     const standing = (isLabelled ? 10 : 0) + (isLarge ? 4 : 0) + Math.max(3 - index * 0.75, -1);
     const text = trimMarks(cell.text.replace(NAME_LABEL, '').replace(DOCUMENT_TITLE, ''));
-    const pieces = [...text.split(SEPARATOR), ...cell.runs.filter((run) => text.startsWith(`${run} `))].map(
-      trimMarks,
-    );
+    const pieces = [
+      ...text.split(SEPARATOR, MAX_PIECES_PER_CELL),
+      ...cell.runs.filter((run) => text.startsWith(`${run} `)),
+    ].map(trimMarks);
     const found = pieces.map((name) => ({
       name,
       remains: new Map([[cell, trimMarks(text.replace(name, ''))]]),

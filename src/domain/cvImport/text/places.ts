@@ -1,3 +1,4 @@
+import { DANISH_TOWNS } from './danishTowns';
 import { DEPARTMENT, ORGANISATION, TITLE } from './vocabulary';
 import { alternatives, wordsOf } from './words';
 
@@ -7,13 +8,11 @@ const COUNTRIES = `denmark danmark sweden sverige norway norge finland iceland i
   united_kingdom storbritannien u\\.?k united_states u\\.?s\\.?a? canada mexico brazil argentina australia australien new_zealand
   india indien pakistan bangladesh china kina japan (?:s\\._?|south_|republic_of_)?korea taiwan singapore indonesia vietnam
   philippines israel uae egypt nigeria kenya south_africa dk`;
-const CITIES = `københavn copenhagen kbh frederiksberg aarhus århus odense aalborg ålborg esbjerg randers kolding horsens vejle
-  roskilde herning silkeborg hørsholm helsingør næstved viborg fredericia køge holstebro taastrup slagelse hillerød holbæk
-  sønderborg svendborg hjørring (?:kgs\\._|kongens_)?lyngby ballerup glostrup herlev hvidovre gentofte valby
+const CITIES = `${DANISH_TOWNS}
   stockholm malmö oslo helsinki london berlin hamburg munich paris amsterdam brussels madrid barcelona rome zurich vienna dublin
   new_york(?:_city)? nyc san_francisco los_angeles seattle boston chicago toronto sydney tokyo`;
 const REGIONS = `jylland sjælland fyn (?:midt|nord|sønder)jylland syddanmark hovedstaden california texas florida washington
-  massachusetts illinois ontario remote hybrid on-?site online worldwide`;
+  massachusetts illinois ontario remote hybrid on-?site online worldwide på_arbejdesstedet fjernarbejde`;
 const KNOWN_PLACE = new RegExp(
   `^(?:(?:dk-)?\\d{4,5} )?(?:${alternatives(`${COUNTRIES} ${CITIES} ${REGIONS}`)})\\.?(?: (?:[cknsvøm]|[ns][vø]))?(?: \\d{4,6})?(?: \\(\\p{L}+\\))?$`,
   'iu',
@@ -23,6 +22,8 @@ const STATE_CODE =
 const AREA = /\p{L} (?:area|region|county|og omegn)$|^\p{L}+området$/iu;
 /** Also an employer, so it is a place only between a town and a country. */
 const DANISH_REGION = /, region \p{L}+,/iu;
+/** "Netto i Skive". After a definite noun the town is part of the name, as in "Universitetet i Oslo". */
+const IN_TOWN = /(?<!e[nt]|ne) in? ([^,]{2,30})$/i;
 const POSTAL_TOWN = /^(?:dk-)?\d{4} \p{L}[\p{L}. ]{1,25}$/iu;
 
 function namesSomethingElse(text: string): boolean {
@@ -56,7 +57,9 @@ export function splitOffPlace(text: string): { name: string; rest: string } {
   const unbracketed = text.replace(/ \(([^()]+)\)$/, (whole, inside: string) =>
     placeLikelihood(inside) === 'no' ? whole : `, ${inside}`,
   );
-  const pieces = unbracketed.split(', ');
+  const pieces = unbracketed
+    .replace(IN_TOWN, (whole, town: string) => (KNOWN_PLACE.test(town) ? `, ${town}` : whole))
+    .split(', ');
   const isPlace = (piece: string): boolean =>
     isKnownPlace(piece) || couldBeTown(piece) || (/\d/.test(piece) && !namesSomethingElse(piece));
   // After a department comes its organisation, however much that looks like a town.

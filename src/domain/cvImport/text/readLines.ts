@@ -8,7 +8,7 @@ import { readContact } from './contact';
 import { leftOver, type Found } from './found';
 import { readEducation, readJobs } from './history';
 import { readItems } from './items';
-import { plainText, textOf, type Line } from './line';
+import { plainText, removeCprAcrossCells, textOf, type Line } from './line';
 import { splitSections } from './sections';
 import { withUnheadedHistory } from './unheaded';
 import { DEGREE, SCHOOL, TITLE } from './vocabulary';
@@ -41,7 +41,8 @@ function withStudiesMoved(draft: ProfileDraft): ProfileDraft {
 }
 
 /** Reads a CV by rule, from lines in reading order. */
-export function readLines(lines: readonly Line[]): TextReading {
+export function readLines(sourceLines: readonly Line[]): TextReading {
+  const lines = removeCprAcrossCells(sourceLines);
   const text = plainText(lines);
   if (text.length > LIMITS.cvText) throw new Refusal('too_much_text');
   if (sumBy(lines, ({ cells }) => cells.length) === 0) throw new Refusal('empty');
@@ -65,7 +66,7 @@ export function readLines(lines: readonly Line[]): TextReading {
     else if (kind === 'other' || kind === 'references')
       unplaced.push(...(content.length > 0 ? leftOver(heading, content.map(textOf)) : [heading]));
     else if (kind !== 'top' && kind !== 'contact')
-      unplaced.push(...leftOver(heading, take(readItems(kind, content), items)));
+      unplaced.push(...leftOver(heading, take(readItems(kind, content, heading), items)));
   }
   return { ...finishReading({ draft: withStudiesMoved(draft), unplaced }), text };
 }

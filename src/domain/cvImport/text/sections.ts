@@ -1,8 +1,9 @@
-import { median } from 'es-toolkit';
+import { median, partition } from 'es-toolkit';
 import { EMAIL } from './addresses';
 import { findHeadings } from './findHeadings';
 import { headingKind, isHistory, type SectionKind } from './headings';
 import { cellOf, textOf, type Line } from './line';
+import { LANGUAGE_NAME } from './vocabulary';
 
 export interface Section {
   kind: SectionKind;
@@ -43,6 +44,20 @@ function withContactSection(sections: Section[]): Section[] {
   );
 }
 
+/** A heading such as "Sprog og IT" or "Kurser og uddannelse" holds more than its first subject. */
+function resolveMixedHeading(section: Section): Section[] {
+  const kinds = section.heading.split(/ (?:og|and) |[&/,]/i).map(headingKind);
+  if (section.kind === 'certificate' && kinds.includes('education'))
+    return [{ ...section, kind: 'education' }];
+  const otherKind = kinds.find((kind) => kind === 'skill' || kind === 'certificate' || kind === 'interest');
+  if (section.kind !== 'language' || !otherKind) return [section];
+  const [languageLines, otherLines] = partition(section.lines, (line) => LANGUAGE_NAME.test(textOf(line)));
+  return [
+    { ...section, lines: languageLines },
+    { ...section, kind: otherKind, lines: otherLines },
+  ];
+}
+
 export function splitSections(lines: readonly Line[]): Section[] {
   const headings = findHeadings(lines);
   const sections: Section[] = [];
@@ -59,5 +74,5 @@ export function splitSections(lines: readonly Line[]): Section[] {
     else if (current) current.lines.push(line);
     else sections.push({ kind: 'top', heading: '', lines: [line] });
   }
-  return withContactSection(sections);
+  return withContactSection(sections).flatMap(resolveMixedHeading);
 }

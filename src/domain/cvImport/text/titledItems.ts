@@ -12,7 +12,7 @@ function titledItem(kind: ItemKind, line: Line, text: string): ItemFields {
   const [title = '', ...rest] = (datedFirst ? period.after : text).split(' | ');
   const [opening = ''] = line.cells[0]?.runs ?? [];
   const [, label = title, ...details] =
-    /^(.+?)(?: \(([^()]+)\)$|(?::| —) (.+)$|, (\d{4})$)/.exec(title) ?? [];
+    /^(.+?)(?: \(([^()]+)\)$|(?::| —) (.+)$|(?:,| [–-]) (\d{4})$)/.exec(title) ?? [];
   const found = title.startsWith(`${opening} `)
     ? item(kind, opening, title.slice(opening.length))
     : item(kind, label, details.join(''));

@@ -23,7 +23,10 @@ export const TITLE = anyWord(`
   sælger ekspedient bogholder revisor økonom jurist advokat fuldmægtig behandler chauffør fører operatør montør mekaniker
   elektriker tømrer snedker murer maler smed svend mester formand arbejder kok tjener bager slagter frisør gartner
   planlægger indkøber disponent speditør redaktør grafiker supporter laborant psykolog træner stifter indehaver betjent
-  portør vagt bud administrator receptionist analytiker bibliotekar farmaceut farmakonom inspektør opvasker omdeler`)}
+  portør vagt bud administrator receptionist analytiker bibliotekar farmaceut farmakonom inspektør opvasker omdeler
+  plejer passer olog kemiker optiker diætist redder konditor kasserer mægler controller programmør journalist fotograf tolk
+  oversætter tegner konstruktør installatør kontrollør svejser blikkenslager bygger landmand styrmand matros kaptajn pilot
+  stewardesse sergent officer soldat præst rektor forstander bestyrer forvalter stipendiat guide`)}
   ejer pedel praktik medejer frivillig selvstændig`);
 
 const LEGAL_FORMS =
@@ -31,7 +34,7 @@ const LEGAL_FORMS =
 export const LEGAL_FORM = new RegExp(`^(?:${alternatives(LEGAL_FORMS)})\\.?$`, 'i');
 
 const SCHOOLS = `universit\\p{L}{1,4} universidade? univ college school academy institute? polytechnic politecnico conservatory
-  lyc[eé]e [eé]cole faculty campus dtu cbs sdu aau ruc itu kea ucl ucn vuc euc mit eth ucla iit uc
+  lyc[eé]e [eé]cole faculty campus dtu cbs sdu aau ruc itu kea ucl ucn vuc euc amu sosu mit eth ucla iit uc
   ${endings('skolen? schule gymnasi(?:um|et) akademi(?:et)? seminari(?:um|et) konservatori(?:um|et)')}`;
 export const SCHOOL = anyWord(SCHOOLS);
 

@@ -5,6 +5,8 @@ import { findPeriod, isBrokenPeriod } from './periods';
 
 /** A shorter line than this ended by choice. */
 const MIN_WRAPPED_LENGTH = 55;
+/** A list item's next line would have a bullet of its own, so a shorter one can be taken as wrapped. */
+const MIN_WRAPPED_BULLET_LENGTH = 30;
 const SMALL_WORD = /^\p{Ll}[^\s@/\p{Lu}]*(?: |$)/u;
 const KEEPS_HYPHEN = /^(?:cross|self|non|multi|full|part|real|high|low|long|open|well|user|data)[-‐]$/i;
 const PAGE_NUMBER = /^(?:(?:page|side) \d{1,2}(?: ?(?:of|af|\/) ?\d{1,2})?|\d (?:of|af) \d)$/i;
@@ -26,7 +28,8 @@ export function joinWrapped(first: string, second: string): string {
 function continues(last: Cell, next: Cell): boolean {
   if (next.bullet || next.style !== last.style) return false;
   if (isBrokenPeriod(last.text.slice(-MIN_WRAPPED_LENGTH), next.text)) return true;
-  if (last.text.length < MIN_WRAPPED_LENGTH || last.text.length > LIMITS.line || /[.!?]$/.test(last.text))
+  const minLength = last.bullet ? MIN_WRAPPED_BULLET_LENGTH : MIN_WRAPPED_LENGTH;
+  if (last.text.length < minLength || last.text.length > LIMITS.line || /[.!?]$/.test(last.text))
     return false;
   const isDated = findPeriod(next.text)?.before === '' || findPeriod(last.text)?.after === '';
   return SMALL_WORD.test(next.text) && !headingKind(next.text) && !isDated;

@@ -25,6 +25,14 @@ it.each([
   ['Sep. 2023 Mar. 2024', '2023-09', '2024-03'],
   ['2024 - 2027 (forventet)', '2024', '2027'],
   ['jan. 2021 - nu · 3 år 2 mdr.', '2021-01', null],
+  ['01.03.16 - 31.12.19', '2016-03', '2019-12'],
+  ['01.01.20 -', '2020-01', null],
+  ['okt-12 – jan-15', '2012-10', '2015-01'],
+  ['09/2020 -> 12/2022', '2020-09', '2022-12'],
+  ['marts 2015 til og med juli 2019', '2015-03', '2019-07'],
+  ['den 1. maj 2019 - (fortsat ansat)', '2019-05', null],
+  ['2005/2006', '2005', '2006'],
+  ['08/01/2017 - 07/31/2019', '2017-08', '2019-07'],
   ['June 20XX – Present', null, null],
 ])('reads %j', (text, startDate, endDate) => {
   expect(findPeriod(text)).toMatchObject({ startDate, endDate, before: '', after: '' });
@@ -33,6 +41,7 @@ it.each([
 it.each([
   '8600 Silkeborg',
   'ISO 9001',
+  'kl. 06.30 -',
   '20 19 20 21',
   'GPA 3.97/4.00',
   '2000+ kunder',
@@ -43,4 +52,12 @@ it.each([
 
 it('gives back the words around a period, without its brackets', () => {
   expect(findPeriod('Kok (2015-2019), Søkroen')).toMatchObject({ before: 'Kok', after: 'Søkroen' });
+});
+
+it.each([
+  ['2020- Kok', null],
+  ['2020 - Kok', '2020'],
+  ['2020- maj 2021', '2021-05'],
+])('reads %j with the end date %j', (text, endDate) => {
+  expect(findPeriod(text)).toMatchObject({ startDate: '2020', endDate });
 });
