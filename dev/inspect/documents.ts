@@ -6,12 +6,12 @@ import { writeDocument } from '../../functions/src/tailoring/writeDocument';
 import { dayKey } from '../../src/domain/dates/format';
 import { GENERATION_DEADLINE_MS } from '../../src/domain/generation/state';
 import { readAd } from '../../src/domain/postings/readAd';
-import { profileFromDraft } from '../../src/domain/profile/fullProfile';
 import { SECTION_KEYS, type Choices } from '../../src/types/choices';
 import type { DocumentContent } from '../../src/types/content';
 import type { ProfileDraft } from '../../src/types/profile';
 import { Refusal } from '../../src/types/refusal';
 import { DEV_SETTINGS } from '../functions/settings';
+import { createProfileFromDraft } from '../logins/createProfileFromDraft';
 import { startModelServer } from '../model/server';
 import { chromiumPrinter } from '../printer/chromiumPrinter';
 import { printManuscript } from '../printer/printManuscript';
@@ -46,7 +46,7 @@ export async function answer({
   try {
     const content = await writeDocument(
       {
-        profile: profileFromDraft(profile, 'inspect', randomUUID, now),
+        profile: createProfileFromDraft(profile, 'inspect', randomUUID, now),
         job: { title: job.title, company: job.company, rawText: job.text, requirements, contactPerson },
         choices: { ...choices, sections: [...SECTION_KEYS] },
         today,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { matchRequirements, type MatchStatus } from '../../src/domain/matching/match';
-import { profileFromDraft } from '../../src/domain/profile/fullProfile';
 import type { ProfileDraft } from '../../src/types/profile';
+import { createProfileFromDraft } from '../logins/createProfileFromDraft';
 
 interface Question {
   profile: ProfileDraft;
@@ -15,7 +15,7 @@ export function answer({ profile, requirement, today }: Question): {
 } {
   const [match] = matchRequirements(
     [requirement],
-    profileFromDraft(profile, 'inspect', randomUUID, 0),
+    createProfileFromDraft(profile, 'inspect', randomUUID, 0),
     today,
   );
   return { status: !match || match.status === 'personal' ? 'missing' : match.status };

@@ -8,10 +8,10 @@ import { withStatus } from '../../src/domain/board/status';
 import { dayKey } from '../../src/domain/dates/format';
 import { newJob } from '../../src/domain/postings/newJob';
 import { readAd } from '../../src/domain/postings/readAd';
-import { profileFromDraft } from '../../src/domain/profile/fullProfile';
 import type { CollectionName, RecordOf } from '../../src/types/collections';
 import type { JobPosting } from '../../src/types/job';
 import type { ProfileDraft } from '../../src/types/profile';
+import { createProfileFromDraft } from './createProfileFromDraft';
 import type { SampleJob } from './jobs';
 
 export interface UserSetup {
@@ -60,7 +60,12 @@ export async function createUser(setup: UserSetup = {}): Promise<TestUser> {
   const jobs = (setup.jobs ?? []).map((job) => jobFrom(job, uid, now));
   await storeRecords(uid, 'jobs', jobs);
   if (setup.profile) {
-    const { profile, experience, education, items } = profileFromDraft(setup.profile, uid, randomUUID, now);
+    const { profile, experience, education, items } = createProfileFromDraft(
+      setup.profile,
+      uid,
+      randomUUID,
+      now,
+    );
     await Promise.all([
       storeRecords(uid, 'profile', [profile]),
       storeRecords(uid, 'experience', experience),

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getNetworkStateAsync } from 'expo-network';
 import { renderRouter } from 'expo-router/testing-library';
 import { onAuthStateChanged } from 'firebase/auth';
+import { createProfileFromDraft } from '../../dev/logins/createProfileFromDraft';
 import { SAMPLE_JOBS } from '../../dev/logins/jobs';
 import { SAMPLE_PROFILES } from '../../dev/logins/profiles';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { newJob } from '../../src/domain/postings/newJob';
 import { readAd } from '../../src/domain/postings/readAd';
-import { profileFromDraft } from '../../src/domain/profile/fullProfile';
 import { systemPrinter } from '../../src/services/pdf/systemPrinter';
 import { FEEDS } from '../../src/services/sync/model';
 import { encode, storageKey } from '../../src/services/sync/storedFormat';
@@ -19,7 +19,7 @@ export const JOB = newJob({ ...readAd(ad.text, '2027-01-07'), ...ad }, { id: 'jo
 
 function cachedRecords() {
   let ids = 0;
-  const { profile, experience, education, items } = profileFromDraft(
+  const { profile, experience, education, items } = createProfileFromDraft(
     SAMPLE_PROFILES.en,
     UID,
     () => `entry-${++ids}`,

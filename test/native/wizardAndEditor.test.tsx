@@ -3,15 +3,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { httpsCallable } from 'firebase/functions';
 import { DeviceEventEmitter } from 'react-native';
+import { createProfileFromDraft } from '../../dev/logins/createProfileFromDraft';
 import { SAMPLE_PROFILES } from '../../dev/logins/profiles';
 import { newDocument } from '../../src/domain/generation/newDocument';
-import { profileFromDraft } from '../../src/domain/profile/fullProfile';
 import { SECTION_KEYS } from '../../src/types/choices';
 import { tracedCv, tracedLetter } from '../support/tracedContent';
 import { JOB, openApp, UID } from './openApp';
 
 let ids = 0;
-const PROFILE = profileFromDraft(SAMPLE_PROFILES.en, UID, () => `entry-${++ids}`, 1);
+const PROFILE = createProfileFromDraft(SAMPLE_PROFILES.en, UID, () => `entry-${++ids}`, 1);
 
 function draftOf(content, id = 'draft-1') {
   const choices = {

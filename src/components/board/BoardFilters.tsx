@@ -9,7 +9,6 @@ import { Chip } from '../shared/Chip';
 import { IconAction } from '../shared/IconAction';
 
 interface Props {
-  status: JobStatus | null;
   onStatus: (status: JobStatus | null) => void;
   onQuery: (query: string) => void;
 }
@@ -44,26 +43,40 @@ function SearchBox({ onQuery }: Pick<Props, 'onQuery'>): ReactElement {
   );
 }
 
-export function BoardFilters({ status, onStatus, onQuery }: Props): ReactElement {
+/** Holds its own selection, so that the chip updates before the list re-renders in a transition. */
+function StatusChips({ onStatus }: Pick<Props, 'onStatus'>): ReactElement {
   const { t } = useTranslation('jobs');
+  const [selectedStatus, setSelectedStatus] = useState<JobStatus | null>(null);
+
+  function selectStatus(status: JobStatus | null): void {
+    setSelectedStatus(status);
+    startTransition(() => onStatus(status));
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layout.row}
+    >
+      {[null, ...JOB_STATUSES].map((status) => (
+        <Chip
+          key={status ?? 'all'}
+          label={t(status ? `status.${status}` : 'board.all')}
+          selected={status === selectedStatus}
+          onPress={() => selectStatus(status)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function BoardFilters({ onStatus, onQuery }: Props): ReactElement {
   return (
     <>
       <SearchBox onQuery={onQuery} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layout.row}
-      >
-        {[null, ...JOB_STATUSES].map((choice) => (
-          <Chip
-            key={choice ?? 'all'}
-            label={t(choice ? `status.${choice}` : 'board.all')}
-            selected={choice === status}
-            onPress={() => onStatus(choice)}
-          />
-        ))}
-      </ScrollView>
+      <StatusChips onStatus={onStatus} />
     </>
   );
 }

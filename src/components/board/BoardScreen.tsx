@@ -101,7 +101,7 @@ export function BoardScreen(): ReactElement {
             <ProfileBanner />
             {hasJobs && <StatTiles jobs={jobs} today={today} />}
             {(hasJobs || query !== '' || status !== null) && (
-              <BoardFilters status={status} onStatus={setStatus} onQuery={setQuery} />
+              <BoardFilters onStatus={setStatus} onQuery={setQuery} />
             )}
           </View>
         }

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDocuments } from '../../hooks/useDocuments';
@@ -29,13 +29,15 @@ export function DocumentsScreen(): ReactElement {
   // The filter lets go of a job whose last document is deleted.
   const jobId = jobsWithDocuments.some(({ id }) => id === filter.jobId) ? filter.jobId : null;
   const { type } = filter;
-  const listed = useMemo(
+  const filteredDocuments = useMemo(
     () =>
       documents.filter(
         (document) => (!type || document.type === type) && (!jobId || document.jobId === jobId),
       ),
     [documents, type, jobId],
   );
+  // The filter chip updates first, and the rows follow in an interruptible render.
+  const visibleDocuments = useDeferredValue(filteredDocuments);
 
   const noMatch = (
     <EmptyState icon="filter-variant" title={t('noMatch.title')} message={t('noMatch.message')}>
@@ -46,7 +48,7 @@ export function DocumentsScreen(): ReactElement {
   return (
     <Screen tab scroll={false} title={t('common:tabs.documents')}>
       <FlatList
-        data={listed}
+        data={visibleDocuments}
         renderItem={({ item }) => (
           <DocumentRow document={item} job={jobsById.get(item.jobId)} setScrollEnabled={setScrollEnabled} />
         )}
@@ -57,7 +59,7 @@ export function DocumentsScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.column, styles.list]}
         ListHeaderComponent={documents.length > 0 ? filters : null}
-        ListEmptyComponent={documents.length > 0 ? noMatch : <NoDocuments />}
+        ListEmptyComponent={type || jobId ? noMatch : <NoDocuments />}
       />
     </Screen>
   );

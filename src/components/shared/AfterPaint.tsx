@@ -1,11 +1,7 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useIsPainted } from '../../hooks/useIsPainted';
 
-/** Mounts its children once what is around them has been drawn, in a render that a tap can interrupt. */
+/** Mounts `children` after the parent's first frame. */
 export function AfterPaint({ children }: { children: ReactNode }): ReactNode {
-  const [painted, setPainted] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return painted ? children : null;
+  return useIsPainted() ? children : null;
 }

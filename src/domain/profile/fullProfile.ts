@@ -1,4 +1,4 @@
-import type { FullProfile, Profile, ProfileDraft } from '../../types/profile';
+import type { FullProfile, Profile } from '../../types/profile';
 import { newestFirst } from '../dates/period';
 
 export function blankProfile(uid: string): Profile {
@@ -14,19 +14,4 @@ export function inReadingOrder({ profile, experience, education, items }: FullPr
     education: [...education].sort(newestFirst),
     items: [...items].sort((a, b) => (a.position ?? a.updatedAt) - (b.position ?? b.updatedAt)),
   };
-}
-
-export function profileFromDraft(
-  draft: ProfileDraft,
-  uid: string,
-  newId: () => string,
-  now: number,
-): FullProfile {
-  const stamp = { profileId: uid, updatedAt: now };
-  return inReadingOrder({
-    profile: { ...draft.profile, id: uid, userId: uid, updatedAt: now },
-    experience: draft.experience.map((entry) => ({ ...entry, ...stamp, id: newId() })),
-    education: draft.education.map((entry) => ({ ...entry, ...stamp, id: newId() })),
-    items: draft.items.map((item, index) => ({ ...item, ...stamp, id: newId(), position: now + index })),
-  });
 }

@@ -1,8 +1,8 @@
 import type { Assignment } from '../../../../functions/src/tailoring/brief';
-import { profileFromDraft } from '../../../../src/domain/profile/fullProfile';
 import { SECTION_KEYS, type DocumentType, type Positioning } from '../../../../src/types/choices';
 import type { Language } from '../../../../src/types/common';
 import type { ProfileDraft } from '../../../../src/types/profile';
+import { createProfileFromDraft } from '../../../logins/createProfileFromDraft';
 import { requirementsOf, type Ad } from './ad';
 import { CARE_HOME, INVOICE_SOFTWARE, SCHOOL_KITCHEN, WINDOW_MAKER } from './danishAds';
 import { BOOKKEEPER, CARE_ASSISTANT } from './danishProfiles';
@@ -46,7 +46,7 @@ export function assignmentOf(
   type: DocumentType,
 ): Assignment {
   let records = 0;
-  const full = profileFromDraft(structuredClone(profile), 'user', () => `record-${++records}`, 0);
+  const full = createProfileFromDraft(structuredClone(profile), 'user', () => `record-${++records}`, 0);
   return {
     profile: { ...full, profile: { ...full.profile, writingSample } },
     job: {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createProfileFromDraft } from '../../../../dev/logins/createProfileFromDraft';
 import { SAMPLE_PROFILES } from '../../../../dev/logins/profiles';
 import {
   changesTo,
@@ -6,7 +7,7 @@ import {
   proposalsOf,
   type Standing,
 } from '../../../../src/domain/cvImport/proposals';
-import { blankProfile, profileFromDraft } from '../../../../src/domain/profile/fullProfile';
+import { blankProfile } from '../../../../src/domain/profile/fullProfile';
 import { LIMITS } from '../../../../src/types/limits';
 import type { ExperienceFields, ItemFields, ProfileDraft } from '../../../../src/types/profile';
 
@@ -21,7 +22,7 @@ const JOB: ExperienceFields = {
 };
 
 function standings(found: Partial<ProfileDraft>, stored: Partial<ProfileDraft>): Standing[] {
-  const current = profileFromDraft({ ...BLANK, ...stored }, 'u', () => crypto.randomUUID(), 1);
+  const current = createProfileFromDraft({ ...BLANK, ...stored }, 'u', () => crypto.randomUUID(), 1);
   return proposalsOf({ ...BLANK, ...found }, current).map(({ standing }) => standing);
 }
 
@@ -31,7 +32,7 @@ it('offers everything to an empty profile, and nothing a second time', () => {
 });
 
 it('ticks nothing that would replace a stored value', () => {
-  const current = profileFromDraft(SAMPLE_PROFILES.en, 'u', () => crypto.randomUUID(), 1);
+  const current = createProfileFromDraft(SAMPLE_PROFILES.en, 'u', () => crypto.randomUUID(), 1);
   const fields = proposalsOf(SAMPLE_PROFILES.da, current).filter(({ part }) => part === 'profile');
   expect(fields.map(isTickedAtFirst)).toEqual([false, false, false, false, false, false]);
 });

@@ -1,10 +1,10 @@
+import { createProfileFromDraft } from '../../../../dev/logins/createProfileFromDraft';
 import { SAMPLE_PROFILES } from '../../../../dev/logins/profiles';
 import type { Material } from '../../../../src/domain/editing/profileParts';
-import { profileFromDraft } from '../../../../src/domain/profile/fullProfile';
 import { tracedCv, tracedLetter } from '../../../support/tracedContent';
 
 let ids = 0;
-export const PROFILE = profileFromDraft(SAMPLE_PROFILES.en, 'tom', () => `record-${++ids}`, 1);
+export const PROFILE = createProfileFromDraft(SAMPLE_PROFILES.en, 'tom', () => `record-${++ids}`, 1);
 export const CV = tracedCv(PROFILE);
 export const LETTER = tracedLetter(PROFILE);
 export const MATERIAL: Material = {
