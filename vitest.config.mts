@@ -10,7 +10,11 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
-      { extends: true, test: { name: 'unit', include: ['test/unit/**/*.test.ts'] } },
+      // Without isolation, each worker imports the large libraries once. Unit tests therefore cannot use vi.mock.
+      {
+        extends: true,
+        test: { name: 'unit', isolate: false, unstubEnvs: true, include: ['test/unit/**/*.test.ts'] },
+      },
       { extends: true, test: { name: 'server', include: ['test/{functions,rules,sync}/**/*.test.ts'] } },
     ],
   },

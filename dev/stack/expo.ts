@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import sirv from 'sirv';
 import { localUrl, PORTS } from '../addresses';
 import { serve } from '../serve';
@@ -36,9 +37,11 @@ export async function startMetro(): Promise<void> {
 
 /** The dev entry, built in production mode with the stand-in model: what the browser tests and the bench use. */
 export async function serveBuiltApp(): Promise<void> {
+  // Metro defaults to a single worker on a two-core machine.
+  const workerOptions = ['--max-workers', String(availableParallelism())];
   await runChild({
     name: 'The web build',
-    command: ['expo', 'export', '--platform', 'web', '--output-dir', BUILT_APP, 'dev'],
+    command: ['expo', 'export', '--platform', 'web', ...workerOptions, '--output-dir', BUILT_APP, 'dev'],
     env: { ...EXPO_ENV, MODEL_URL: undefined },
   });
   const server = await serve(PORTS.app, sirv(`dev/${BUILT_APP}`, { single: true, etag: true }));

@@ -99,7 +99,7 @@ export const cvImport: typeof english = {
       'Filen fylder over {{megabytes}} MB. Gem den uden billeder, eller indsæt teksten. Fra LinkedIn skal du kun hente dine profildata.',
     too_many_pages: 'Filen har over {{pages}} sider. Gem kun selve CV’et, uden bilag.',
     too_much_text:
-      'Det er mere tekst, end der er i et CV. Brug kun selve CV’et, uden bilag og på højst {{characters}} tegn.',
+      'Der er langt mere indhold end i et CV. Brug kun selve CV’et, uden bilag og på højst {{characters}} tegn.',
     unpacks_too_large:
       'Filen fylder langt mere end et CV, når den pakkes ud. Gem dit CV som PDF, eller indsæt teksten.',
     no_consent: 'Intet er sendt, for dit samtykke til brug af AI mangler. Giv det under Indstillinger.',

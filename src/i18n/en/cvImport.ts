@@ -95,7 +95,7 @@ export const cvImport = {
       'This file is over {{megabytes}} MB. Save it without pictures, or paste the text. From LinkedIn, download only your profile data.',
     too_many_pages: 'This file has more than {{pages}} pages. Save just the CV, without attachments.',
     too_much_text:
-      'This is more text than a CV holds. Use just the CV, without attachments, in at most {{characters}} characters.',
+      'This holds far more than a CV does. Use just the CV, without attachments, in at most {{characters}} characters.',
     unpacks_too_large:
       'This file unpacks to far more than a CV needs. Save your CV as a PDF, or paste the text.',
     no_consent: 'Nothing was sent, because your consent to the use of AI is missing. Give it in Settings.',

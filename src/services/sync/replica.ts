@@ -177,10 +177,10 @@ export class Replica {
 
   private count(): void {
     const [refused, waiting] = partition(this.edits(), (edit) => !!edit.refused);
-    this.status.setState((status) => ({
-      waiting: waiting.length,
-      refused: shallow(refused, status.refused) ? status.refused : refused,
-    }));
+    // Every setState re-renders the subscribers, and this method runs on each keystroke.
+    const status = this.status.getState();
+    if (waiting.length !== status.waiting) this.status.setState({ waiting: waiting.length });
+    if (!shallow(refused, status.refused)) this.status.setState({ refused });
   }
 
   private change<Result>({ collection, id }: Address, work: () => Result): Result {

@@ -1,11 +1,11 @@
-import { profileFromDraft } from '../../../../src/domain/profile/fullProfile';
+import { createProfileFromDraft } from '../../../../dev/logins/createProfileFromDraft';
 
 export const TODAY = '2027-01-07';
 
 let records = 0;
 
 /** Fictional and model-written. */
-export const BOOKKEEPER = profileFromDraft(
+export const BOOKKEEPER = createProfileFromDraft(
   {
     profile: {
       fullName: 'Ida Ry',

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createProfileFromDraft } from '../../../../dev/logins/createProfileFromDraft';
 import { SAMPLE_PROFILES } from '../../../../dev/logins/profiles';
 import {
   contactForm,
@@ -6,7 +7,6 @@ import {
   experienceValues,
   itemForm,
 } from '../../../../src/domain/profile/forms';
-import { profileFromDraft } from '../../../../src/domain/profile/fullProfile';
 import { adviceFor } from '../../../../src/domain/profile/guidance';
 
 const job = { role: 'Kok', employer: 'Kroen', startDate: '', endDate: '', description: '', achievements: '' };
@@ -57,6 +57,6 @@ test('a link needs a web address, and gets its scheme', () => {
 test('guidance names the recent job that has no achievements', () => {
   const draft = structuredClone(SAMPLE_PROFILES.en);
   draft.experience[0].achievements = [];
-  const [first] = adviceFor(profileFromDraft(draft, 'uid', () => 'id', 1));
+  const [first] = adviceFor(createProfileFromDraft(draft, 'uid', () => 'id', 1));
   expect(first).toMatchObject({ topic: 'achievements', entry: { employer: 'Rotaly ApS' } });
 });

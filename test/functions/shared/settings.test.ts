@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as logger from 'firebase-functions/logger';
 import { expect, test, vi } from 'vitest';
-import { requireSettings, SETTING_NAMES } from '../../../../functions/src/shared/settings';
+import { requireSettings, SETTING_NAMES } from '../../../functions/src/shared/settings';
 
 vi.mock('firebase-functions/logger');
 

@@ -1,9 +1,9 @@
 import type { CallableRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { expect, test, vi } from 'vitest';
-import { answerCall } from '../../../../functions/src/shared/answerCall';
-import { DELETE_ACCOUNT } from '../../../../src/types/callables/deleteAccount';
-import { Refusal } from '../../../../src/types/refusal';
+import { answerCall } from '../../../functions/src/shared/answerCall';
+import { DELETE_ACCOUNT } from '../../../src/types/callables/deleteAccount';
+import { Refusal } from '../../../src/types/refusal';
 
 vi.mock('firebase-functions/logger');
 
