@@ -6,6 +6,9 @@ import { DEV_SETTINGS } from '../functions/settings';
 import { startChild } from './children';
 import { onShutdown } from './lifecycle';
 
+/** The optimising JIT compiler and parallel GC cost more CPU time than they save under a local workload. */
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 interface Options {
   /** Where the data is kept between runs. Without it, the emulators start empty and keep nothing. */
   dataFolder?: string;
@@ -36,7 +39,14 @@ export async function startEmulators({ dataFolder, watch, settings }: Options = 
       name: 'Firebase',
       command: ['firebase', 'emulators:start', ...options],
       // With CI set, the CLI fetches no news or updates.
-      env: { ...EMULATOR_ENV, ...DEV_SETTINGS, ...settings, CI: 'true', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+      env: {
+        ...EMULATOR_ENV,
+        ...DEV_SETTINGS,
+        ...settings,
+        JAVA_TOOL_OPTIONS,
+        CI: 'true',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      },
     },
     {
       ready: /All emulators ready/,
