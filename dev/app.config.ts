@@ -1,4 +1,5 @@
 import 'tsx/cjs';
+import { resolve } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { expoConfig } from '../app.config';
 import { PROJECT_ID } from './addresses';
@@ -10,8 +11,8 @@ function getModelProvider(): string {
   return process.env.MODEL_PROVIDER || new URL(modelUrl).host;
 }
 
-export default (): ExpoConfig =>
-  expoConfig(
+export default (): ExpoConfig => {
+  const config = expoConfig(
     {
       APPLICATION_ID: 'com.example.lapel',
       FIREBASE_API_KEY: 'demo-key',
@@ -22,3 +23,6 @@ export default (): ExpoConfig =>
     },
     '../assets',
   );
+  // Expo resolves `web.favicon` against the working directory, unlike the other asset paths.
+  return { ...config, web: { ...config.web, favicon: resolve(__dirname, '../assets/favicon.png') } };
+};
