@@ -73,7 +73,8 @@ export function updateDetails(changes: Partial<Details>, language: Language): Ed
     const lines = updated.body.split('\n');
     if (lines[0] === formatGreeting(content.target, language))
       lines[0] = formatGreeting(updated.target, language);
-    if (lines.at(-1) === content.contact.fullName) lines[lines.length - 1] = updated.contact.fullName;
+    const signatureIndex = lines.lastIndexOf(content.contact.fullName);
+    if (signatureIndex >= 0) lines[signatureIndex] = updated.contact.fullName;
     const body = lines.join('\n');
     return body.length <= LIMITS.letterBody ? { ...updated, body } : updated;
   };

@@ -58,6 +58,12 @@ describe('updateDetails', () => {
     expect(body.split('\n').at(-1)).toBe('Tom Berg');
   });
 
+  test('updates a signature that is followed by an enclosure line', () => {
+    const letter = { ...LETTER, body: `${LETTER.body}\nEnclosed: CV` };
+
+    expect(updateDetails({ fullName: 'Tom Berg' }, 'en')(letter).body).toMatch(/Tom Berg\nEnclosed: CV$/);
+  });
+
   test('keeps a greeting that the user has rewritten', () => {
     const letter = { ...LETTER, body: 'Hello all,\n\nText.' };
 
