@@ -33,6 +33,7 @@ const SEEKS = containing(`
 
 const JOB_ADDRESS = /job|stilling|vacanc|position|career|karriere|annonce/i;
 const JOBS_IN_A_LIST = 4;
+const RESULT_COUNT_TITLE = /^\d[\d.,]*\+? (?:search |søge)?(?:results|resultater)\b/i;
 const SEARCH_TITLE = containing(`
   ^[\\d.,]+\\+? (?:[^ ]+ ){0,5}(?:jobs?|stillinger|results|resultater), search (?:jobs|results), job search,
   søgeresultat~, jobsøgning`);
@@ -105,6 +106,7 @@ export function contentFailure(page: Outline, evidence: Evidence): PageFailure |
   const jobLinks = countJobLinks(container.children);
   const isMostlyTeasers = jobLinks >= JOBS_IN_A_LIST && text.length / jobLinks < LONGEST_TEASER;
   if (isMostlyTeasers && (countAdHeadings(text) < 2 || LIST_TITLE.test(title))) return 'job_list';
+  if (page.titles.some((pageTitle) => RESULT_COUNT_TITLE.test(pageTitle))) return 'job_list';
   if (isSearchWithPreview(page, evidence)) return 'job_list';
   if (readsAsAd(page, evidence)) return null;
 

@@ -32,3 +32,10 @@ test.each([
 ])('20,000 times %s exceeds the markup limits: %s', (markup, expected) => {
   expect(exceedsMarkupLimits(Buffer.from(markup.repeat(20_000)))).toBe(expected);
 });
+
+test.each(['24 results for welder', '1.200+ søgeresultater | Jobtorvet'])(
+  'a page titled %j is a job list even without result links',
+  (pageTitle) => {
+    expect(() => readPage(page(pageTitle, `<h1>Skibssmed</h1>${AD}`), TODAY)).toThrow('job_list');
+  },
+);
