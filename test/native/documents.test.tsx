@@ -153,3 +153,11 @@ test('one Undo restores consecutively deleted documents', async () => {
   await act(() => jest.advanceTimersByTimeAsync(10_000));
   expect(screen.getAllByText('CV – Nordlys Booking')).toHaveLength(2);
 });
+
+test('deleting the last document shows the empty state even with a type filter selected', async () => {
+  await open('/documents');
+  fireEvent.press(await screen.findByLabelText('CVs'));
+  fireEvent.press(await screen.findByLabelText('Delete CV – Nordlys Booking'));
+
+  expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
+});

@@ -38,6 +38,7 @@ export function DocumentsScreen(): ReactElement {
   );
   // The filter chip updates first, and the rows follow in an interruptible render.
   const visibleDocuments = useDeferredValue(filteredDocuments);
+  const hasActiveFilter = documents.length > 0 && (type !== null || jobId !== null);
 
   const noMatch = (
     <EmptyState icon="filter-variant" title={t('noMatch.title')} message={t('noMatch.message')}>
@@ -59,7 +60,7 @@ export function DocumentsScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.column, styles.list]}
         ListHeaderComponent={documents.length > 0 ? filters : null}
-        ListEmptyComponent={type || jobId ? noMatch : <NoDocuments />}
+        ListEmptyComponent={hasActiveFilter ? noMatch : <NoDocuments />}
       />
     </Screen>
   );
